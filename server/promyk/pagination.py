@@ -1,0 +1,106 @@
+"""Keyset pagination: the cost of a page does not depend on how many rows precede it."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Annotated, Any, Generic, TypeVar
+
+from fastapi import Depends, Query
+from pydantic import AwareDatetime, Field, TypeAdapter
+from pydantic_core import from_json, to_json
+from sqlalchemy import Select, literal, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import QueryableAttribute
+
+from promyk.errors import InvalidInputError
+from promyk.schemas import MultilineText, Schema
+
+DEFAULT_PAGE_SIZE = 30
+MAX_PAGE_SIZE = 100
+
+# A cursor is client input, so its values are restricted to what the column can hold.
+CURSOR_VALUE_TYPES: dict[type, Any] = {
+    datetime: AwareDatetime,
+    str: MultilineText,
+    int: Annotated[int, Field(ge=-(2**31), lt=2**31)],
+}
+
+ItemT = TypeVar("ItemT", bound=Schema)
+SortKeys = Sequence[QueryableAttribute[Any]]
+
+
+class Page(Schema, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None
+
+
+@dataclass(frozen=True)
+class PageRequest:
+    cursor: str | None
+    limit: int
+
+
+async def get_page_request(
+    cursor: Annotated[str | None, Query(max_length=2000)] = None,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
+) -> PageRequest:
+    return PageRequest(cursor, limit)
+
+
+Pagination = Annotated[PageRequest, Depends(get_page_request)]
+
+
+def encode_cursor(row: object, sort_keys: SortKeys) -> str:
+    return urlsafe_b64encode(to_json([getattr(row, key.key) for key in sort_keys])).decode()
+
+
+def parse_cursor_value(value: object, python_type: type) -> object:
+    return TypeAdapter(CURSOR_VALUE_TYPES.get(python_type, python_type)).validate_python(value)
+
+
+def decode_cursor(cursor: str, sort_keys: SortKeys) -> list[object]:
+    try:
+        values = from_json(urlsafe_b64decode(cursor))
+        return [
+            parse_cursor_value(value, key.type.python_type)
+            for value, key in zip(values, sort_keys, strict=True)
+        ]
+    except (ValueError, TypeError) as error:
+        raise InvalidInputError(
+            "cursor is not a next_cursor of this list", fields={"cursor": "Malformed cursor"}
+        ) from error
+
+
+async def fetch_page(
+    session: AsyncSession,
+    statement: Select[Any],
+    page_request: PageRequest,
+    *,
+    item_schema: type[ItemT],
+    sort_keys: SortKeys,
+    descending: bool = True,
+) -> Page[ItemT]:
+    """Fetch one page of `statement`, which selects one entity or Bundle and has no ORDER BY.
+
+    `sort_keys` are non-null attributes of the selected object, end with a unique one and match
+    an index, for example (Quote.created_at, Quote.id).
+    """
+    if page_request.cursor:
+        values = decode_cursor(page_request.cursor, sort_keys)
+        position = tuple_(*sort_keys)
+        boundary = tuple_(
+            *(literal(value, key.type) for value, key in zip(values, sort_keys, strict=True))
+        )
+        statement = statement.where(position < boundary if descending else position > boundary)
+
+    ordering = [key.desc() if descending else key.asc() for key in sort_keys]
+    result = await session.scalars(statement.order_by(*ordering).limit(page_request.limit + 1))
+    rows = result.all()
+
+    page_rows = rows[: page_request.limit]
+    has_next_page = len(rows) > page_request.limit
+    return Page(
+        items=[item_schema.model_validate(row) for row in page_rows],
+        next_cursor=encode_cursor(page_rows[-1], sort_keys) if has_next_page else None,
+    )

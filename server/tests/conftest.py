@@ -1,0 +1,174 @@
+"""Each test process gets a temporary database, built by the migrations.
+
+Requests commit for real, so tests can race transactions. Every table is emptied after each test.
+"""
+
+import os
+from contextlib import AsyncExitStack
+from uuid import uuid4
+
+import pytest
+from httpx import ASGITransport, AsyncClient
+
+from dev.postgres import create_database_if_missing, drop_database, get_database_url
+from promyk.accounts.models import Profile, Role
+from promyk.accounts.sessions import start_session
+from promyk.clock import get_now
+from promyk.database import Base
+from promyk.main import create_app
+from promyk.migration import upgrade_database
+from promyk.settings import Settings
+
+
+@pytest.fixture(scope="session")
+def settings(tmp_path_factory):
+    """Override a value for one test with monkeypatch.setattr(settings, name, value)."""
+    database_name = f"promyk_test_{uuid4().hex}"
+    settings = Settings(
+        database_url=get_database_url(database_name),
+        database_pool_size=5,
+        redis_url=os.environ.get("REDIS_URL", "redis://localhost:6379/0"),
+        redis_key_prefix=f"{database_name}:",
+        secret_key=uuid4().hex,
+        public_base_url="https://api.example.com",
+        media_directory=tmp_path_factory.mktemp("media"),
+        smtp_host="localhost",
+        mail_sender="Promyk <no-reply@example.com>",
+    )
+
+    create_database_if_missing(database_name)
+    try:
+        upgrade_database(settings)
+        yield settings
+    finally:
+        drop_database(database_name)
+
+
+@pytest.fixture(scope="session")
+async def app(settings):
+    app = create_app(settings)
+    async with app.router.lifespan_context(app):
+        yield app
+
+
+@pytest.fixture
+async def session_factory(app):
+    """Arrange or inspect rows with `async with session_factory.begin() as session`."""
+    yield app.state.session_factory
+
+    async with app.state.session_factory.begin() as session:
+        for table in reversed(Base.metadata.sorted_tables):
+            await session.execute(table.delete())
+
+
+@pytest.fixture
+def insert_rows(session_factory):
+    """Commit model instances in the given order."""
+
+    async def insert(*rows):
+        async with session_factory.begin() as session:
+            for row in rows:
+                session.add(row)
+                await session.flush()
+
+    return insert
+
+
+@pytest.fixture
+def create_profile(insert_rows):
+    """Create a verified customer without a password, unless the overrides say otherwise."""
+
+    async def create(**overrides):
+        defaults = {
+            "role": Role.CUSTOMER,
+            "full_name": "Jan Nowak",
+            "phone": "600000000",
+            "email": f"{uuid4().hex}@example.com",
+            "email_verified_at": get_now(),
+        }
+        profile = Profile(**(defaults | overrides))
+        await insert_rows(profile)
+        return profile
+
+    return create
+
+
+@pytest.fixture
+async def create_client(app, settings, session_factory):
+    """Create an HTTP client, signed in with a new session if a profile is given."""
+    async with AsyncExitStack() as exit_stack:
+
+        async def create(profile=None):
+            client = AsyncClient(transport=ASGITransport(app), base_url="https://api.example.com")
+            if profile is not None:
+                async with session_factory.begin() as session:
+                    tokens = await start_session(session, settings, profile)
+                client.headers["Authorization"] = f"Bearer {tokens.access_token}"
+            return await exit_stack.enter_async_context(client)
+
+        yield create
+
+
+@pytest.fixture
+async def customer(create_profile):
+    return await create_profile(
+        full_name="Anna Kowalska", phone="600000001", email="anna@example.com"
+    )
+
+
+@pytest.fixture
+async def other_customer(create_profile):
+    return await create_profile(
+        full_name="Piotr Zieliński", phone="600000002", email="piotr@example.com"
+    )
+
+
+@pytest.fixture
+async def salesperson(create_profile):
+    return await create_profile(
+        role=Role.SALES, full_name="Marek Wiśniewski", phone="600000003", email="marek@example.com"
+    )
+
+
+@pytest.fixture
+async def other_salesperson(create_profile):
+    return await create_profile(
+        role=Role.SALES, full_name="Ewa Lis", phone="600000004", email="ewa@example.com"
+    )
+
+
+@pytest.fixture
+async def staff(create_profile):
+    return await create_profile(
+        role=Role.STAFF, full_name="Ola Sikora", phone="600000005", email="ola@example.com"
+    )
+
+
+@pytest.fixture
+async def anonymous_client(create_client):
+    return await create_client()
+
+
+@pytest.fixture
+async def customer_client(create_client, customer):
+    return await create_client(customer)
+
+
+@pytest.fixture
+async def other_customer_client(create_client, other_customer):
+    return await create_client(other_customer)
+
+
+@pytest.fixture
+async def salesperson_client(create_client, salesperson):
+    return await create_client(salesperson)
+
+
+@pytest.fixture
+async def other_salesperson_client(create_client, other_salesperson):
+    return await create_client(other_salesperson)
+
+
+@pytest.fixture
+async def staff_client(create_client, staff):
+    return await create_client(staff)
