@@ -1,0 +1,117 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Column } from '@/ui/primitives/stack';
+import { Text } from '@/ui/primitives/text';
+import { createStyles } from '@/ui/theme/theme';
+import { radii, spacing } from '@/ui/theme/tokens';
+
+type SheetProps = { isOpen: boolean; title: string; onClose: () => void; children: ReactNode };
+
+/** For choices and confirmations. Anything that needs the keyboard gets a screen instead. */
+export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  // Dismissing a modal that is not presented leaves it unable to present again.
+  const isPresentedRef = useRef(false);
+
+  useEffect(() => {
+    if (isOpen === isPresentedRef.current) return;
+
+    isPresentedRef.current = isOpen;
+    if (isOpen) {
+      Keyboard.dismiss();
+      modalRef.current?.present();
+    } else {
+      modalRef.current?.dismiss();
+    }
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') return;
+
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen, onClose]);
+
+  function handleDismiss(): void {
+    if (!isPresentedRef.current) return;
+
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      topInset={insets.top + spacing.gutter}
+      backdropComponent={Backdrop}
+      backgroundComponent={null}
+      handleComponent={null}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      style={styles.sheet}
+    >
+      <BottomSheetScrollView>
+        <Column
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: spacing.gutter + insets.bottom }]}
+        >
+          <Column style={styles.handle} />
+          <Text role="heading" variant="figure">
+            {title}
+          </Text>
+          {children}
+        </Column>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.close')}
+      accessibilityHint={t('common.close')}
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  sheet: {
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    backgroundColor: colors.background,
+  },
+  content: { paddingHorizontal: spacing.gutter, paddingTop: 10 },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    borderRadius: radii.round,
+    backgroundColor: colors.chartNeutral,
+  },
+}));

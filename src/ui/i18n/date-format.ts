@@ -1,0 +1,78 @@
+import { i18n, type Language } from './i18n';
+import { LOCALES } from './number-format';
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+
+/** An instant, or a calendar date such as `2027-01-10`, whose UTC midnight is that day in Warsaw. */
+type DateValue = string | Date;
+
+export type DateFormatter = {
+  /** 14 May 2025 */
+  formatDate: (value: DateValue) => string;
+  /** Monday, 11 January */
+  formatWeekdayDate: (value: DateValue) => string;
+  /** 09:00 */
+  formatTime: (value: DateValue) => string;
+  /** Today, Yesterday, 14 May, or 14 May 2025 in another year */
+  formatDay: (value: DateValue, now?: Date) => string;
+  /** Today, 09:00 */
+  formatDayTime: (value: DateValue, now?: Date) => string;
+  /** 25 min ago */
+  formatElapsed: (value: DateValue, now?: Date) => string;
+};
+
+/** Visits happen in Poland, so every time is shown in Warsaw's zone wherever the phone is. */
+export function createDateFormatter(language: Language): DateFormatter {
+  const t = i18n.getFixedT(language);
+
+  function createFormat(options: Intl.DateTimeFormatOptions): (value: DateValue) => string {
+    let format: Intl.DateTimeFormat | undefined;
+
+    return (value) => {
+      format ??= new Intl.DateTimeFormat(LOCALES[language], {
+        ...options,
+        timeZone: 'Europe/Warsaw',
+      });
+      return format.format(new Date(value));
+    };
+  }
+
+  const formatDate = createFormat({ day: 'numeric', month: 'long', year: 'numeric' });
+  const formatShortDate = createFormat({ day: 'numeric', month: 'short', year: 'numeric' });
+  const formatDayMonth = createFormat({ day: 'numeric', month: 'short' });
+  const formatYear = createFormat({ year: 'numeric' });
+  const formatWeekday = createFormat({ weekday: 'long', day: 'numeric', month: 'long' });
+  const formatTime = createFormat({ hour: '2-digit', minute: '2-digit' });
+
+  function formatDay(value: DateValue, now = new Date()): string {
+    const date = formatDate(value);
+
+    if (date === formatDate(now)) return t('common.today');
+    if (date === formatDate(new Date(now.getTime() - DAY_MS))) return t('common.yesterday');
+    return formatYear(value) === formatYear(now) ? formatDayMonth(value) : formatShortDate(value);
+  }
+
+  function formatElapsed(value: DateValue, now = new Date()): string {
+    const elapsedMs = now.getTime() - new Date(value).getTime();
+
+    if (elapsedMs < MINUTE_MS) return t('common.elapsed.now');
+    if (elapsedMs < HOUR_MS) {
+      return t('common.elapsed.minutes', { count: Math.floor(elapsedMs / MINUTE_MS) });
+    }
+    if (elapsedMs < DAY_MS) {
+      return t('common.elapsed.hours', { count: Math.floor(elapsedMs / HOUR_MS) });
+    }
+    return t('common.elapsed.days', { count: Math.floor(elapsedMs / DAY_MS) });
+  }
+
+  return {
+    formatDate,
+    formatWeekdayDate: (value) => formatWeekday(value).replace(/^./, (char) => char.toUpperCase()),
+    formatTime,
+    formatDay,
+    formatDayTime: (value, now) => `${formatDay(value, now)}, ${formatTime(value)}`,
+    formatElapsed,
+  };
+}

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Illustration } from '@/ui/illustrations/illustration';
+import { buildHouseSvg, type HouseEquipment } from '@/ui/illustrations/svg/house';
+import { Card } from '@/ui/primitives/card';
+import { Column, Row } from '@/ui/primitives/stack';
+
+const HOUSE_WIDTH_RATIO = 0.37;
+const HOUSE_ASPECT_RATIO = 272 / 238;
+const MAX_FONT_SCALE_WITH_HOUSE = 1.3;
+
+type HouseHeroProps = { equipment: HouseEquipment; children: ReactNode; footer?: ReactNode };
+
+/** A headline card with the house beside the text. Large system text takes the house's space. */
+export function HouseHero({ equipment, children, footer }: HouseHeroProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const houseWidth = width * HOUSE_WIDTH_RATIO;
+
+  return (
+    <Card color="hero" size="hero" gap={8}>
+      <Row gap={0} align="flex-start">
+        <Column gap={2} fill>
+          {children}
+        </Column>
+        {fontScale <= MAX_FONT_SCALE_WITH_HOUSE && (
+          <View style={{ marginTop: -10, marginRight: -18, marginLeft: -6 }}>
+            <Illustration
+              svg={buildHouseSvg(equipment)}
+              width={houseWidth}
+              height={houseWidth / HOUSE_ASPECT_RATIO}
+            />
+          </View>
+        )}
+      </Row>
+      {footer}
+    </Card>
+  );
+}

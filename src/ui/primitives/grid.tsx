@@ -1,0 +1,37 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Column, Row } from './stack';
+
+const SINGLE_COLUMN_FONT_SCALE = 1.4;
+
+/** Equal-width columns with equal-height rows. Large system text gets half as many columns. */
+export function Grid({
+  columnCount = 2,
+  gap,
+  children,
+}: {
+  columnCount?: number;
+  gap?: number;
+  children: ReactNode;
+}): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const cellsPerRow =
+    fontScale >= SINGLE_COLUMN_FONT_SCALE ? Math.ceil(columnCount / 2) : columnCount;
+  const cells = Children.toArray(children);
+  const rowCount = Math.ceil(cells.length / cellsPerRow);
+
+  return (
+    <Column gap={gap}>
+      {Array.from({ length: rowCount }, (_row, rowIndex) => (
+        <Row key={rowIndex} gap={gap} align="stretch">
+          {Array.from({ length: cellsPerRow }, (_cell, columnIndex) => (
+            <Column key={columnIndex} fill>
+              {cells[rowIndex * cellsPerRow + columnIndex]}
+            </Column>
+          ))}
+        </Row>
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { sizes, type ColorName } from '@/ui/theme/tokens';
+
+import { Icon } from './icon';
+import { Column, Row } from './stack';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+type ListRowProps = {
+  title: string;
+  subtitle?: string;
+  titleColor?: ColorName;
+  leading?: ReactNode;
+  /** Static content only. A pressable row without it shows a chevron. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+};
+
+export function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  leading,
+  trailing,
+  onPress,
+}: ListRowProps): ReactElement {
+  const content = (
+    <Row style={{ minHeight: sizes.touchTarget }}>
+      {leading}
+      <Column gap={0} fill>
+        <Text variant="bodyStrong" color={titleColor}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {trailing ?? (onPress && <Icon name="chevron-right" color="textMuted" />)}
+    </Row>
+  );
+
+  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import type { ColorName } from '@/ui/theme/tokens';
+
+import { Column, Row } from './stack';
+import { Text } from './text';
+
+type ValueRowProps = {
+  label: string;
+  value: string;
+  caption?: string;
+  valueColor?: ColorName;
+  isTotal?: boolean;
+};
+
+/** A line of a table: a label on the left and its value on the right. */
+export function ValueRow({
+  label,
+  value,
+  caption,
+  valueColor,
+  isTotal = false,
+}: ValueRowProps): ReactElement {
+  return (
+    <Row accessible align="flex-start">
+      <Column gap={0} fill>
+        <Text variant={isTotal ? 'bodyStrong' : 'body'}>{label}</Text>
+        {caption ? (
+          <Text variant="caption" color="textMuted">
+            {caption}
+          </Text>
+        ) : null}
+      </Column>
+      <Text variant="bodyStrong" color={valueColor} align="right" style={{ maxWidth: '60%' }}>
+        {value}
+      </Text>
+    </Row>
+  );
+}
