@@ -10,8 +10,10 @@ from uuid import UUID, uuid4
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
+from psycopg.errors import UniqueViolation
 from sqlalchemy import URL, DateTime, Enum, MetaData, Numeric, Text, make_url
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -61,15 +63,20 @@ class Base(DeclarativeBase):
     )
 
 
+def is_unique_violation(error: IntegrityError, constraint_name: str) -> bool:
+    cause = error.orig
+    return isinstance(cause, UniqueViolation) and cause.diag.constraint_name == constraint_name
+
+
 def get_engine_url(settings: DatabaseSettings) -> URL:
     return make_url(str(settings.database_url)).set(drivername="postgresql+psycopg")
 
 
 @asynccontextmanager
-async def open_engine(settings: DatabaseSettings) -> AsyncIterator[AsyncEngine]:
+async def open_engine(settings: DatabaseSettings, *, pool_size: int) -> AsyncIterator[AsyncEngine]:
     engine = create_async_engine(
         get_engine_url(settings),
-        pool_size=settings.database_pool_size,
+        pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=True,
@@ -84,7 +91,7 @@ async def open_engine(settings: DatabaseSettings) -> AsyncIterator[AsyncEngine]:
 
 @asynccontextmanager
 async def open_session_factory(settings: DatabaseSettings) -> AsyncIterator[SessionFactory]:
-    async with open_engine(settings) as engine:
+    async with open_engine(settings, pool_size=settings.database_pool_size) as engine:
         yield async_sessionmaker(engine, expire_on_commit=False)
 
 

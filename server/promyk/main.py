@@ -6,21 +6,34 @@ from fastapi import FastAPI
 from fastapi.routing import APIRoute
 
 from promyk import health
+from promyk.accounts import link_page
+from promyk.accounts.router import router as accounts_router
 from promyk.body_limit import BodyLimitMiddleware
 from promyk.database import open_session_factory
 from promyk.errors import ErrorResponse, add_error_handlers
+from promyk.rate_limits.limiter import open_rate_limiter
+from promyk.request_context import RequestContextMiddleware
 from promyk.settings import Settings
+from promyk.task_queue import DISPATCHER_INFO_KEY, open_task_dispatcher
 
 ROUTERS = [
     health.router,
+    link_page.router,
+    accounts_router,
 ]
 
 
 @asynccontextmanager
 async def open_resources(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
-    async with open_session_factory(settings) as session_factory:
+    async with (
+        open_session_factory(settings) as session_factory,
+        open_rate_limiter(settings) as rate_limiter,
+        open_task_dispatcher(settings) as task_dispatcher,
+    ):
+        session_factory.configure(info={DISPATCHER_INFO_KEY: task_dispatcher})
         app.state.session_factory = session_factory
+        app.state.rate_limiter = rate_limiter
         yield
 
 
@@ -41,6 +54,7 @@ def create_api() -> FastAPI:
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestContextMiddleware)
     add_error_handlers(app)
 
     for router in ROUTERS:

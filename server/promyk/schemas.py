@@ -39,6 +39,7 @@ SingleLineText = Annotated[
 MultilineText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
 
 PersonName = Annotated[SingleLineText, Field(min_length=1, max_length=100)]
+TypedCode = Annotated[SingleLineText, Field(max_length=32), AfterValidator(str.upper)]
 Phone = Annotated[str, Field(max_length=32), AfterValidator(normalize_phone)]
 Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]
 

@@ -3,6 +3,7 @@
 from pathlib import Path
 from typing import Annotated, Literal
 
+from aiosmtplib import SMTP
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from pydantic import (
@@ -17,6 +18,8 @@ from pydantic import (
     UrlConstraints,
 )
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+SMTP_TIMEOUT_SECONDS = 20
 
 
 class DatabaseSettings(BaseSettings):
@@ -50,6 +53,18 @@ class Settings(DatabaseSettings):
 
     # Scales every rate limit, for example where many users share one IP address.
     rate_limit_multiplier: PositiveInt = 1
+
+    def create_smtp_client(self) -> SMTP:
+        """TLS is mandatory. By default aiosmtplib would fall back to plaintext."""
+        return SMTP(
+            hostname=self.smtp_host,
+            port=self.smtp_port,
+            username=self.smtp_username,
+            password=self.smtp_password.get_secret_value() if self.smtp_password else None,
+            use_tls=self.smtp_tls_mode == "implicit",
+            start_tls=self.smtp_tls_mode == "starttls",
+            timeout=SMTP_TIMEOUT_SECONDS,
+        )
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

@@ -3,37 +3,40 @@
 Requests commit for real, so tests can race transactions. Every table is emptied after each test.
 """
 
-import os
 from contextlib import AsyncExitStack
 from uuid import uuid4
 
 import pytest
 from httpx import ASGITransport, AsyncClient
 
+from dev.broker import delete_broker_keys
+from dev.mail_sink import Inbox, open_smtp_server
 from dev.postgres import create_database_if_missing, drop_database, get_database_url
+from dev.settings import REDIS_URL, SMTP_HOST, DevSettings
 from promyk.accounts.models import Profile, Role
 from promyk.accounts.sessions import start_session
 from promyk.clock import get_now
 from promyk.database import Base
 from promyk.main import create_app
 from promyk.migration import upgrade_database
-from promyk.settings import Settings
+from promyk.notifications.tasks import send_pending_mail
 
 
 @pytest.fixture(scope="session")
 def settings(tmp_path_factory):
     """Override a value for one test with monkeypatch.setattr(settings, name, value)."""
     database_name = f"promyk_test_{uuid4().hex}"
-    settings = Settings(
+    settings = DevSettings(
         database_url=get_database_url(database_name),
         database_pool_size=5,
-        redis_url=os.environ.get("REDIS_URL", "redis://localhost:6379/0"),
+        redis_url=REDIS_URL,
         redis_key_prefix=f"{database_name}:",
         secret_key=uuid4().hex,
         public_base_url="https://api.example.com",
         media_directory=tmp_path_factory.mktemp("media"),
-        smtp_host="localhost",
+        smtp_host=SMTP_HOST,
         mail_sender="Promyk <no-reply@example.com>",
+        rate_limit_multiplier=1,
     )
 
     create_database_if_missing(database_name)
@@ -42,6 +45,7 @@ def settings(tmp_path_factory):
         yield settings
     finally:
         drop_database(database_name)
+        delete_broker_keys(settings)
 
 
 @pytest.fixture(scope="session")
@@ -107,6 +111,20 @@ async def create_client(app, settings, session_factory):
             return await exit_stack.enter_async_context(client)
 
         yield create
+
+
+@pytest.fixture
+async def deliver_mail(settings, session_factory, monkeypatch):
+    """Run the mail task against an SMTP sink. Returns all messages so far, newest first."""
+    inbox = Inbox()
+
+    async def deliver():
+        await send_pending_mail(settings)
+        return list(inbox.messages)
+
+    async with open_smtp_server(inbox, port=0) as server:
+        monkeypatch.setattr(settings, "smtp_port", server.sockets[0].getsockname()[1])
+        yield deliver
 
 
 @pytest.fixture

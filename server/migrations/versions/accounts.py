@@ -1,4 +1,4 @@
-"""Create profiles, sessions, email links and invites."""
+"""Create the tables of accounts, pending mail and rate limits."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -50,6 +50,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("referral_code", name=op.f("uq_profiles_referral_code")),
     )
     op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("profile_id", sa.Uuid(), nullable=False),
@@ -92,12 +99,42 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_email_links")),
     )
     op.create_index(op.f("ix_email_links_profile_id"), "email_links", ["profile_id"], unique=False)
+    op.create_table(
+        "pending_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=True),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text_body", sa.Text(), nullable=False),
+        sa.Column("html_body", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["profiles.id"],
+            name=op.f("fk_pending_mails_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_mails")),
+    )
+    op.create_index(
+        op.f("ix_pending_mails_next_attempt_at"), "pending_mails", ["next_attempt_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_pending_mails_profile_id"), "pending_mails", ["profile_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_pending_mails_profile_id"), table_name="pending_mails")
+    op.drop_index(op.f("ix_pending_mails_next_attempt_at"), table_name="pending_mails")
+    op.drop_table("pending_mails")
     op.drop_index(op.f("ix_email_links_profile_id"), table_name="email_links")
     op.drop_table("email_links")
     op.drop_index(op.f("ix_auth_sessions_profile_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_table("rate_limit_counters")
     op.drop_table("profiles")
     op.drop_table("invites")

@@ -25,7 +25,17 @@ async def get_current_auth_session(
     return await authenticate_token(session, settings, credentials.credentials)
 
 
+async def get_optional_auth_session(
+    credentials: BearerCredentials, session: DatabaseSession, settings: AppSettings
+) -> AuthSession | None:
+    """An expired token is a 401 and not an anonymous call, so that the app refreshes it."""
+    if credentials is None:
+        return None
+    return await authenticate_token(session, settings, credentials.credentials)
+
+
 CurrentAuthSession = Annotated[AuthSession, Depends(get_current_auth_session)]
+OptionalAuthSession = Annotated[AuthSession | None, Depends(get_optional_auth_session)]
 
 
 async def get_current_user(auth_session: CurrentAuthSession) -> Profile:

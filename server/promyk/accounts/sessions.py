@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, or_, select
+from sqlalchemy import ColumnElement, bindparam, delete, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
@@ -75,38 +75,51 @@ async def authenticate_token(
     return auth_session
 
 
-async def find_session_by_refresh_token(
-    session: AsyncSession, refresh_token: str
-) -> AuthSession | None:
-    """Lock and return the session. Its previous token counts, since a response can be lost."""
+def match_refresh_token(refresh_token: str) -> ColumnElement[bool]:
+    """The previous token matches too, because the response with its successor can be lost."""
     token_hash = hash_token(refresh_token)
-    return await session.scalar(
-        select(AuthSession)
-        .join(AuthSession.profile)
-        .where(
-            or_(
-                AuthSession.refresh_token_hash == token_hash,
-                AuthSession.previous_refresh_token_hash == token_hash,
-            ),
-            AuthSession.expires_at > get_now(),
-            ~Profile.is_disabled,
-        )
-        .with_for_update(of=AuthSession)
+    return or_(
+        AuthSession.refresh_token_hash == token_hash,
+        AuthSession.previous_refresh_token_hash == token_hash,
     )
+
+
+def rotate_tokens(
+    settings: Settings, auth_session: AuthSession, previous_token_hash: str, refresh_token: str
+) -> TokenPair:
+    auth_session.previous_refresh_token_hash = previous_token_hash
+    auth_session.refresh_token_hash = hash_token(refresh_token)
+    auth_session.expires_at = get_now() + SESSION_IDLE_TIMEOUT
+    return build_token_pair(settings, auth_session, refresh_token)
 
 
 async def refresh_session(
     session: AsyncSession, settings: Settings, refresh_token: str
 ) -> TokenPair:
-    auth_session = await find_session_by_refresh_token(session, refresh_token)
+    auth_session = await session.scalar(
+        select(AuthSession)
+        .join(AuthSession.profile)
+        .where(
+            match_refresh_token(refresh_token),
+            AuthSession.expires_at > get_now(),
+            ~Profile.is_disabled,
+        )
+        .with_for_update(of=AuthSession)
+    )
     if auth_session is None:
         raise UnauthenticatedError("refresh_token is unknown, superseded or expired")
 
     next_refresh_token = derive_next_refresh_token(settings, refresh_token)
-    auth_session.previous_refresh_token_hash = hash_token(refresh_token)
-    auth_session.refresh_token_hash = hash_token(next_refresh_token)
-    auth_session.expires_at = get_now() + SESSION_IDLE_TIMEOUT
-    return build_token_pair(settings, auth_session, next_refresh_token)
+    return rotate_tokens(settings, auth_session, hash_token(refresh_token), next_refresh_token)
+
+
+def renew_session_after_link(settings: Settings, auth_session: AuthSession) -> TokenPair:
+    auth_session.password_reset_allowed_until = get_now() + PASSWORD_RESET_WINDOW
+    return rotate_tokens(settings, auth_session, auth_session.refresh_token_hash, generate_token())
+
+
+async def end_session(session: AsyncSession, refresh_token: str) -> None:
+    await session.execute(delete(AuthSession).where(match_refresh_token(refresh_token)))
 
 
 async def revoke_sessions(

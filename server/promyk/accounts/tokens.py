@@ -31,10 +31,14 @@ def hash_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()
 
 
+def sign_text(settings: Settings, text: str) -> str:
+    key = settings.secret_key.get_secret_value().encode()
+    return hmac.new(key, text.encode(), hashlib.sha256).hexdigest()
+
+
 def derive_next_refresh_token(settings: Settings, refresh_token: str) -> str:
     """The successor is deterministic, so duplicated or reordered refreshes agree on it."""
-    key = settings.secret_key.get_secret_value().encode()
-    return hmac.new(key, f"refresh:{refresh_token}".encode(), hashlib.sha256).hexdigest()
+    return sign_text(settings, f"refresh:{refresh_token}")
 
 
 def encode_access_token(settings: Settings, profile_id: UUID, auth_session_id: UUID) -> str:

@@ -1,0 +1,16 @@
+"""Loads the demo data. Each domain has a module in this package, called in dependency order."""
+
+from sqlalchemy import exists, select
+
+from dev.demo.accounts import load_accounts
+from promyk.accounts.models import Profile
+from promyk.database import open_transaction
+from promyk.settings import Settings
+
+
+async def load_demo_data_once(settings: Settings) -> None:
+    async with open_transaction(settings) as session:
+        if await session.scalar(select(exists(Profile))):
+            return
+
+        await load_accounts(session)
