@@ -15,6 +15,7 @@ from promyk.accounts.invites import DEFAULT_INVITE_VALID_DAYS, issue_invite
 from promyk.accounts.models import Language, Role
 from promyk.accounts.schemas import AccountDetails
 from promyk.accounts.service import create_verified_profile
+from promyk.catalog import service as catalog_service
 from promyk.database import open_transaction
 from promyk.errors import ApiError
 from promyk.logs import configure_logging
@@ -104,3 +105,15 @@ def create_invite(
             return issue_invite(session, valid_days)
 
     typer.echo(asyncio.run(store_invite()))
+
+
+@app.command()
+@report_errors()
+def seed_catalog() -> None:
+    """Add the starter products and subsidy programmes that are missing. Changes nothing else."""
+
+    async def add_missing_entries() -> int:
+        async with open_transaction(DatabaseSettings()) as session:
+            return await catalog_service.seed_catalog(session)
+
+    typer.echo(f"Added {asyncio.run(add_missing_entries())} catalog entries.")

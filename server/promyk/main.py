@@ -9,8 +9,11 @@ from promyk import health
 from promyk.accounts import link_page
 from promyk.accounts.router import router as accounts_router
 from promyk.body_limit import BodyLimitMiddleware
+from promyk.catalog.router import router as catalog_router
 from promyk.database import open_session_factory
 from promyk.errors import ErrorResponse, add_error_handlers
+from promyk.leads.router import router as leads_router
+from promyk.quotes.router import router as quotes_router
 from promyk.rate_limits.limiter import open_rate_limiter
 from promyk.request_context import RequestContextMiddleware
 from promyk.settings import Settings
@@ -20,6 +23,9 @@ ROUTERS = [
     health.router,
     link_page.router,
     accounts_router,
+    catalog_router,
+    quotes_router,
+    leads_router,
 ]
 
 

@@ -1,0 +1,14 @@
+from sqlalchemy import ColumnElement, true
+
+from promyk.accounts.models import Profile, Role
+from promyk.errors import ForbiddenError
+from promyk.leads.models import LeadRow
+
+
+def check_lead_access(user: Profile, lead: LeadRow) -> None:
+    if user.role is not Role.STAFF and lead.sales_id != user.id:
+        raise ForbiddenError(f"Lead {lead.id} is not assigned to this user")
+
+
+def match_accessible_leads(user: Profile) -> ColumnElement[bool]:
+    return true() if user.role is Role.STAFF else LeadRow.sales_id == user.id

@@ -1,0 +1,116 @@
+from datetime import datetime, time
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, func, null, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Bundle
+
+from promyk.accounts.models import Profile, Role
+from promyk.clock import BUSINESS_TIME_ZONE, get_business_date
+from promyk.leads.access import check_lead_access
+from promyk.leads.models import LeadRow
+from promyk.pagination import Page, PageRequest, fetch_page
+from promyk.quotes.access import check_quote_access, match_readable_quotes
+from promyk.quotes.models import QuoteRow
+from promyk.quotes.schemas.quote import Quote, QuoteStatus, QuoteSummary, SalesSummary
+from promyk.quotes.snapshots import read_snapshot_fields
+from promyk.tombstones.service import raise_missing_row
+
+_BASE_COLUMNS = (
+    QuoteRow.id,
+    QuoteRow.owner_id,
+    QuoteRow.lead_id,
+    QuoteRow.status,
+    QuoteRow.contact_requested_at,
+    QuoteRow.created_at,
+    QuoteRow.updated_at,
+)
+
+
+def _select_summaries(lead_name: ColumnElement[Any], lead_city: ColumnElement[Any]) -> Select[Any]:
+    return select(
+        Bundle(
+            "summary",
+            *_BASE_COLUMNS,
+            QuoteRow.type,
+            QuoteRow.size_w,
+            QuoteRow.net_pln,
+            QuoteRow.individual_design_reason.is_not(None).label("needs_individual_design"),
+            lead_name.label("lead_name"),
+            lead_city.label("lead_city"),
+        )
+    )
+
+
+# A lead is the company's record, which a salesperson can rewrite, so customers never see it.
+_SELECT_WITHOUT_LEAD = _select_summaries(null(), null())
+_SELECT_WITH_LEAD = _select_summaries(
+    LeadRow.name.expression, LeadRow.city.expression
+).outerjoin_from(QuoteRow, LeadRow)
+
+
+async def list_quotes(
+    session: AsyncSession, user: Profile, lead_id: UUID | None, page_request: PageRequest
+) -> Page[QuoteSummary]:
+    statement = _SELECT_WITHOUT_LEAD if user.role is Role.CUSTOMER else _SELECT_WITH_LEAD
+    statement = statement.where(match_readable_quotes(user))
+
+    if lead_id is not None:
+        # A lead that is still in the app's outbox is unknown here and has no quotes.
+        if lead := await session.get(LeadRow, lead_id):
+            check_lead_access(user, lead)
+        statement = statement.where(QuoteRow.lead_id == lead_id)
+
+    return await fetch_page(
+        session,
+        statement,
+        page_request,
+        item_schema=QuoteSummary,
+        sort_keys=(QuoteRow.created_at, QuoteRow.id),
+    )
+
+
+async def fetch_quote(session: AsyncSession, user: Profile, quote_id: UUID) -> Quote:
+    quote = await session.get(QuoteRow, quote_id)
+    if quote is None:
+        return await raise_missing_row(session, QuoteRow, quote_id)
+
+    check_quote_access(user, quote, "read")
+    return await build_quote_response(session, user, quote)
+
+
+async def build_quote_response(session: AsyncSession, user: Profile, quote: QuoteRow) -> Quote:
+    await session.flush()
+
+    lead = None
+    if quote.lead_id is not None and user.role is not Role.CUSTOMER:
+        lead = await session.get(LeadRow, quote.lead_id)
+
+    return Quote.model_validate(
+        {
+            **{column.key: getattr(quote, column.key) for column in _BASE_COLUMNS},
+            "lead_name": lead.name if lead else None,
+            "lead_city": lead.city if lead else None,
+            "snapshot": read_snapshot_fields(quote),
+        }
+    )
+
+
+async def fetch_sales_summary(session: AsyncSession, salesperson: Profile) -> SalesSummary:
+    month_start = datetime.combine(get_business_date().replace(day=1), time(), BUSINESS_TIME_ZONE)
+    count = select(func.count()).where(QuoteRow.sales_id == salesperson.id)
+
+    # Separate subqueries each read one index range and skip lost and earlier accepted quotes.
+    drafts = count.where(QuoteRow.status == QuoteStatus.DRAFT)
+    accepted = count.where(
+        QuoteRow.status == QuoteStatus.ACCEPTED, QuoteRow.accepted_at >= month_start
+    )
+    statement = select(
+        func.coalesce(func.sum(QuoteRow.gross_pln), 0).label("sent_gross_pln"),
+        func.count().label("sent_count"),
+        drafts.correlate(None).scalar_subquery().label("draft_count"),
+        accepted.correlate(None).scalar_subquery().label("accepted_this_month_count"),
+    ).where(QuoteRow.sales_id == salesperson.id, QuoteRow.status == QuoteStatus.SENT)
+
+    return SalesSummary.model_validate((await session.execute(statement)).one())
