@@ -60,7 +60,10 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: ['pl', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' },
+    ],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR },

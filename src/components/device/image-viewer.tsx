@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import ImageViewing from 'react-native-image-viewing';
+
+import { ImageViewerHeader, type ImageViewerHeaderProps } from './image-viewer-header';
+
+export interface ImageViewerProps extends ImageViewerHeaderProps {
+  /** Local files, as returned by the file store. */
+  uris: string[];
+  initialIndex: number;
+  onIndexChange?: (index: number) => void;
+}
+
+/** A full-screen modal with swiping and zoom, open for as long as it is rendered. */
+export function NativeImageViewer({
+  uris,
+  initialIndex,
+  onIndexChange,
+  closeAction,
+  shareAction,
+}: ImageViewerProps): ReactElement {
+  return (
+    <ImageViewing
+      visible
+      images={uris.map((uri) => ({ uri }))}
+      imageIndex={initialIndex}
+      onImageIndexChange={onIndexChange}
+      onRequestClose={closeAction.onPress}
+      HeaderComponent={() => (
+        <ImageViewerHeader closeAction={closeAction} shareAction={shareAction} />
+      )}
+    />
+  );
+}

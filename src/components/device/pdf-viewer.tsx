@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Pdf from 'react-native-pdf';
+
+export interface PdfViewerProps {
+  /** A local file, as returned by the file store. */
+  uri: string;
+  onError: () => void;
+}
+
+const FIT_WIDTH = 0;
+
+/** Fills its parent with scrollable, zoomable pages. */
+export function NativePdfViewer({ uri, onError }: PdfViewerProps): ReactElement {
+  return (
+    <Pdf
+      source={{ uri, cache: false }}
+      trustAllCerts={false}
+      fitPolicy={FIT_WIDTH}
+      onError={onError}
+      style={styles.viewer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, backgroundColor: 'transparent' },
+});

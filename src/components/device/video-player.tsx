@@ -1,0 +1,34 @@
+import { useEventListener } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+export interface VideoPlayerProps {
+  /** A local file, or a URL to stream with `headers`. Changing either restarts the video. */
+  uri: string;
+  headers?: Record<string, string>;
+  accessibilityLabel: string;
+  onError: () => void;
+}
+
+/** Fills its parent and shows the platform's controls. */
+export function NativeVideoPlayer({
+  uri,
+  headers,
+  accessibilityLabel,
+  onError,
+}: VideoPlayerProps): ReactElement {
+  const player = useVideoPlayer({ uri, headers });
+
+  useEventListener(player, 'statusChange', ({ status }) => {
+    if (status === 'error') {
+      onError();
+    }
+  });
+
+  return <VideoView player={player} accessibilityLabel={accessibilityLabel} style={styles.video} />;
+}
+
+const styles = StyleSheet.create({
+  video: { flex: 1, backgroundColor: 'black' },
+});
