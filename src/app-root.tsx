@@ -3,17 +3,21 @@ import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { type ApiServices, ServicesContext } from '@/api/services';
+import { type DeviceViews, DeviceViewsContext } from '@/components/device/device-views';
 
 const routeContext = require.context('./app', true, /\.tsx$/);
 
 interface AppRootProps {
   services: ApiServices;
+  views: DeviceViews;
 }
 
-export function AppRoot({ services }: AppRootProps): ReactElement {
+export function AppRoot({ services, views }: AppRootProps): ReactElement {
   return (
     <ServicesContext value={services}>
-      <ExpoRoot context={routeContext} />
+      <DeviceViewsContext value={views}>
+        <ExpoRoot context={routeContext} />
+      </DeviceViewsContext>
     </ServicesContext>
   );
 }

@@ -1,5 +1,12 @@
 import { createContext, use } from 'react';
 
+import type { DocumentPicker } from './device/document-picker';
+import type { FileStore } from './device/file-store';
+import type { FileUploader } from './device/file-uploader';
+import type { MediaPicker } from './device/media-picker';
+import type { PdfExporter } from './device/pdf-exporter';
+import type { PushService } from './device/push-service';
+import type { ShareSheet } from './device/share-sheet';
 import type { TokenStore } from './device/token-store';
 
 /** Everything that depends on the deployment or the device. Each entry point provides its own. */
@@ -7,6 +14,13 @@ export interface ApiServices {
   /** The API's base URL, as returned by `parseApiUrl`. */
   apiUrl: string;
   tokenStore: TokenStore;
+  openFileStore(accountId: string): FileStore;
+  fileUploader: FileUploader;
+  mediaPicker: MediaPicker;
+  documentPicker: DocumentPicker;
+  pdfExporter: PdfExporter;
+  shareSheet: ShareSheet;
+  pushService: PushService;
 }
 
 export const ServicesContext = createContext<ApiServices | null>(null);

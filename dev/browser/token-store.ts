@@ -1,0 +1,9 @@
+import type { TokenStore } from '@/api/device/token-store';
+
+import { SESSION_STORAGE_KEY } from './test-hooks';
+
+export const browserTokenStore: TokenStore = {
+  read: async () => localStorage.getItem(SESSION_STORAGE_KEY),
+  write: async (value) => localStorage.setItem(SESSION_STORAGE_KEY, value),
+  clear: async () => localStorage.removeItem(SESSION_STORAGE_KEY),
+};

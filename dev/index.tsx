@@ -1,0 +1,34 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { type ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import type { ApiServices } from '@/api/services';
+import { AppRoot } from '@/app-root';
+
+import { createBrowserPreview } from './browser/preview';
+import { createExpoGoPreview } from './expo-go/preview';
+import { getSiblingUrl } from './ports';
+import { PushBanner } from './push-banner';
+import { PushFake } from './push-fake';
+
+const preview = Platform.OS === 'web' ? createBrowserPreview() : createExpoGoPreview();
+const pushFake = new PushFake(getSiblingUrl(preview.appUrl, 'pushGateway'));
+
+const services: ApiServices = {
+  ...preview.services,
+  apiUrl: getSiblingUrl(preview.appUrl, 'api'),
+  pushService: pushFake,
+};
+
+function App(): ReactElement {
+  return (
+    <>
+      <AppRoot services={services} views={preview.views} />
+      <PushBanner pushFake={pushFake} />
+    </>
+  );
+}
+
+registerRootComponent(App);

@@ -1,0 +1,12 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The app's source and packages lie outside this project root.
+config.watchFolders = ['src', 'assets', 'node_modules'].map((name) =>
+  path.resolve(__dirname, '..', name),
+);
+
+module.exports = config;
