@@ -1,0 +1,16 @@
+import { languageResource } from '../profile/outbox-resource';
+import { quoteResource } from '../quotes/outbox-resource';
+import type { OutboxResource } from './resource';
+
+/** Every resource that is written through the outbox. */
+const RESOURCES: OutboxResource[] = [languageResource, quoteResource];
+
+export function getOutboxResource(name: string): OutboxResource {
+  const resource = RESOURCES.find((candidate) => candidate.name === name);
+
+  if (!resource) {
+    throw new Error(`Outbox resource "${name}" is not registered`);
+  }
+
+  return resource;
+}

@@ -1,0 +1,40 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { buildSaveChange } from '../outbox/resource';
+import type { components } from '../schema';
+import { useAccount } from '../session/account';
+import { languageResource } from './outbox-resource';
+import { buildProfileQuery, type Profile, PROFILE_KEY } from './queries';
+
+type PasswordChange = components['schemas']['PasswordChange'];
+
+/** The signed-in user's profile. It is always available, offline too. */
+export function useProfile(): Profile {
+  const { client, initialProfile } = useAccount();
+
+  return useQuery(buildProfileQuery(client)).data ?? initialProfile;
+}
+
+export function useSaveLanguage(): (language: Profile['language']) => Promise<void> {
+  const { id, outbox } = useAccount();
+
+  return (language) =>
+    outbox.enqueue(buildSaveChange(languageResource, 'update', id, { language }));
+}
+
+export function useSetPassword(): (change: PasswordChange) => Promise<void> {
+  const { client, queryClient } = useAccount();
+
+  return async (body) => {
+    await client.PUT('/me/password', { body });
+    void queryClient.invalidateQueries({ queryKey: PROFILE_KEY });
+  };
+}
+
+export function useResendVerification(): () => Promise<void> {
+  const { client } = useAccount();
+
+  return async () => {
+    await client.POST('/me/verification');
+  };
+}

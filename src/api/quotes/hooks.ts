@@ -1,0 +1,119 @@
+import { useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useMemo } from 'react';
+
+import { isErrorKind } from '../http/api-error';
+import { usePendingEntities } from '../outbox/hooks';
+import { mergeRow, mergeRows, type PendingEntity, type WithSync } from '../outbox/pending-entities';
+import { buildDeleteChange, buildSaveChange } from '../outbox/resource';
+import { type PagedList, usePagedList } from '../paged-list';
+import { useAccount } from '../session/account';
+import { type QuotePayload, quoteResource } from './outbox-resource';
+import {
+  buildQuoteListQuery,
+  buildQuoteQuery,
+  isInList,
+  type Quote,
+  type QuoteSummary,
+  summarizeQuote,
+} from './queries';
+
+/** With an `id`, the whole content of an existing quote; without one, a new quote. */
+export type QuoteInput =
+  | (QuotePayload & { id: string })
+  | (Partial<QuotePayload> & Pick<QuotePayload, 'snapshot'> & { id?: undefined });
+
+interface QuoteResult {
+  /** Null while it loads, after an error, and once it is deleted. */
+  quote: WithSync<Quote> | null;
+  isLoading: boolean;
+  error: Error | null;
+  refresh(): Promise<unknown>;
+}
+
+function buildLocalQuote(
+  ownerId: string,
+  payload: QuotePayload,
+  { id, enqueuedAt }: PendingEntity,
+  row: Quote | QuoteSummary | undefined,
+): Quote {
+  return {
+    ...payload,
+    id,
+    owner_id: row?.owner_id ?? ownerId,
+    contact_requested_at: row?.contact_requested_at ?? null,
+    created_at: row?.created_at ?? enqueuedAt,
+    updated_at: enqueuedAt,
+  };
+}
+
+/** The user's quotes, or those of one lead, newest first and including the unsent ones. */
+export function useQuotes({ leadId }: { leadId?: string } = {}): PagedList<WithSync<QuoteSummary>> {
+  const account = useAccount();
+  const list = usePagedList(buildQuoteListQuery(account.client, leadId));
+  const entities = usePendingEntities(quoteResource);
+
+  const items = useMemo(
+    () =>
+      mergeRows(list.items, entities, (payload, entity, row) =>
+        summarizeQuote(buildLocalQuote(account.id, payload, entity, row)),
+      ).filter((quote) => isInList(quote, leadId)),
+    [list.items, entities, account.id, leadId],
+  );
+
+  function refresh(): void {
+    account.outbox.sendNow();
+    list.refresh();
+  }
+
+  return { ...list, items, refresh };
+}
+
+/** Works offline for an unsent quote and for any quote that was saved or opened on this phone. */
+export function useQuote(id: string): QuoteResult {
+  const account = useAccount();
+  const entity = usePendingEntities(quoteResource).find((candidate) => candidate.id === id);
+  const { data, error, isFetching, refetch } = useQuery({
+    ...buildQuoteQuery(account.client, id),
+    enabled: entity === undefined || entity.action === 'update',
+  });
+
+  // A refusal means that the quote was deleted or reassigned, so the cached copy is void.
+  const row = isErrorKind(error, 'refused') ? undefined : data;
+  const quote = useMemo(
+    () => mergeRow(row, entity, (...parts) => buildLocalQuote(account.id, ...parts)),
+    [row, entity, account.id],
+  );
+
+  return { quote, isLoading: !quote && isFetching, error: quote ? null : error, refresh: refetch };
+}
+
+/** Returns a function that resolves with the quote's ID once the quote is on disk. */
+export function useSaveQuote(): (input: QuoteInput) => Promise<string> {
+  const { outbox } = useAccount();
+
+  return async (input) => {
+    const {
+      lead_id = null,
+      lead_name = null,
+      lead_city = null,
+      status = 'draft',
+      snapshot,
+    } = input;
+    const payload = { lead_id, lead_name, lead_city, status, snapshot };
+    const id = input.id ?? randomUUID();
+
+    await outbox.enqueue(
+      buildSaveChange(quoteResource, input.id ? 'update' : 'create', id, payload),
+    );
+
+    return id;
+  };
+}
+
+/** Returns a function that resolves once the deletion is on disk. */
+export function useDeleteQuote(): (id: string) => Promise<void> {
+  const { outbox } = useAccount();
+
+  return (id) => outbox.enqueue(buildDeleteChange(quoteResource, id));
+}

@@ -1,0 +1,45 @@
+import { hasErrorCode } from '../http/api-error';
+import { readData } from '../http/client';
+import { getEntityKey } from '../outbox/item';
+import type { OutboxResource } from '../outbox/resource';
+import { cacheQuote, type Quote, removeCachedQuote } from './queries';
+
+/** The lead's name and city are not sent. They label the quote while it waits. */
+export type QuotePayload = Pick<
+  Quote,
+  'lead_id' | 'lead_name' | 'lead_city' | 'status' | 'snapshot'
+>;
+
+export const quoteResource: OutboxResource<QuotePayload> = {
+  name: 'quote',
+
+  getDependencyKeys: ({ lead_id }) =>
+    lead_id ? [getEntityKey({ resource: 'lead', entityId: lead_id })] : [],
+
+  async sendCreate(context, id, { lead_id, status, snapshot }) {
+    const body = { id, lead_id, status, snapshot };
+
+    try {
+      await cacheQuote(context, await readData(context.client.POST('/quotes', { body })));
+    } catch (error) {
+      // The first attempt arrived, and the quote has been deleted since.
+      if (!hasErrorCode(error, 'deleted')) {
+        throw error;
+      }
+    }
+  },
+
+  async sendUpdate(context, id, { lead_id, status, snapshot }) {
+    const request = context.client.PUT('/quotes/{quote_id}', {
+      params: { path: { quote_id: id } },
+      body: { lead_id, status, snapshot },
+    });
+
+    await cacheQuote(context, await readData(request));
+  },
+
+  async sendDelete({ client, queryClient }, id) {
+    await client.DELETE('/quotes/{quote_id}', { params: { path: { quote_id: id } } });
+    await removeCachedQuote(queryClient, id);
+  },
+};

@@ -1,0 +1,73 @@
+import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
+
+import { PERSISTED, PINNED } from '../cache/persistence';
+import { setCachedData } from '../cache/set-cached-data';
+import { type ApiClient, readData } from '../http/client';
+import type { SenderContext } from '../outbox/resource';
+import { buildPagedQuery, type PagedQueryOptions, updateCachedLists } from '../paged-list';
+import type { components } from '../schema';
+
+export type Quote = components['schemas']['Quote'];
+export type QuoteSummary = components['schemas']['QuoteSummary'];
+
+export const quoteKeys = {
+  all: ['quotes'],
+  lists: ['quotes', 'list'],
+  list: (leadId?: string) => ['quotes', 'list', leadId ?? null],
+  detail: (id: string) => ['quotes', 'detail', id],
+};
+
+export function buildQuoteListQuery(
+  client: ApiClient,
+  leadId?: string,
+): PagedQueryOptions<QuoteSummary> {
+  return {
+    ...(leadId ? PERSISTED : PINNED),
+    ...buildPagedQuery(quoteKeys.list(leadId), (cursor) =>
+      readData(client.GET('/quotes', { params: { query: { lead_id: leadId, cursor } } })),
+    ),
+  };
+}
+
+export function buildQuoteQuery(client: ApiClient, id: string): UseQueryOptions<Quote> {
+  return {
+    ...PERSISTED,
+    queryKey: quoteKeys.detail(id),
+    queryFn: () =>
+      readData(client.GET('/quotes/{quote_id}', { params: { path: { quote_id: id } } })),
+  };
+}
+
+export function summarizeQuote({ snapshot, ...fields }: Quote): QuoteSummary {
+  return {
+    ...fields,
+    type: snapshot.type,
+    size_w: snapshot.size_w,
+    net_pln: snapshot.net_pln,
+    needs_individual_design: snapshot.individual_design_reason !== null,
+  };
+}
+
+/** Returns whether `quote` belongs in the list of `leadId`; without one, the list has every quote. */
+export function isInList(quote: Pick<Quote, 'lead_id'>, leadId: unknown): boolean {
+  return !leadId || quote.lead_id === leadId;
+}
+
+/** Puts the server's answer to a write into the detail query and every list. */
+export async function cacheQuote(
+  { client, queryClient }: SenderContext,
+  quote: Quote,
+): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: quoteKeys.detail(quote.id) });
+  setCachedData(queryClient, buildQuoteQuery(client, quote.id), quote);
+
+  await updateCachedLists(queryClient, quoteKeys.lists, quote.id, ([, , leadId]) =>
+    isInList(quote, leadId) ? summarizeQuote(quote) : null,
+  );
+}
+
+export async function removeCachedQuote(queryClient: QueryClient, id: string): Promise<void> {
+  queryClient.removeQueries({ queryKey: quoteKeys.detail(id) });
+
+  await updateCachedLists(queryClient, quoteKeys.lists, id, () => null);
+}

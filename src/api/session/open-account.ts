@@ -1,0 +1,85 @@
+import { CachePersister } from '../cache/cache-persister';
+import { createQueryClient } from '../cache/query-client';
+import { setCachedData } from '../cache/set-cached-data';
+import { buildCatalogQuery } from '../catalog';
+import { subscribeToResume } from '../connectivity';
+import { type AccessTokenSource, createApiClient } from '../http/client';
+import { systemClock } from '../outbox/clock';
+import { Outbox } from '../outbox/outbox';
+import { getOutboxResource } from '../outbox/registry';
+import { type SenderContext, sendResourceItem } from '../outbox/resource';
+import { buildProfileQuery, type Profile } from '../profile/queries';
+import { buildQuoteListQuery } from '../quotes/queries';
+import type { ApiServices } from '../services';
+import { createAccountStore } from '../storage/key-value-store';
+import type { Account } from './account';
+
+export interface OpenAccount {
+  account: Account;
+  /** Stops all background work and keeps the stored data. */
+  stop(): Promise<void>;
+  /** Stops the account and removes what it has on the phone, except for its waiting items. */
+  close(): Promise<void>;
+}
+
+/** Fetches what must be on the phone before it loses its signal. */
+function prefetchOfflineData({ client, queryClient }: Account): void {
+  void queryClient.prefetchQuery(buildCatalogQuery(client));
+  void queryClient.prefetchInfiniteQuery(buildQuoteListQuery(client));
+}
+
+/**
+ * Opens an account from the phone's storage and never waits for the network. Without `freshProfile`
+ * it uses the cached one, and returns null if there is none.
+ */
+export async function openAccount(
+  services: ApiServices,
+  id: string,
+  tokens: AccessTokenSource,
+  freshProfile?: Profile,
+): Promise<OpenAccount | null> {
+  const client = createApiClient(services.apiUrl, tokens);
+  const queryClient = createQueryClient();
+  const context: SenderContext = { client, queryClient, services, tokens };
+  const cacheStore = createAccountStore(id, 'cache');
+  const persister = new CachePersister(queryClient, cacheStore);
+  const outbox = new Outbox({
+    store: createAccountStore(id, 'outbox'),
+    clock: systemClock,
+    sendItem: async (item) => sendResourceItem(context, getOutboxResource(item.resource), item),
+  });
+
+  await Promise.all([persister.start(), outbox.load()]);
+
+  const profileQuery = buildProfileQuery(client);
+
+  if (freshProfile) {
+    setCachedData(queryClient, profileQuery, freshProfile);
+    await persister.flush();
+  }
+
+  const initialProfile = queryClient.getQueryData<Profile>(profileQuery.queryKey);
+
+  if (!initialProfile) {
+    return null;
+  }
+
+  const account: Account = { ...context, id, outbox, initialProfile };
+  const unsubscribeFromResume = subscribeToResume(() => outbox.sendNow());
+
+  prefetchOfflineData(account);
+  outbox.start();
+
+  async function stop(): Promise<void> {
+    unsubscribeFromResume();
+    await Promise.all([outbox.stop(), persister.stop()]);
+    queryClient.clear();
+  }
+
+  async function close(): Promise<void> {
+    await stop();
+    await Promise.all([cacheStore.clear(), services.openFileStore(id).clearDownloads()]);
+  }
+
+  return { account, stop, close };
+}
