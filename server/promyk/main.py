@@ -10,6 +10,7 @@ from promyk.accounts import link_page
 from promyk.accounts.router import router as accounts_router
 from promyk.body_limit import BodyLimitMiddleware
 from promyk.catalog.router import router as catalog_router
+from promyk.catalog.staff_router import router as catalog_staff_router
 from promyk.database import open_session_factory
 from promyk.errors import ErrorResponse, add_error_handlers
 from promyk.leads.router import router as leads_router
@@ -24,6 +25,7 @@ ROUTERS = [
     link_page.router,
     accounts_router,
     catalog_router,
+    catalog_staff_router,
     quotes_router,
     leads_router,
 ]

@@ -3,7 +3,9 @@
 from sqlalchemy import exists, select
 
 from dev.demo.accounts import load_accounts
-from promyk.accounts.models import Profile
+from dev.demo.catalog import load_catalog
+from dev.demo.leads import load_leads
+from promyk.accounts.models import Profile, Role
 from promyk.database import open_transaction
 from promyk.settings import Settings
 
@@ -13,4 +15,6 @@ async def load_demo_data_once(settings: Settings) -> None:
         if await session.scalar(select(exists(Profile))):
             return
 
-        await load_accounts(session)
+        profiles = await load_accounts(session)
+        await load_catalog(session)
+        load_leads(session, profiles[Role.SALES])

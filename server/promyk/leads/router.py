@@ -24,6 +24,7 @@ from promyk.leads.schemas import (
 from promyk.pagination import Page, Pagination
 from promyk.quotes.queries import build_quote_response
 from promyk.quotes.schemas.quote import Quote
+from promyk.rate_limits.limiter import Limiter
 from promyk.search import SearchQuery
 
 router = APIRouter(tags=["leads"])
@@ -70,9 +71,13 @@ async def delete_lead(lead_id: UUID, session: DatabaseSession, user: CurrentEmpl
 
 @router.post("/quotes/{quote_id}/contact-request")
 async def request_contact(
-    quote_id: UUID, body: ContactRequestCreate, session: DatabaseSession, user: CurrentCustomer
+    quote_id: UUID,
+    body: ContactRequestCreate,
+    session: DatabaseSession,
+    limiter: Limiter,
+    user: CurrentCustomer,
 ) -> Quote:
-    quote = await contact_requests.request_contact(session, user, quote_id, body)
+    quote = await contact_requests.request_contact(session, limiter, user, quote_id, body)
     return await build_quote_response(session, user, quote)
 
 

@@ -159,3 +159,8 @@ Product = TypeAliasType(
 )
 
 PRODUCT_ADAPTER: TypeAdapter[Product] = TypeAdapter(Product)
+
+
+class ProductPage(Schema):
+    items: list[Product]
+    next_cursor: str | None
