@@ -41,13 +41,17 @@ def derive_next_refresh_token(settings: Settings, refresh_token: str) -> str:
     return sign_text(settings, f"refresh:{refresh_token}")
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+
+
 def encode_access_token(settings: Settings, profile_id: UUID, auth_session_id: UUID) -> str:
     claims = {
         "sub": str(profile_id),
         "sid": str(auth_session_id),
         "exp": get_now() + ACCESS_TOKEN_LIFETIME,
     }
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), JWT_ALGORITHM)
 
 
 def decode_access_token(settings: Settings, access_token: str) -> UUID:
@@ -55,7 +59,7 @@ def decode_access_token(settings: Settings, access_token: str) -> UUID:
     try:
         claims = jwt.decode(
             access_token,
-            settings.secret_key.get_secret_value(),
+            load_signing_key(settings),
             algorithms=[JWT_ALGORITHM],
             options={"require": ["sub", "sid", "exp"]},
         )

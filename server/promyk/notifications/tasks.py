@@ -5,7 +5,7 @@ from email.message import EmailMessage
 from email.utils import format_datetime
 
 import structlog
-from aiosmtplib import SMTPException
+from aiosmtplib import SMTPRecipientsRefused
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -16,6 +16,8 @@ from promyk.settings import Settings
 
 RETRY_DELAY_STEP = timedelta(seconds=30)
 MAX_RETRY_DELAY = timedelta(minutes=30)
+# RFC 5321, section 4.2.2.
+NO_MAILBOX_CODES = {550, 551, 553}
 
 logger = structlog.get_logger()
 
@@ -46,6 +48,18 @@ async def lock_next_mail(session: AsyncSession, due_at: datetime) -> PendingMail
     )
 
 
+async def record_failure(session: AsyncSession, mail: PendingMail, error: Exception) -> None:
+    # The error's message is not logged, since SMTP replies quote the recipient.
+    logger.warning("mail_failed", mail_id=str(mail.id), error_type=type(error).__name__)
+
+    if isinstance(error, SMTPRecipientsRefused) and error.recipients[0].code in NO_MAILBOX_CODES:
+        await session.delete(mail)
+        return
+
+    mail.attempt_count += 1
+    mail.next_attempt_at = get_now() + min(RETRY_DELAY_STEP * mail.attempt_count, MAX_RETRY_DELAY)
+
+
 async def attempt_delivery(session: AsyncSession, settings: Settings, mail: PendingMail) -> None:
     if mail.expires_at <= get_now():
         logger.error("mail_expired", mail_id=str(mail.id), attempt_count=mail.attempt_count)
@@ -57,12 +71,9 @@ async def attempt_delivery(session: AsyncSession, settings: Settings, mail: Pend
             await smtp_client.send_message(
                 build_message(settings, mail), recipients=[mail.recipient]
             )
-    except (SMTPException, OSError, ValueError) as error:
-        # The error's message is not logged, since SMTP replies quote the recipient.
-        logger.warning("mail_failed", mail_id=str(mail.id), error_type=type(error).__name__)
-        mail.attempt_count += 1
-        retry_delay = min(RETRY_DELAY_STEP * mail.attempt_count, MAX_RETRY_DELAY)
-        mail.next_attempt_at = get_now() + retry_delay
+    except Exception as error:
+        # Whatever the cause, one undeliverable mail must not block the ones behind it.
+        await record_failure(session, mail, error)
     else:
         logger.info("mail_sent", mail_id=str(mail.id))
         await session.delete(mail)
