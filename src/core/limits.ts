@@ -15,4 +15,3 @@ export const TILT_DEGREES: Range = { min: 0, max: 90 };
 export const ROOM_NAME_LENGTH: Range = { min: 1, max: 40 };
 export const AC_ROOM_COUNT: Range = { min: 1, max: 5 };
 export const HEATING_ROOM_COUNT: Range = { min: 1, max: 30 };
-export const QUOTE_ITEM_MAX_COUNT = 200;
