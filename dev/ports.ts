@@ -1,5 +1,7 @@
 const PORT_OFFSETS = { api: 0, app: 1, smtp: 2, mailInbox: 3, pushGateway: 4 };
 
+export const PORT_COUNT = Object.keys(PORT_OFFSETS).length;
+
 export type ServiceName = keyof typeof PORT_OFFSETS;
 
 /** One stack uses consecutive ports, starting at `portBase`. */

@@ -1,7 +1,7 @@
 // The points at which end-to-end tests control and observe the browser stand-ins.
 
-/** localStorage key of the serialized session. */
-export const SESSION_STORAGE_KEY = 'dev.session';
+/** An email and password under this localStorage key are signed in on the next start, once. */
+export const CREDENTIALS_STORAGE_KEY = 'dev.credentials';
 
 /** While this localStorage key is set, camera and library access count as denied. */
 export const MEDIA_DENIED_STORAGE_KEY = 'dev.media-denied';

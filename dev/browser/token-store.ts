@@ -1,6 +1,6 @@
 import type { TokenStore } from '@/api/device/token-store';
 
-import { SESSION_STORAGE_KEY } from './test-hooks';
+const SESSION_STORAGE_KEY = 'dev.session';
 
 export const browserTokenStore: TokenStore = {
   read: async () => localStorage.getItem(SESSION_STORAGE_KEY),

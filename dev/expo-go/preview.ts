@@ -11,6 +11,8 @@ import { ExternalPdfViewer } from './pdf-viewer';
 export function createExpoGoPreview(): Preview {
   return {
     appUrl: `http://${Constants.expoConfig?.hostUri}`,
+    isAutomated: false,
+    initialCredentials: null,
     services: expoServices,
     views: {
       DateTimePicker: NativeDateTimePicker,

@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+
+import type { DeviceOptions } from './e2e/support/device';
+import baseConfig from './playwright.config';
+
+const LANGUAGES = ['pl', 'en'] as const;
+const THEMES = ['light', 'dark'] as const;
+const SCREEN_WIDTHS = [390, 320] as const;
+
+export default defineConfig<DeviceOptions>({
+  ...baseConfig,
+  testMatch: 'screenshots/*.scenes.ts',
+  projects: LANGUAGES.flatMap((language) =>
+    THEMES.flatMap((theme) =>
+      SCREEN_WIDTHS.map((screenWidth) => ({
+        name: `${language}-${theme}-${screenWidth}`,
+        use: { language, theme, screenWidth },
+      })),
+    ),
+  ),
+});
