@@ -6,6 +6,8 @@ export interface Range {
 
 // The server enforces the same limits.
 export const EMAIL_MAX_LENGTH = 254;
+export const PERSON_NAME_MAX_LENGTH = 100;
+export const CODE_MAX_LENGTH = 32;
 export const PASSWORD_LENGTH: Range = { min: 8, max: 128 };
 
 export const AREA_M2: Range = { min: 5, max: 2000 };

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
 
 import { buildSaveChange } from '../outbox/resource';
 import type { components } from '../schema';
@@ -6,7 +6,7 @@ import { useAccount } from '../session/account';
 import { languageResource } from './outbox-resource';
 import { buildProfileQuery, type Profile, PROFILE_KEY } from './queries';
 
-type PasswordChange = components['schemas']['PasswordChange'];
+export type PasswordChange = components['schemas']['PasswordChange'];
 
 /** The signed-in user's profile. It is always available, offline too. */
 export function useProfile(): Profile {
@@ -31,10 +31,8 @@ export function useSetPassword(): (change: PasswordChange) => Promise<void> {
   };
 }
 
-export function useResendVerification(): () => Promise<void> {
+export function useResendVerification(): UseMutationResult<unknown, Error, void> {
   const { client } = useAccount();
 
-  return async () => {
-    await client.POST('/me/verification');
-  };
+  return useMutation({ mutationFn: () => client.POST('/me/verification') });
 }

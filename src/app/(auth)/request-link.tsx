@@ -1,0 +1,1 @@
+export { RequestLinkScreen as default } from '@/components/accounts/request-link-screen';

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useProfile } from '@/api/profile/hooks';
+import { OutboxRow } from '@/components/outbox/outbox-row';
+import { useLocalizer } from '@/ui/i18n/localizer';
+import { NavigationHeader } from '@/ui/layout/navigation-header';
+import { Screen } from '@/ui/layout/screen';
+import { Section } from '@/ui/layout/section';
+import { ListCard } from '@/ui/primitives/card';
+import { ListRow } from '@/ui/primitives/list-row';
+import { IconTile } from '@/ui/primitives/tile';
+
+import { PreferenceSections } from './preference-sections';
+import { ProfileSummary } from './profile-summary';
+import { SignOutButton } from './sign-out-button';
+import { VerificationBanner } from './verification-banner';
+
+export function ProfileScreen(): ReactElement {
+  const { t } = useLocalizer();
+  const profile = useProfile();
+
+  return (
+    <Screen header={<NavigationHeader title={t('profile.title')} />}>
+      <ProfileSummary profile={profile} />
+      {!profile.is_email_verified && <VerificationBanner email={profile.email} />}
+      <PreferenceSections />
+      <Section title={t('profile.account')}>
+        <ListCard>
+          <ListRow
+            leading={<IconTile icon="lock-outline" />}
+            title={t(profile.has_password ? 'profile.password.change' : 'profile.password.set')}
+            onPress={() => router.navigate('/profile/password')}
+          />
+          <OutboxRow />
+        </ListCard>
+      </Section>
+      <SignOutButton />
+    </Screen>
+  );
+}

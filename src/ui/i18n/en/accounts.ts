@@ -1,0 +1,63 @@
+export const accounts = {
+  email: 'Email',
+  password: 'Password',
+  passwordHint: 'At least {{min}} characters.',
+  welcome: {
+    title: 'See what clean energy really costs your home',
+    message:
+      'A quote with subsidies in under a minute. Service and documents in one place afterwards.',
+    expired: 'Your session has ended. Sign in again: anything unsent is still on this phone.',
+  },
+  register: {
+    action: 'Create account',
+    title: 'Create your account',
+    subtitle: 'Your quotes, service and rewards in one place.',
+    role: 'Account type',
+    customer: 'Customer',
+    customerDescription: 'For my own home',
+    sales: 'Salesperson',
+    salesDescription: 'I have an invite',
+    inviteCode: 'Invite code',
+    inviteCodeHint: 'You get it from the company office.',
+    fullName: 'Full name',
+    phone: 'Phone',
+    hasAccount: 'I already have an account',
+  },
+  signIn: {
+    action: 'Sign in',
+    title: 'Welcome back',
+    subtitle: 'Sign in to your quotes and service requests.',
+    forgotPassword: 'Forgot your password?',
+    useLink: 'Email me a sign-in link',
+  },
+  requestLink: {
+    title: 'Sign in with a link',
+    subtitle: 'No password needed. Once you are in, you can set a new one.',
+    action: 'Send link',
+  },
+  checkMail: {
+    title: 'Check your mail',
+    message:
+      'If {{email}} has an account, a link is on its way. Open it on this phone within 15\u00A0minutes.',
+    spamHint: 'Nothing yet? Look in your spam folder.',
+    resend: 'Send it again',
+    resent: 'We have sent a new link.',
+    changeEmail: 'Use a different email',
+  },
+  link: {
+    loading: 'Checking your link…',
+    signedInTitle: 'You are signed in',
+    signedInMessage: 'Welcome back. You are using the account {{email}}.',
+    verifiedTitle: 'Email confirmed',
+    verifiedMessage: 'Thank you. {{email}} is now confirmed.',
+    passwordRequiredMessage:
+      '{{email}} is now confirmed. To keep the account yours alone, we have signed out other devices and removed the old password.',
+    continue: 'Continue',
+    setPassword: 'Set a new password',
+    invalidTitle: 'This link no longer works',
+    invalidMessage: 'A link works once, and only for a short time. Ask for a new one.',
+    requestNew: 'Get a new link',
+    failedTitle: 'We could not check your link',
+    leave: 'Go to the start',
+  },
+};

@@ -1,0 +1,63 @@
+export const accounts = {
+  email: 'E-mail',
+  password: 'Hasło',
+  passwordHint: 'Co najmniej {{min}} znaków.',
+  welcome: {
+    title: 'Sprawdź, ile naprawdę kosztuje czysta energia',
+    message:
+      'Wycena z\u00A0dotacjami w\u00A0niecałą minutę. A\u00A0potem serwis i\u00A0dokumenty w\u00A0jednym miejscu.',
+    expired: 'Sesja wygasła. Zaloguj się ponownie: niewysłane dane nadal są w tym telefonie.',
+  },
+  register: {
+    action: 'Załóż konto',
+    title: 'Załóż swoje konto',
+    subtitle: 'Wyceny, serwis i nagrody w jednym miejscu.',
+    role: 'Rodzaj konta',
+    customer: 'Klient',
+    customerDescription: 'Dla mojego domu',
+    sales: 'Handlowiec',
+    salesDescription: 'Mam zaproszenie',
+    inviteCode: 'Kod zaproszenia',
+    inviteCodeHint: 'Otrzymasz go w biurze firmy.',
+    fullName: 'Imię i nazwisko',
+    phone: 'Telefon',
+    hasAccount: 'Mam już konto',
+  },
+  signIn: {
+    action: 'Zaloguj się',
+    title: 'Witaj ponownie',
+    subtitle: 'Wróć do swoich wycen i zgłoszeń.',
+    forgotPassword: 'Nie pamiętasz hasła?',
+    useLink: 'Wyślij mi link do logowania',
+  },
+  requestLink: {
+    title: 'Zaloguj się linkiem',
+    subtitle: 'Hasło nie jest potrzebne. Po zalogowaniu możesz ustawić nowe.',
+    action: 'Wyślij link',
+  },
+  checkMail: {
+    title: 'Sprawdź pocztę',
+    message:
+      'Jeśli adres {{email}} ma u\u00A0nas konto, link jest już w\u00A0drodze. Otwórz go na tym telefonie w\u00A0ciągu 15\u00A0minut.',
+    spamHint: 'Nic nie przyszło? Zajrzyj do spamu.',
+    resend: 'Wyślij ponownie',
+    resent: 'Wysłaliśmy nowy link.',
+    changeEmail: 'Podaj inny e-mail',
+  },
+  link: {
+    loading: 'Sprawdzamy link…',
+    signedInTitle: 'Zalogowano',
+    signedInMessage: 'Witaj ponownie. Korzystasz z konta {{email}}.',
+    verifiedTitle: 'E-mail potwierdzony',
+    verifiedMessage: 'Dziękujemy. Adres {{email}} jest już potwierdzony.',
+    passwordRequiredMessage:
+      'Adres {{email}} jest już potwierdzony. Aby konto należało tylko do Ciebie, wylogowaliśmy inne urządzenia i usunęliśmy stare hasło.',
+    continue: 'Przejdź dalej',
+    setPassword: 'Ustaw nowe hasło',
+    invalidTitle: 'Ten link już nie działa',
+    invalidMessage: 'Link działa tylko raz i przez krótki czas. Poproś o nowy.',
+    requestNew: 'Poproś o nowy link',
+    failedTitle: 'Nie udało się sprawdzić linku',
+    leave: 'Przejdź na start',
+  },
+};

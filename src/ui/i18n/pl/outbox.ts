@@ -1,0 +1,38 @@
+export const outbox = {
+  title: 'Do wysłania',
+  pending: 'Czeka na wysłanie',
+  failed: 'Nie wysłano',
+  view: 'Zobacz',
+  itemCount_one: '{{count}} pozycja',
+  itemCount_few: '{{count}} pozycje',
+  itemCount_many: '{{count}} pozycji',
+  itemCount_other: '{{count}} pozycji',
+  offline: 'Jesteś offline',
+  offlineMessage: 'Kalkulatory i zapisane wyceny nadal działają.',
+  pendingCount_one: 'Wyślemy {{count}} pozycję, gdy wróci połączenie.',
+  pendingCount_few: 'Wyślemy {{count}} pozycje, gdy wróci połączenie.',
+  pendingCount_many: 'Wyślemy {{count}} pozycji, gdy wróci połączenie.',
+  pendingCount_other: 'Wyślemy {{count}} pozycji, gdy wróci połączenie.',
+  failedCount_one: 'Nie udało się wysłać {{count}} pozycji.',
+  failedCount_few: 'Nie udało się wysłać {{count}} pozycji.',
+  failedCount_many: 'Nie udało się wysłać {{count}} pozycji.',
+  failedCount_other: 'Nie udało się wysłać {{count}} pozycji.',
+  explanation:
+    'Wszystko jest zapisane w tym telefonie. Wyślemy to automatycznie, gdy tylko będzie połączenie.',
+  sendNow: 'Wyślij teraz',
+  empty: {
+    title: 'Wszystko wysłane',
+    message: 'To, co zapiszesz bez internetu, czeka tutaj, aż do nas dotrze.',
+    action: 'Wróć',
+  },
+  discard: {
+    action: 'Odrzuć',
+    title: 'Odrzucić tę pozycję?',
+    message: 'Nie została wysłana i zniknie z tego telefonu. Tego nie da się cofnąć.',
+  },
+  resources: {
+    language: 'Zmiana języka',
+    quote: { create: 'Nowa wycena', update: 'Zmiany w wycenie', delete: 'Usunięcie wyceny' },
+    unknown: 'Zapisana zmiana',
+  },
+};

@@ -1,0 +1,42 @@
+export const profile = {
+  title: 'Profil',
+  roles: { customer: 'Klient', sales: 'Handlowiec', staff: 'Koordynator serwisu' },
+  email: 'E-mail',
+  phone: 'Telefon',
+  verification: {
+    title: 'Potwierdź e-mail',
+    message: 'Otwórz link wysłany na {{email}}.',
+    resend: 'Wyślij ponownie',
+    resent: 'Wysłaliśmy nowy link.',
+  },
+  language: {
+    title: 'Język',
+    hint: 'Także dla e-maili, powiadomień i plików PDF.',
+  },
+  appearance: { title: 'Wygląd', system: 'Automatyczny', light: 'Jasny', dark: 'Ciemny' },
+  account: 'Konto',
+  password: {
+    change: 'Zmień hasło',
+    set: 'Ustaw hasło',
+    title: 'Ustaw nowe hasło',
+    subtitle: 'Pozostałe urządzenia zostaną wylogowane.',
+    current: 'Obecne hasło',
+    currentHint: 'Nie pamiętasz? Wyloguj się i zaloguj linkiem z e-maila.',
+    new: 'Nowe hasło',
+    save: 'Zapisz hasło',
+    saved: 'Nowe hasło zostało ustawione.',
+  },
+  signOut: {
+    action: 'Wyloguj się',
+    title: 'Wylogować się?',
+    message: 'Twoje dane zostaną na koncie i znikną z tego telefonu.',
+    waiting_one:
+      '{{count}} pozycja czeka na wysłanie. Zostanie w tym telefonie i wyślemy ją, gdy znów się tu zalogujesz.',
+    waiting_few:
+      '{{count}} pozycje czekają na wysłanie. Zostaną w tym telefonie i wyślemy je, gdy znów się tu zalogujesz.',
+    waiting_many:
+      '{{count}} pozycji czeka na wysłanie. Zostaną w tym telefonie i wyślemy je, gdy znów się tu zalogujesz.',
+    waiting_other:
+      '{{count}} pozycji czeka na wysłanie. Zostaną w tym telefonie i wyślemy je, gdy znów się tu zalogujesz.',
+  },
+};
