@@ -40,6 +40,16 @@ class ErrorCode(StrEnum):
     INVALID_LINK = auto()
     WRONG_PASSWORD = auto()
 
+    UNSUPPORTED_MEDIA_TYPE = auto()
+    VIDEO_TOO_LONG = auto()
+    UNKNOWN_FILE = auto()
+    TOO_MANY_FILES = auto()
+    TOO_MANY_MESSAGES = auto()
+    STALE_STATUS = auto()
+    INVALID_TRANSITION = auto()
+    REOPEN_PERIOD_ENDED = auto()
+    TICKET_CLOSED = auto()
+
 
 class ErrorResponse(BaseModel):
     code: ErrorCode
@@ -97,6 +107,16 @@ class ConflictError(ApiError):
 class GoneError(ApiError):
     status_code = 410
     default_code = ErrorCode.DELETED
+
+
+class PayloadTooLargeError(ApiError):
+    status_code = 413
+    default_code = ErrorCode.PAYLOAD_TOO_LARGE
+
+
+class UnsupportedMediaTypeError(ApiError):
+    status_code = 415
+    default_code = ErrorCode.UNSUPPORTED_MEDIA_TYPE
 
 
 class InvalidInputError(ApiError):

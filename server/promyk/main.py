@@ -14,6 +14,7 @@ from promyk.catalog.staff_router import router as catalog_staff_router
 from promyk.database import open_session_factory
 from promyk.errors import ErrorResponse, add_error_handlers
 from promyk.leads.router import router as leads_router
+from promyk.media.router import router as media_router
 from promyk.quotes.router import router as quotes_router
 from promyk.rate_limits.limiter import open_rate_limiter
 from promyk.request_context import RequestContextMiddleware
@@ -28,6 +29,7 @@ ROUTERS = [
     catalog_staff_router,
     quotes_router,
     leads_router,
+    media_router,
 ]
 
 

@@ -6,6 +6,7 @@ from datetime import timedelta
 from celery import Celery
 
 from promyk.accounts.tasks import delete_expired_credentials
+from promyk.media.tasks import delete_unused_media
 from promyk.notifications.tasks import send_pending_mail
 from promyk.rate_limits.tasks import delete_expired_counters
 from promyk.settings import Settings
@@ -14,6 +15,7 @@ from promyk.task_queue import TaskFunction, create_celery
 TASK_INTERVALS: dict[TaskFunction, timedelta] = {
     send_pending_mail: timedelta(seconds=30),
     delete_expired_credentials: timedelta(hours=1),
+    delete_unused_media: timedelta(hours=1),
     delete_expired_counters: timedelta(hours=1),
 }
 

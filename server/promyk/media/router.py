@@ -1,0 +1,104 @@
+from datetime import timedelta
+from typing import Annotated, Any
+
+from fastapi import APIRouter, Path, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import FileResponse
+from pydantic import ValidationError
+from starlette.datastructures import FormData, UploadFile
+
+from promyk.accounts.dependencies import BearerCredentials, CurrentUser, get_current_auth_session
+from promyk.body_limit import set_body_limit
+from promyk.database import DatabaseSession, SessionFactory
+from promyk.errors import InvalidInputError, NotFoundError
+from promyk.media.models import MediaKind, MediaPurpose
+from promyk.media.policies import get_max_upload_bytes
+from promyk.media.schemas import FILE_KEY_PATTERN, MediaFile, UploadFields
+from promyk.media.service import fetch_readable_file
+from promyk.media.storage import get_file_location
+from promyk.media.uploads import save_upload
+from promyk.rate_limits.limiter import Limiter, RateLimit
+from promyk.settings import AppSettings
+
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
+UPLOAD_LIMIT = RateLimit("upload", max_attempt_count=100, window=timedelta(hours=1))
+
+# Declared here because a File parameter makes FastAPI read the body before it authenticates.
+UPLOAD_BODY_SCHEMA = {
+    "type": "object",
+    "required": ["file", "purpose"],
+    "properties": {
+        "file": {"type": "string", "format": "binary"},
+        "purpose": {"type": "string", "enum": list(MediaPurpose)},
+        "name": {"type": "string", "maxLength": 255},
+        "upload_id": {"type": "string", "format": "uuid"},
+    },
+}
+BINARY_RESPONSES: dict[int | str, dict[str, Any]] = {200: {"content": {"*/*": {}}}}
+
+router = APIRouter(tags=["media"])
+
+FileKeyPath = Annotated[str, Path(pattern=FILE_KEY_PATTERN)]
+
+
+def parse_upload_form(form: FormData) -> tuple[UploadFile, UploadFields]:
+    values = dict(form)
+    file = values.pop("file", None)
+    if not isinstance(file, UploadFile):
+        raise InvalidInputError("The form has no file part", fields={"file": "Field required"})
+
+    try:
+        return file, UploadFields.model_validate({"name": file.filename, **values})
+    except ValidationError as error:
+        raise RequestValidationError(error.errors()) from error
+
+
+@router.post(
+    "/media",
+    status_code=201,
+    openapi_extra={
+        "requestBody": {
+            "required": True,
+            "content": {"multipart/form-data": {"schema": UPLOAD_BODY_SCHEMA}},
+        }
+    },
+)
+async def upload_file(
+    request: Request, credentials: BearerCredentials, settings: AppSettings, limiter: Limiter
+) -> MediaFile:
+    """Store a file to attach to a record. A repeated `upload_id` returns the stored file."""
+    # A request-long session would hold a pooled connection for the whole transfer.
+    session_factory: SessionFactory = request.app.state.session_factory
+    async with session_factory() as session:
+        user = (await get_current_auth_session(credentials, session, settings)).profile
+
+    set_body_limit(request, get_max_upload_bytes(user.role) + MULTIPART_OVERHEAD_BYTES)
+    await limiter.count_attempt(UPLOAD_LIMIT, user.id)
+
+    async with request.form(max_files=1, max_fields=len(UploadFields.model_fields)) as form:
+        file, fields = parse_upload_form(form)
+        media_file = await save_upload(session_factory, settings, user, fields, file.file)
+    return MediaFile.model_validate(media_file)
+
+
+@router.get("/media/{file_key}", response_class=FileResponse, responses=BINARY_RESPONSES)
+async def download_file(
+    file_key: FileKeyPath, session: DatabaseSession, user: CurrentUser, settings: AppSettings
+) -> FileResponse:
+    """Supports the Range header."""
+    media_file = await fetch_readable_file(session, user, file_key)
+    location = get_file_location(settings, media_file.file_key)
+    return FileResponse(location.content_path, media_type=media_file.mime, filename=media_file.name)
+
+
+@router.get("/media/{file_key}/thumbnail", response_class=FileResponse, responses=BINARY_RESPONSES)
+async def download_thumbnail(
+    file_key: FileKeyPath, session: DatabaseSession, user: CurrentUser, settings: AppSettings
+) -> FileResponse:
+    """A WebP image of at most 640 pixels a side."""
+    media_file = await fetch_readable_file(session, user, file_key)
+    if media_file.kind is MediaKind.PDF:
+        raise NotFoundError("A PDF has no thumbnail")
+
+    location = get_file_location(settings, media_file.file_key)
+    return FileResponse(location.thumbnail_path, media_type="image/webp")
