@@ -9,6 +9,7 @@ from promyk import health
 from promyk.accounts import link_page
 from promyk.accounts.router import router as accounts_router
 from promyk.body_limit import BodyLimitMiddleware
+from promyk.catalog.price_list.router import router as price_list_router
 from promyk.catalog.router import router as catalog_router
 from promyk.catalog.staff_router import router as catalog_staff_router
 from promyk.database import open_session_factory
@@ -27,6 +28,7 @@ ROUTERS = [
     accounts_router,
     catalog_router,
     catalog_staff_router,
+    price_list_router,
     quotes_router,
     leads_router,
     media_router,
