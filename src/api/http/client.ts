@@ -85,7 +85,12 @@ export function createApiClient(apiUrl: string, tokens?: AccessTokenSource): Api
 export async function readData<Data>(
   request: Promise<{ data?: Data; response: Response }>,
 ): Promise<Data> {
-  const { data, response } = await request;
+  const { data, response } = await request.catch((cause: unknown) => {
+    // A gateway's maintenance page can come with status 200.
+    throw cause instanceof SyntaxError
+      ? new ApiError('server', 'Response body is not JSON', { cause })
+      : cause;
+  });
 
   if (data === undefined) {
     throw new ApiError('server', `HTTP ${response.status} response has no body`);
