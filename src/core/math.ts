@@ -23,6 +23,22 @@ export function findMinBy<Item>(
   return minItem;
 }
 
+export function groupBy<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key) ?? [];
+    group.push(item);
+    groups.set(key, group);
+  }
+
+  return groups;
+}
+
 /** Scales `weights` so that they add up to `total`. */
 export function distributeByWeight(total: number, weights: readonly number[]): number[] {
   const weightSum = sumBy(weights, (weight) => weight);

@@ -6,7 +6,7 @@ import type {
   ProductCategory,
   ProductOf,
 } from '@/core/catalog/types';
-import { findMinBy } from '@/core/math';
+import { findMinBy, groupBy } from '@/core/math';
 
 /** The specs that the calculators divide by or compare with, per category. */
 const REQUIRED_SPECS: { [Category in ProductCategory]: (keyof ProductOf<Category>['specs'])[] } = {
@@ -41,10 +41,10 @@ function isPositiveNumber(value: unknown): boolean {
   return typeof value === 'number' && value > 0;
 }
 
-// A cached catalog may predate the current schema, so the static type is not proof.
+// The catalog may be older or newer than this app's schema, so the static type is not proof.
 function isQuotable(product: Product): boolean {
   const specs: Record<string, unknown> = product.specs;
-  const requiredSpecs: readonly string[] = REQUIRED_SPECS[product.category];
+  const requiredSpecs: readonly string[] = REQUIRED_SPECS[product.category] ?? [];
 
   return (
     product.active &&
@@ -54,15 +54,24 @@ function isQuotable(product: Product): boolean {
   );
 }
 
+// A catalog is immutable and one quote looks up products dozens of times, so it is indexed once.
+const indexByCatalog = new WeakMap<Catalog, Map<string, Product[]>>();
+
+function getCategoryIndex(catalog: Catalog): Map<string, Product[]> {
+  const index =
+    indexByCatalog.get(catalog) ??
+    groupBy(catalog.products.filter(isQuotable), (product) => product.category);
+  indexByCatalog.set(catalog, index);
+
+  return index;
+}
+
 /** Lists the active products of `category` that have a price and every spec that a quote needs. */
 export function listProducts<Category extends ProductCategory>(
   catalog: Catalog,
   category: Category,
 ): ProductOf<Category>[] {
-  return catalog.products.filter(
-    (product): product is ProductOf<Category> =>
-      product.category === category && isQuotable(product),
-  );
+  return [...(getCategoryIndex(catalog).get(category) ?? [])] as ProductOf<Category>[];
 }
 
 export function findLabor(catalog: Catalog, task: LaborTask): LaborProduct | undefined {
@@ -83,15 +92,7 @@ export function findSmallest<Item extends Product>(products: readonly Item[]): I
 }
 
 export function groupByBrand<Item extends Product>(products: readonly Item[]): Map<string, Item[]> {
-  const productsByBrand = new Map<string, Item[]>();
-
-  for (const product of products) {
-    const brandProducts = productsByBrand.get(product.brand) ?? [];
-    brandProducts.push(product);
-    productsByBrand.set(product.brand, brandProducts);
-  }
-
-  return productsByBrand;
+  return groupBy(products, (product) => product.brand);
 }
 
 export interface UnitSelection<Item> {

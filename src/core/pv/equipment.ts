@@ -1,4 +1,4 @@
-import { compareByPower, findLabor, listProducts } from '@/core/catalog/products';
+import { compareByPower, findLabor, groupByBrand, listProducts } from '@/core/catalog/products';
 import type {
   BatteryProduct,
   Catalog,
@@ -15,12 +15,13 @@ import {
   MAX_INSTALLED_POWER_W,
 } from '@/core/pv/sizing';
 import type { PvInputs } from '@/core/quotes/types';
-import { toWatts } from '@/core/units';
+import { toWatts, WATTS_PER_KW } from '@/core/units';
 
 /** The catalog's PV products. Inverters and batteries are in ascending order of size. */
 export interface PvProducts {
   panels: PanelProduct[];
   inverters: InverterProduct[];
+  hybridInvertersByBrand: Map<string, InverterProduct[]>;
   batteries: BatteryProduct[];
   installation: LaborProduct | undefined;
   panelMounting: LaborProduct | undefined;
@@ -46,9 +47,12 @@ export interface StorageSystem extends PvSystem {
 }
 
 export function listPvProducts(catalog: Catalog): PvProducts {
+  const inverters = listProducts(catalog, 'inverter').sort(compareByPower);
+
   return {
     panels: listProducts(catalog, 'panel'),
-    inverters: listProducts(catalog, 'inverter').sort(compareByPower),
+    inverters,
+    hybridInvertersByBrand: groupByBrand(inverters.filter(({ specs }) => specs.is_hybrid)),
     batteries: listProducts(catalog, 'battery').sort(
       (first, second) =>
         first.specs.capacity_kwh - second.specs.capacity_kwh || first.price_pln - second.price_pln,
@@ -87,45 +91,61 @@ export function listPanelLayouts(
   });
 }
 
-function listSufficientInverters(layout: PanelLayout, products: PvProducts): InverterProduct[] {
-  const minPowerW = calculateMinInverterPowerW(layout.installedPowerW);
+function findSufficientInverter(
+  layout: PanelLayout,
+  inverters: readonly InverterProduct[],
+): InverterProduct | undefined {
+  const minPowerKw = calculateMinInverterPowerW(layout.installedPowerW) / WATTS_PER_KW;
 
-  return products.inverters.filter((inverter) => toWatts(inverter.power_kw) >= minPowerW);
+  return inverters.find((inverter) => inverter.power_kw >= minPowerKw);
 }
 
 export function findSystemWithoutStorage(
   layout: PanelLayout,
   products: PvProducts,
 ): PvSystem | undefined {
-  const [inverter] = listSufficientInverters(layout, products);
+  const inverter = findSufficientInverter(layout, products.inverters);
 
   return inverter && { layout, inverter, battery: null };
 }
 
-/** Pairs each battery with the smallest sufficient hybrid inverter of its own brand, if any. */
-export function listStorageSystems(layout: PanelLayout, products: PvProducts): StorageSystem[] {
-  const hybridByBrand = new Map<string, InverterProduct>();
-  for (const inverter of listSufficientInverters(layout, products)) {
-    if (inverter.specs.is_hybrid && !hybridByBrand.has(inverter.brand)) {
-      hybridByBrand.set(inverter.brand, inverter);
+/** Returns the system with the first of `batteries` whose brand has a sufficient hybrid inverter. */
+export function findStorageSystem(
+  layout: PanelLayout,
+  batteries: readonly BatteryProduct[],
+  products: PvProducts,
+): StorageSystem | undefined {
+  for (const battery of batteries) {
+    const inverter = findSufficientInverter(
+      layout,
+      products.hybridInvertersByBrand.get(battery.brand) ?? [],
+    );
+    if (inverter) {
+      return { layout, inverter, battery };
     }
   }
 
-  return products.batteries.flatMap((battery) => {
-    const inverter = hybridByBrand.get(battery.brand);
-    return inverter ? { layout, inverter, battery } : [];
-  });
+  return undefined;
 }
 
-/** Returns the smallest battery that meets `suggestedKwh`, else the largest. */
-export function findSuggestedSystem(
-  systems: readonly StorageSystem[],
-  suggestedKwh: number,
-): StorageSystem | undefined {
-  const largestKwh = Math.max(...systems.map(({ battery }) => battery.specs.capacity_kwh));
-  const targetKwh = Math.min(suggestedKwh, largestKwh);
+/** Lists a system for every battery that fits `layout`, by ascending capacity. */
+export function listStorageSystems(layout: PanelLayout, products: PvProducts): StorageSystem[] {
+  return products.batteries.flatMap(
+    (battery) => findStorageSystem(layout, [battery], products) ?? [],
+  );
+}
 
-  return systems.find(({ battery }) => battery.specs.capacity_kwh >= targetKwh);
+/** Ranks the batteries that meet `suggestedKwh`, smallest first, before the rest, largest first. */
+export function rankBatteries({ batteries }: PvProducts, suggestedKwh: number): BatteryProduct[] {
+  const sufficientBatteries = batteries.filter(({ specs }) => specs.capacity_kwh >= suggestedKwh);
+  const smallerBatteries = batteries
+    .filter(({ specs }) => specs.capacity_kwh < suggestedKwh)
+    .sort(
+      (first, second) =>
+        second.specs.capacity_kwh - first.specs.capacity_kwh || first.price_pln - second.price_pln,
+    );
+
+  return [...sufficientBatteries, ...smallerBatteries];
 }
 
 export function priceSystem(

@@ -1,13 +1,17 @@
 import { resolveEnergyPrices } from '@/core/catalog/energy-prices';
 import { toPln } from '@/core/money';
-import { sumLinesGrosze } from '@/core/pricing/lines';
 import { priceBattery, type BatteryOffer } from '@/core/pv/battery-grant';
 import {
   calculateSelfSufficiencyPercent,
   listTypicalDays,
   sumEnergyBalance,
 } from '@/core/pv/energy-balance';
-import { findSuggestedSystem, listStorageSystems, type PanelLayout } from '@/core/pv/equipment';
+import {
+  findStorageSystem,
+  listStorageSystems,
+  rankBatteries,
+  type PanelLayout,
+} from '@/core/pv/equipment';
 import { calculateNetBilling } from '@/core/pv/net-billing';
 import { selectPvSystem } from '@/core/pv/selection';
 import type { PvInputs, QuoteContext } from '@/core/quotes/types';
@@ -27,9 +31,9 @@ export interface BatteryOption extends BatteryOffer {
 
 /** Lists the panels by ascending system price. The first is preselected. */
 export function listPanelOptions(inputs: PvInputs, context: QuoteContext): PanelOption[] {
-  return selectPvSystem(inputs, context).candidates.map(({ layout, lines }) => ({
+  return selectPvSystem(inputs, context).candidates.map(({ layout, priceGrosze }) => ({
     ...layout,
-    systemPricePln: toPln(sumLinesGrosze(lines)),
+    systemPricePln: toPln(priceGrosze),
   }));
 }
 
@@ -42,7 +46,8 @@ export function listBatteryOptions(inputs: PvInputs, context: QuoteContext): Bat
 
   const prices = resolveEnergyPrices(context);
   const storageSystems = listStorageSystems(system.layout, products);
-  const suggestedSystem = findSuggestedSystem(storageSystems, suggestedBatteryKwh);
+  const rankedBatteries = rankBatteries(products, suggestedBatteryKwh);
+  const suggestedBattery = findStorageSystem(system.layout, rankedBatteries, products)?.battery;
   const days = listTypicalDays({
     annualProductionKwh: system.layout.annualProductionKwh,
     annualConsumptionKwh: inputs.annual_consumption_kwh,
@@ -58,7 +63,7 @@ export function listBatteryOptions(inputs: PvInputs, context: QuoteContext): Bat
     const balance = sumEnergyBalance(days, storageSystem.battery.specs.capacity_kwh);
     return {
       ...offer,
-      isSuggested: storageSystem === suggestedSystem,
+      isSuggested: storageSystem.battery === suggestedBattery,
       selfSufficiencyPercent: calculateSelfSufficiencyPercent(
         balance.selfConsumedKwh,
         demand.annualConsumptionKwh,

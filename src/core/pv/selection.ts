@@ -1,12 +1,12 @@
 import { sumLinesGrosze, type PricedLine } from '@/core/pricing/lines';
 import { estimatePvDemand, type PvDemand } from '@/core/pv/demand';
 import {
-  findSuggestedSystem,
+  findStorageSystem,
   findSystemWithoutStorage,
   listPanelLayouts,
   listPvProducts,
-  listStorageSystems,
   priceSystem,
+  rankBatteries,
   type PanelLayout,
   type PvProducts,
   type PvSystem,
@@ -16,6 +16,7 @@ import type { IndividualDesignReason, PvInputs, QuoteContext } from '@/core/quot
 
 export interface PricedSystem extends PvSystem {
   lines: PricedLine[];
+  priceGrosze: number;
 }
 
 export interface PvSelection {
@@ -23,26 +24,12 @@ export interface PvSelection {
   products: PvProducts;
   suggestedBatteryKwh: number;
   layouts: PanelLayout[];
-  /** One buildable system per panel model, the cheapest first. */
+  /** One system per layout for which the catalog has an inverter and, if needed, a battery. */
+  designs: PvSystem[];
+  /** The designs that could be priced, the cheapest first. */
   candidates: PricedSystem[];
   /** The candidate with the panel of `inputs.panel_id`, else the cheapest. */
   system: PricedSystem | undefined;
-}
-
-function completeSystem(
-  layout: PanelLayout,
-  inputs: PvInputs,
-  { products, suggestedBatteryKwh }: Pick<PvSelection, 'products' | 'suggestedBatteryKwh'>,
-): PvSystem | undefined {
-  if (!inputs.has_storage) {
-    return findSystemWithoutStorage(layout, products);
-  }
-
-  const systems = listStorageSystems(layout, products);
-  return (
-    systems.find(({ battery }) => battery.id === inputs.battery_id) ??
-    findSuggestedSystem(systems, suggestedBatteryKwh)
-  );
 }
 
 export function selectPvSystem(inputs: PvInputs, context: QuoteContext): PvSelection {
@@ -51,17 +38,27 @@ export function selectPvSystem(inputs: PvInputs, context: QuoteContext): PvSelec
   const suggestedBatteryKwh = suggestBatteryKwh(demand.requiredPowerW ?? 0);
   const layouts = listPanelLayouts(inputs, demand.annualConsumptionKwh, products);
 
-  const candidates = layouts
-    .flatMap((layout) => {
-      const system = completeSystem(layout, inputs, { products, suggestedBatteryKwh });
-      const lines = system && priceSystem(system, products);
-      return system && lines ? { ...system, lines } : [];
+  const batteries = [
+    ...products.batteries.filter((battery) => battery.id === inputs.battery_id),
+    ...rankBatteries(products, suggestedBatteryKwh),
+  ];
+  const designs = layouts.flatMap((layout) => {
+    const design = inputs.has_storage
+      ? findStorageSystem(layout, batteries, products)
+      : findSystemWithoutStorage(layout, products);
+    return design ?? [];
+  });
+
+  const candidates = designs
+    .flatMap((design) => {
+      const lines = priceSystem(design, products);
+      return lines ? { ...design, lines, priceGrosze: sumLinesGrosze(lines) } : [];
     })
-    .sort((first, second) => sumLinesGrosze(first.lines) - sumLinesGrosze(second.lines));
+    .sort((first, second) => first.priceGrosze - second.priceGrosze);
   const system =
     candidates.find(({ layout }) => layout.product.id === inputs.panel_id) ?? candidates[0];
 
-  return { demand, products, suggestedBatteryKwh, layouts, candidates, system };
+  return { demand, products, suggestedBatteryKwh, layouts, designs, candidates, system };
 }
 
 /** Names the reason why `selection` holds no system. */
@@ -69,7 +66,7 @@ export function explainMissingSystem(
   inputs: PvInputs,
   selection: PvSelection,
 ): IndividualDesignReason {
-  const { demand, products, layouts } = selection;
+  const { demand, products, layouts, designs } = selection;
   if (demand.requiredPowerW === null) {
     return 'north_roof';
   }
@@ -83,8 +80,5 @@ export function explainMissingSystem(
     layouts.length > 0 &&
     products.inverters.length > 0 &&
     (!inputs.has_storage || products.batteries.length > 0);
-  const hasSufficientInverter = layouts.some((layout) => completeSystem(layout, inputs, selection));
-  return hasEveryCategory && !hasSufficientInverter
-    ? 'power_exceeds_catalog'
-    : 'catalog_incomplete';
+  return hasEveryCategory && designs.length === 0 ? 'power_exceeds_catalog' : 'catalog_incomplete';
 }

@@ -82,6 +82,15 @@ describe('an incomplete catalog is never priced', () => {
   );
 });
 
+test('ignores a product category that this version does not know', () => {
+  const context = buildContextWithProducts((product) => [
+    product,
+    { ...product, category: 'wallbox' as string } as Product,
+  ]);
+
+  expect(calculateQuote(REQUESTS.heatPump, context).individual_design_reason).toBeNull();
+});
+
 describe('recalculateQuote', () => {
   const context = buildContext();
   const unit = getStarterProduct('heat_pump', 'HM161HF');
