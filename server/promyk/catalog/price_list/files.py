@@ -33,18 +33,27 @@ def _read_csv(content: bytes) -> Table | None:
     if decoded is None:
         raise PriceListError(PriceListIssueCode.UNREADABLE_FILE)
 
+    syntax_error = None
     for delimiter in _DELIMITERS:
-        lines = csv.reader(
-            io.StringIO(str(decoded), newline=""), delimiter=delimiter, skipinitialspace=True
-        )
         try:
-            # Between commas, an unquoted decimal comma shifts the row by one cell, maybe a blank.
-            table = read_table(lines, allows_blank_extra_cells=delimiter != ",")
+            if table := _read_delimited_text(str(decoded), delimiter):
+                return table
         except csv.Error as error:
-            raise PriceListError(PriceListIssueCode.UNREADABLE_FILE) from error
-        if table is not None:
-            return table
+            # Quoted cells are also a syntax error under the wrong delimiter.
+            syntax_error = error
+
+    if syntax_error is not None:
+        raise PriceListError(PriceListIssueCode.MALFORMED_CSV) from syntax_error
     return None
+
+
+def _read_delimited_text(text: str, delimiter: str) -> Table | None:
+    # Without strict, an unclosed quote would silently swallow the rows after it.
+    lines = csv.reader(
+        io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
+    )
+    # Between commas, an unquoted decimal comma shifts the row by one cell, maybe a blank one.
+    return read_table(lines, allows_blank_extra_cells=delimiter != ",")
 
 
 def _read_xlsx(content: bytes) -> Table | None:

@@ -75,7 +75,9 @@ def plan_import(content: bytes, catalog_products: Sequence[Product]) -> ImportPl
             values = _parse_row(row)
             key = build_product_key(*(str(values[column]) for column in KEY_COLUMNS))
             if key in seen_keys:
-                raise PriceListError(PriceListIssueCode.DUPLICATE_PRODUCT, value=values["model"])
+                raise PriceListError(
+                    PriceListIssueCode.DUPLICATE_PRODUCT, value=_get_product_name(values)
+                )
             seen_keys.add(key)
 
             current_product = products_by_key.get(key)
@@ -103,6 +105,10 @@ def _parse_row(row: Row) -> dict[str, object]:
     return {column: parse_cell(column, cell) for column, cell in row.cells_by_column.items()}
 
 
+def _get_product_name(values: Mapping[str, object]) -> str:
+    return f"{values['brand']} {values['model']}"
+
+
 def _build_product(values: Mapping[str, object], current_product: Product | None) -> Product:
     """Apply the row to the matching product, or build a new product from it."""
     specs = {column: value for column, value in values.items() if column in SPEC_FIELDS}
@@ -118,7 +124,7 @@ def _build_product(values: Mapping[str, object], current_product: Product | None
         if "component" in specs:
             specs.setdefault("loop_count", None)
     else:
-        raise PriceListError(PriceListIssueCode.UNKNOWN_PRODUCT, value=values["model"])
+        raise PriceListError(PriceListIssueCode.UNKNOWN_PRODUCT, value=_get_product_name(values))
 
     try:
         return PRODUCT_ADAPTER.validate_python(fields | {"specs": specs})

@@ -16,6 +16,7 @@ class PriceListFormat(StrEnum):
 class PriceListIssueCode(StrEnum):
     # The whole file
     UNREADABLE_FILE = "unreadable_file"
+    MALFORMED_CSV = "malformed_csv"
     WORKBOOK_TOO_LARGE = "workbook_too_large"
     TOO_MANY_ROWS = "too_many_rows"
     NO_ROWS = "no_rows"

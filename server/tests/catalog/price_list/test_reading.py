@@ -27,6 +27,7 @@ def test_reads_the_encodings_that_excel_writes(encoding):
     "lines",
     [
         ["category,brand,model,price_pln", 'battery,Żubr,Magazyn 10,"34900,50"'],
+        ['"category","brand","model","price_pln"', '"battery","Żubr","Magazyn 10","34900,50"'],
         [HEADER.replace(";", "\t"), ROW.replace(";", "\t")],
         ["Cennik; styczeń 2027", "", HEADER, ";;;", ROW, "", ""],
         [" CATEGORY ;Brand;Model;Price (PLN)", ROW],
@@ -34,7 +35,16 @@ def test_reads_the_encodings_that_excel_writes(encoding):
         ["price_pln;model;brand;category", "34900,50;Magazyn 10;Żubr;battery"],
         [HEADER, f"{ROW};;", HEADER],
     ],
-    ids=["commas", "tabs", "title", "header-case", "polish", "column-order", "repeated-header"],
+    ids=[
+        "commas",
+        "quoted",
+        "tabs",
+        "title",
+        "header-case",
+        "polish",
+        "column-order",
+        "repeated-header",
+    ],
 )
 def test_reads_the_layouts_that_people_save(lines):
     assert read_prices(build_csv(*lines)) == [34_900.5]
@@ -88,6 +98,7 @@ def test_an_unquoted_decimal_comma_between_commas_is_not_misread():
         ([HEADER], ("no_rows", None, None)),
         (["kategoria;marka;model;cena netto", ROW], ("missing_column", None, "price_pln")),
         ([f"{HEADER};cena", ROW], ("duplicate_column", None, "price_pln")),
+        ([f"{HEADER};note", f'{ROW};"unclosed', ROW], ("malformed_csv", None, None)),
         ([HEADER, *[ROW] * 10_001], ("too_many_rows", None, None)),
     ],
 )
