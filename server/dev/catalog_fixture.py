@@ -13,7 +13,7 @@ from promyk.database import open_transaction
 from promyk.migration import upgrade_database
 from promyk.settings import DatabaseSettings
 
-FIXTURE_PATH = Path(__file__).parents[2] / "dev" / "fixtures" / "starter-catalog.json"
+FIXTURE_PATH = Path(__file__).parents[2] / "src" / "core" / "testing" / "starter-catalog.json"
 
 
 async def serialize_starter_catalog(settings: DatabaseSettings) -> str:

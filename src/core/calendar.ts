@@ -1,6 +1,5 @@
 export const DAYS_BY_MONTH: readonly number[] = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 export const MONTHS_PER_YEAR = 12;
-export const DAYS_PER_YEAR = 365;
 export const HOURS_PER_DAY = 24;
 
 // Hermes on iOS lacks formatToParts, so the fixed MM/DD/YYYY order of en-US is split instead.

@@ -4,7 +4,7 @@ import type { Catalog, TankProduct } from '@/core/catalog/types';
 const VOLUME_L_PER_USER = 50;
 const MIN_VOLUME_L = 150;
 
-export function calculateTankVolumeL(hotWaterUserCount: number): number {
+function calculateTankVolumeL(hotWaterUserCount: number): number {
   return hotWaterUserCount > 0 ? Math.max(MIN_VOLUME_L, hotWaterUserCount * VOLUME_L_PER_USER) : 0;
 }
 

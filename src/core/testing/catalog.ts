@@ -7,9 +7,9 @@ import type {
   SubsidyProgram,
 } from '@/core/catalog/types';
 import type { QuoteContext } from '@/core/quotes/types';
+import starterCatalogJson from '@/core/testing/starter-catalog.json';
 
-import starterCatalogJson from '../../../dev/fixtures/starter-catalog.json';
-
+/** Generated from the server's starter catalog by `python -m dev.catalog_fixture`. */
 export const STARTER_CATALOG = starterCatalogJson as Catalog;
 
 /** A day on which the starter catalog's heat pump and battery programmes are both open. */
