@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -20,8 +20,7 @@ class QuoteRow(Base):
         Index(None, "owner_id", "created_at", "id"),
         Index(None, "sales_id", "created_at", "id"),
         Index(None, "lead_id", "created_at", "id"),
-        # Answers the sales summary without reading the table.
-        Index(None, "sales_id", "status", "accepted_at", postgresql_include=["gross_pln"]),
+        Index(None, "sales_id", "accepted_at"),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -30,6 +29,7 @@ class QuoteRow(Base):
     sales_id: Mapped[UUID | None] = mapped_column(ForeignKey("profiles.id", ondelete="SET NULL"))
     lead_id: Mapped[UUID | None] = mapped_column(ForeignKey("leads.id", ondelete="SET NULL"))
     status: Mapped[QuoteStatus] = mapped_column(default=QuoteStatus.DRAFT)
+    # Null unless the status is accepted.
     accepted_at: Mapped[datetime | None]
     contact_requested_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]
@@ -58,3 +58,16 @@ class QuoteSubsidy(Base):
     # No foreign key: a quote made offline must save even if its programme no longer exists.
     program_id: Mapped[UUID] = mapped_column(primary_key=True)
     amount_pln: Mapped[Decimal]
+
+
+class SalesTotals(Base):
+    """Maintained by triggers on quotes, which also see the rows that a cascade changes."""
+
+    __tablename__ = "sales_totals"
+
+    sales_id: Mapped[UUID] = mapped_column(
+        ForeignKey("profiles.id", ondelete="CASCADE"), primary_key=True
+    )
+    draft_count: Mapped[int]
+    sent_count: Mapped[int]
+    sent_gross_pln: Mapped[Decimal] = mapped_column(Numeric())

@@ -12,10 +12,14 @@ from promyk.leads.access import check_lead_access
 from promyk.leads.models import LeadRow
 from promyk.pagination import Page, PageRequest, fetch_page
 from promyk.quotes.access import check_quote_access, match_readable_quotes
-from promyk.quotes.models import QuoteRow
-from promyk.quotes.schemas.quote import Quote, QuoteStatus, QuoteSummary, SalesSummary
+from promyk.quotes.models import QuoteRow, SalesTotals
+from promyk.quotes.schemas.quote import Quote, QuoteSummary, SalesSummary
 from promyk.quotes.snapshots import read_snapshot_fields
 from promyk.tombstones.service import raise_missing_row
+
+_EMPTY_SUMMARY = SalesSummary(
+    sent_gross_pln=0, sent_count=0, draft_count=0, accepted_this_month_count=0
+)
 
 _BASE_COLUMNS = (
     QuoteRow.id,
@@ -99,18 +103,15 @@ async def build_quote_response(session: AsyncSession, user: Profile, quote: Quot
 
 async def fetch_sales_summary(session: AsyncSession, salesperson: Profile) -> SalesSummary:
     month_start = datetime.combine(get_business_date().replace(day=1), time(), BUSINESS_TIME_ZONE)
-    count = select(func.count()).where(QuoteRow.sales_id == salesperson.id)
-
-    # Separate subqueries each read one index range and skip lost and earlier accepted quotes.
-    drafts = count.where(QuoteRow.status == QuoteStatus.DRAFT)
-    accepted = count.where(
-        QuoteRow.status == QuoteStatus.ACCEPTED, QuoteRow.accepted_at >= month_start
+    accepted_count = select(func.count()).where(
+        QuoteRow.sales_id == salesperson.id, QuoteRow.accepted_at >= month_start
     )
     statement = select(
-        func.coalesce(func.sum(QuoteRow.gross_pln), 0).label("sent_gross_pln"),
-        func.count().label("sent_count"),
-        drafts.correlate(None).scalar_subquery().label("draft_count"),
-        accepted.correlate(None).scalar_subquery().label("accepted_this_month_count"),
-    ).where(QuoteRow.sales_id == salesperson.id, QuoteRow.status == QuoteStatus.SENT)
+        SalesTotals.sent_gross_pln,
+        SalesTotals.sent_count,
+        SalesTotals.draft_count,
+        accepted_count.scalar_subquery().label("accepted_this_month_count"),
+    ).where(SalesTotals.sales_id == salesperson.id)
 
-    return SalesSummary.model_validate((await session.execute(statement)).one())
+    totals = (await session.execute(statement)).one_or_none()
+    return _EMPTY_SUMMARY if totals is None else SalesSummary.model_validate(totals)

@@ -160,3 +160,11 @@ async def test_deleting_a_customer_removes_their_request_and_quote(
 
     assert await list_leads(staff_client) == []
     assert await list_quote_ids(staff_client) == []
+
+
+async def test_deleting_a_customer_updates_the_assignees_summary(
+    session_factory, customer, salesperson_client, assigned_quote
+):
+    await delete_profile(session_factory, customer)
+
+    assert (await salesperson_client.get("/sales/summary")).json()["draft_count"] == 0
