@@ -16,6 +16,7 @@ from promyk.accounts.models import Language, Role
 from promyk.accounts.schemas import AccountDetails
 from promyk.accounts.service import create_verified_profile
 from promyk.catalog import service as catalog_service
+from promyk.content import service as content_service
 from promyk.database import open_transaction
 from promyk.errors import ApiError
 from promyk.logs import configure_logging
@@ -117,3 +118,15 @@ def seed_catalog() -> None:
             return await catalog_service.seed_catalog(session)
 
     typer.echo(f"Added {asyncio.run(add_missing_entries())} catalog entries.")
+
+
+@app.command()
+@report_errors()
+def seed_content() -> None:
+    """Publish the starter articles that are missing. Keeps edits and deletions."""
+
+    async def add_missing_articles() -> int:
+        async with open_transaction(DatabaseSettings()) as session:
+            return await content_service.seed_content(session)
+
+    typer.echo(f"Added {asyncio.run(add_missing_articles())} articles.")

@@ -50,6 +50,14 @@ class ErrorCode(StrEnum):
     REOPEN_PERIOD_ENDED = auto()
     TICKET_CLOSED = auto()
 
+    DUPLICATE_REFERRAL = auto()
+    OWN_PHONE_NUMBER = auto()
+    INVALID_REFERRAL_CODE = auto()
+    INSUFFICIENT_POINTS = auto()
+    OUT_OF_STOCK = auto()
+    COST_CHANGED = auto()
+    ALREADY_SETTLED = auto()
+
 
 class ErrorResponse(BaseModel):
     code: ErrorCode

@@ -12,13 +12,16 @@ from promyk.body_limit import BodyLimitMiddleware
 from promyk.catalog.price_list.router import router as price_list_router
 from promyk.catalog.router import router as catalog_router
 from promyk.catalog.staff_router import router as catalog_staff_router
+from promyk.content.router import router as content_router
 from promyk.database import open_session_factory
 from promyk.errors import ErrorResponse, add_error_handlers
 from promyk.leads.router import router as leads_router
 from promyk.media.router import router as media_router
 from promyk.quotes.router import router as quotes_router
 from promyk.rate_limits.limiter import open_rate_limiter
+from promyk.referrals.router import router as referrals_router
 from promyk.request_context import RequestContextMiddleware
+from promyk.rewards.router import router as rewards_router
 from promyk.settings import Settings
 from promyk.task_queue import DISPATCHER_INFO_KEY, open_task_dispatcher
 
@@ -32,6 +35,9 @@ ROUTERS = [
     quotes_router,
     leads_router,
     media_router,
+    referrals_router,
+    rewards_router,
+    content_router,
 ]
 
 

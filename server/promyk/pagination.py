@@ -9,7 +9,7 @@ from typing import Annotated, Any, Generic, TypeVar
 from fastapi import Depends, Query
 from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import Select, literal, tuple_
+from sqlalchemy import Label, Select, literal, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
@@ -27,7 +27,7 @@ CURSOR_VALUE_TYPES: dict[type, Any] = {
 }
 
 ItemT = TypeVar("ItemT", bound=Schema)
-SortKeys = Sequence[QueryableAttribute[Any]]
+SortKeys = Sequence[QueryableAttribute[Any] | Label[Any]]
 
 
 class Page(Schema, Generic[ItemT]):
@@ -52,7 +52,7 @@ Pagination = Annotated[PageRequest, Depends(get_page_request)]
 
 
 def encode_cursor(row: object, sort_keys: SortKeys) -> str:
-    return urlsafe_b64encode(to_json([getattr(row, key.key) for key in sort_keys])).decode()
+    return urlsafe_b64encode(to_json([getattr(row, key.name) for key in sort_keys])).decode()
 
 
 def parse_cursor_value(value: object, python_type: type) -> object:

@@ -4,7 +4,9 @@ from sqlalchemy import exists, select
 
 from dev.demo.accounts import load_accounts
 from dev.demo.catalog import load_catalog
+from dev.demo.content import load_content
 from dev.demo.leads import load_leads
+from dev.demo.rewards import load_rewards
 from promyk.accounts.models import Profile, Role
 from promyk.database import open_transaction
 from promyk.settings import Settings
@@ -18,3 +20,5 @@ async def load_demo_data_once(settings: Settings) -> None:
         profiles = await load_accounts(session)
         await load_catalog(session)
         load_leads(session, profiles[Role.SALES])
+        await load_rewards(session, settings, profiles[Role.STAFF], profiles[Role.CUSTOMER])
+        await load_content(session, settings, profiles[Role.STAFF])

@@ -26,6 +26,10 @@ class AccountDetails(PersonalDetails):
 class Registration(AccountDetails):
     role: Literal[Role.CUSTOMER, Role.SALES]
     invite_code: TypedCode | None = Field(default=None, description="Required for role sales.")
+    referral_code: TypedCode | None = Field(default=None, description="Ignored for role sales.")
+    referral_consent: bool | None = Field(
+        default=None, description="The referrer may see full_name. Required with referral_code."
+    )
 
 
 class Credentials(Schema):

@@ -22,6 +22,7 @@ from promyk.accounts.sessions import revoke_sessions, start_session
 from promyk.clock import get_now
 from promyk.database import is_unique_violation
 from promyk.errors import ConflictError, ErrorCode, InvalidInputError, UnauthenticatedError
+from promyk.referrals.service import create_referral_from_code
 from promyk.settings import Settings
 
 
@@ -69,6 +70,14 @@ async def register_profile(
         await consume_invite(session, registration.invite_code or "")
 
     profile = await create_profile(session, registration, registration.role, password_hash)
+    if registration.role is Role.CUSTOMER and registration.referral_code:
+        await create_referral_from_code(
+            session,
+            profile,
+            registration.referral_code,
+            has_consent=bool(registration.referral_consent),
+        )
+
     queue_link_mail(session, settings, profile, LinkPurpose.VERIFY_EMAIL)
     return profile
 

@@ -31,5 +31,12 @@ export const errors = {
     invalid_transition: 'The request cannot move to this status.',
     reopen_period_ended: 'More than 14\u00A0days have passed. Please report the problem again.',
     ticket_closed: 'This request is closed.',
+    duplicate_referral: 'This number has already been referred to us.',
+    own_phone_number: 'This is your own number. Enter your friend’s.',
+    invalid_referral_code: 'We do not know this code. Check it, or leave the field empty.',
+    insufficient_points: 'You do not have enough points for this reward.',
+    out_of_stock: 'This reward has just run out. You keep your points.',
+    cost_changed: 'The cost has changed. Check it and confirm again.',
+    already_settled: 'This has already been settled and cannot be changed.',
   },
 };

@@ -33,5 +33,12 @@ export const errors = {
     invalid_transition: 'Zgłoszenie nie może przejść do tego statusu.',
     reopen_period_ended: 'Minęło ponad 14\u00A0dni. Zgłoś problem ponownie.',
     ticket_closed: 'To zgłoszenie jest zamknięte.',
+    duplicate_referral: 'Ten numer został już nam polecony.',
+    own_phone_number: 'To Twój własny numer. Wpisz numer polecanej osoby.',
+    invalid_referral_code: 'Nie znamy tego kodu. Sprawdź go albo zostaw pole puste.',
+    insufficient_points: 'Masz za mało punktów na tę nagrodę.',
+    out_of_stock: 'Ta nagroda właśnie się skończyła. Punkty zostają u Ciebie.',
+    cost_changed: 'Cena się zmieniła. Sprawdź ją i potwierdź ponownie.',
+    already_settled: 'Ta sprawa jest już zakończona i nie można jej zmienić.',
   },
 };

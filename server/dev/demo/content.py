@@ -1,0 +1,75 @@
+from uuid import uuid4
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.demo.uploads import upload_demo_file
+from promyk.accounts.models import Language, Profile
+from promyk.catalog.schemas.enums import QuoteType
+from promyk.content.models import ContentCover, ContentKind
+from promyk.content.schemas import ContentCreate
+from promyk.content.service import create_content, seed_content
+from promyk.media.models import MediaPurpose
+from promyk.settings import Settings
+
+# File name, kind, topic, and the title and summary by language. Oldest first.
+ITEMS = [
+    (
+        "solar-day.{language}.mp4",
+        ContentKind.VIDEO,
+        QuoteType.PV,
+        {
+            "pl": ("Doba z panelami i magazynem", "Dokąd płynie prąd od świtu do nocy."),
+            "en": ("A day with solar and a battery", "Where the power goes from dawn to night."),
+        },
+    ),
+    (
+        "heat-pump-cycle.{language}.mp4",
+        ContentKind.VIDEO,
+        QuoteType.HEAT_PUMP,
+        {
+            "pl": ("Jak działa pompa ciepła", "Cztery kroki od mroźnego powietrza do ciepła."),
+            "en": ("How a heat pump works", "Four steps from frosty air to a warm house."),
+        },
+    ),
+    (
+        "installation-day.{language}.pdf",
+        ContentKind.GUIDE,
+        QuoteType.PV,
+        {
+            "pl": ("Montaż fotowoltaiki krok po kroku", "Co przygotować i o co zapytać ekipę."),
+            "en": ("Solar installation, step by step", "What to prepare and what to ask."),
+        },
+    ),
+    (
+        "winter-checklist.{language}.pdf",
+        ContentKind.GUIDE,
+        QuoteType.HEAT_PUMP,
+        {
+            "pl": ("Pompa ciepła przed zimą", "Lista kontrolna na pół godziny."),
+            "en": ("Your heat pump before winter", "A half-hour checklist."),
+        },
+    ),
+]
+
+
+async def load_content(session: AsyncSession, settings: Settings, staff: Profile) -> None:
+    for file_name, kind, topic, texts in ITEMS:
+        for language in Language:
+            title, summary = texts[language]
+            name = file_name.format(language=language)
+            file_key = upload_demo_file(session, settings, staff, name, MediaPurpose.KNOWLEDGE_FILE)
+            body = ContentCreate(
+                id=uuid4(),
+                kind=kind,
+                language=language,
+                title=title,
+                summary=summary,
+                file_key=file_key,
+                cover=ContentCover(topic),
+                calculator=topic,
+                tags=[],
+                is_published=True,
+            )
+            await create_content(session, staff, body)
+
+    await seed_content(session)

@@ -1,0 +1,57 @@
+import tomllib
+from pathlib import Path
+from uuid import uuid4
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.demo.uploads import upload_demo_file
+from promyk.accounts.models import Profile
+from promyk.media.models import MediaPurpose
+from promyk.referrals.models import ReferralStatus
+from promyk.referrals.schemas import ReferralCreate
+from promyk.referrals.service import create_referral, set_referral_status
+from promyk.rewards.models import RewardRow
+from promyk.rewards.redemptions import redeem_reward
+from promyk.rewards.schemas import RedemptionCreate, RewardCreate
+from promyk.rewards.store import create_reward
+from promyk.settings import Settings
+
+REWARDS_PATH = Path(__file__).with_suffix(".toml")
+
+# Oldest first.
+REFERRALS = [
+    ("Paweł Kowalski", ReferralStatus.CONTRACTED),
+    ("Marta Jabłońska", ReferralStatus.CONTRACTED),
+    ("Robert Sowa", ReferralStatus.REJECTED),
+    ("Zofia Mazur", ReferralStatus.CONTRACTED),
+    ("Grzegorz Wójcik", ReferralStatus.CONTACTED),
+    ("Iwona Baran", ReferralStatus.SUBMITTED),
+    ("Michał Górecki", ReferralStatus.SUBMITTED),
+]
+
+
+async def load_rewards(
+    session: AsyncSession, settings: Settings, staff: Profile, customer: Profile
+) -> None:
+    for index, (name, status) in enumerate(REFERRALS):
+        body = ReferralCreate(friend_name=name, friend_phone=f"6000004{index:02}", consent=True)
+        referral = await create_referral(session, customer, body)
+        await set_referral_status(session, referral.id, status)
+
+    cheapest_reward, *_ = await load_store(session, settings, staff)
+    redemption = RedemptionCreate(
+        id=uuid4(),
+        reward_id=cheapest_reward.id,
+        points=cheapest_reward.points_cost,
+        address="ul. Lipowa 8\n95-100 Zgierz",
+    )
+    await redeem_reward(session, customer, redemption)
+
+
+async def load_store(session: AsyncSession, settings: Settings, staff: Profile) -> list[RewardRow]:
+    rewards = []
+    for name, fields in tomllib.loads(REWARDS_PATH.read_text(encoding="utf-8")).items():
+        key = upload_demo_file(session, settings, staff, f"{name}.png", MediaPurpose.REWARD_IMAGE)
+        body = RewardCreate(id=uuid4(), image_key=key, active=True, **fields)
+        rewards.append(await create_reward(session, staff, body))
+    return rewards
