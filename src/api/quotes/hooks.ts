@@ -18,10 +18,10 @@ import {
   summarizeQuote,
 } from './queries';
 
-/** With an `id`, the whole content of an existing quote; without one, a new quote. */
+/** With an `id`, the whole content of an existing quote; without one, a new quote, stored as `newId` if given. */
 export type QuoteInput =
   | (QuotePayload & { id: string })
-  | (Partial<QuotePayload> & Pick<QuotePayload, 'snapshot'> & { id?: undefined });
+  | (Partial<QuotePayload> & Pick<QuotePayload, 'snapshot'> & { id?: undefined; newId?: string });
 
 interface QuoteResult {
   /** Null while it loads, after an error, and once it is deleted. */
@@ -70,12 +70,12 @@ export function useQuotes({ leadId }: { leadId?: string } = {}): PagedList<WithS
 }
 
 /** Works offline for an unsent quote and for any quote that was saved or opened on this phone. */
-export function useQuote(id: string): QuoteResult {
+export function useQuote(id: string, { isOnServer = true } = {}): QuoteResult {
   const account = useAccount();
   const entity = usePendingEntities(quoteResource).find((candidate) => candidate.id === id);
   const { data, error, isFetching, refetch } = useQuery({
     ...buildQuoteQuery(account.client, id),
-    enabled: entity === undefined || entity.action === 'update',
+    enabled: isOnServer && (entity === undefined || entity.action === 'update'),
   });
 
   // A refusal means that the quote was deleted or reassigned, so the cached copy is void.
@@ -101,7 +101,7 @@ export function useSaveQuote(): (input: QuoteInput) => Promise<string> {
       snapshot,
     } = input;
     const payload = { lead_id, lead_name, lead_city, status, snapshot };
-    const id = input.id ?? randomUUID();
+    const id = input.id === undefined ? (input.newId ?? randomUUID()) : input.id;
 
     await outbox.enqueue(
       buildSaveChange(quoteResource, input.id ? 'update' : 'create', id, payload),

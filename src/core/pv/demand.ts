@@ -35,7 +35,7 @@ export function estimatePvDemand(inputs: PvInputs, context: QuoteContext): PvDem
 
 /** Quotes the heat pump of a combined quote. The discount belongs to the PV quote alone. */
 export function quoteCombinedHeatPump(
-  inputs: PvInputs,
+  inputs: Pick<PvInputs, 'heat_pump'>,
   context: QuoteContext,
 ): HeatPumpSnapshot | null {
   return (

@@ -6,9 +6,10 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBack } from '@/ui/layout/use-android-back';
 import { Column } from '@/ui/primitives/stack';
 import { Text } from '@/ui/primitives/text';
 import { createStyles } from '@/ui/theme/theme';
@@ -36,15 +37,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
     }
   }, [isOpen]);
 
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') return;
-
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
+  useAndroidBack(isOpen, onClose);
 
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;

@@ -12,6 +12,7 @@ import { ChipGroup, type ChipOption } from '@/ui/primitives/chip';
 import { Checkbox } from './checkbox';
 import { ChoiceCards, type Choice } from './choice-cards';
 import { Field, type FieldProps } from './field';
+import { SegmentedControl } from './segmented-control';
 import { Stepper } from './stepper';
 import { SwitchRow } from './switch-row';
 import { TextField, type TextFieldProps } from './text-field';
@@ -62,7 +63,7 @@ export function FormChoiceCards<
     layout?: 'grid' | 'list';
   }): ReactElement {
   const { field, fieldState } = useController({ control, name });
-  const error = useFieldErrorText(fieldState.error);
+  const error = useFieldErrorText(fieldState.error, 'choiceRequired');
 
   return (
     <Field {...props} error={error}>
@@ -87,7 +88,7 @@ export function FormChips<Values extends FieldValues, Output, Name extends Field
     options: readonly ChipOption<FieldPathValue<Values, Name>>[];
   }): ReactElement {
   const { field, fieldState } = useController({ control, name });
-  const error = useFieldErrorText(fieldState.error);
+  const error = useFieldErrorText(fieldState.error, 'choiceRequired');
 
   return (
     <Field {...props} error={error}>
@@ -100,6 +101,19 @@ export function FormChips<Values extends FieldValues, Output, Name extends Field
       />
     </Field>
   );
+}
+
+export function FormSegments<Values extends FieldValues, Output, Name extends FieldPath<Values>>({
+  control,
+  name,
+  ...props
+}: Binding<Values, Output, Name> & {
+  accessibilityLabel: string;
+  options: readonly ChipOption<FieldPathValue<Values, Name>>[];
+}): ReactElement {
+  const { field } = useController({ control, name });
+
+  return <SegmentedControl {...props} value={field.value} onChange={field.onChange} />;
 }
 
 export function FormStepper<Values extends FieldValues, Output>({

@@ -6,7 +6,10 @@ import { useLocalizer } from '@/ui/i18n/localizer';
 /** The `type` for `setError` when its `message` is already in the user's language. */
 export const TRANSLATED_ERROR_TYPE = 'translated';
 
-export function useFieldErrorText(error: FieldError | undefined): string | undefined {
+export function useFieldErrorText(
+  error: FieldError | undefined,
+  requiredKey: 'required' | 'choiceRequired' = 'required',
+): string | undefined {
   const { t, formatNumber } = useLocalizer();
 
   if (!error) return undefined;
@@ -14,6 +17,7 @@ export function useFieldErrorText(error: FieldError | undefined): string | undef
 
   const fieldError = decodeFieldError(error.message ?? '');
   if (!fieldError) return t('validation.invalid');
+  if (fieldError.key === 'required') return t(`validation.${requiredKey}`);
 
   const params = Object.entries(fieldError.params ?? {}).map(([name, value]) => [
     name,

@@ -5,10 +5,14 @@ import { Illustration } from '@/ui/illustrations/illustration';
 import { buildHouseSvg, type HouseEquipment } from '@/ui/illustrations/svg/house';
 import { Card } from '@/ui/primitives/card';
 import { Column, Row } from '@/ui/primitives/stack';
+import { Text } from '@/ui/primitives/text';
+import { typography } from '@/ui/theme/tokens';
 
 const HOUSE_WIDTH_RATIO = 0.37;
 const HOUSE_ASPECT_RATIO = 272 / 238;
 const MAX_FONT_SCALE_WITH_HOUSE = 1.3;
+const FIGURE_WIDTH_RATIO = 0.47;
+const CHARACTER_WIDTH_EM = 0.53;
 
 type HouseHeroProps = { equipment: HouseEquipment; children: ReactNode; footer?: ReactNode };
 
@@ -35,5 +39,23 @@ export function HouseHero({ equipment, children, footer }: HouseHeroProps): Reac
       </Row>
       {footer}
     </Card>
+  );
+}
+
+/** The headline figure of a `HouseHero`, set as large as fits on one line beside the house. */
+export function HeroFigure({ text }: { text: string }): ReactElement {
+  const { width } = useWindowDimensions();
+  const fittingSize = (width * FIGURE_WIDTH_RATIO) / (text.length * CHARACTER_WIDTH_EM);
+
+  return (
+    <Text
+      variant="display"
+      color="onHero"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={{ fontSize: Math.min(typography.display.fontSize, Math.floor(fittingSize)) }}
+    >
+      {text}
+    </Text>
   );
 }

@@ -3,4 +3,8 @@ export { common } from './common';
 export { errors } from './errors';
 export { outbox } from './outbox';
 export { profile } from './profile';
+export { quotes } from './quotes';
+export { result } from './result';
+export { shell } from './shell';
 export { validation } from './validation';
+export { wizard } from './wizard';

@@ -1,5 +1,6 @@
 export const validation = {
   required: 'Fill in this field.',
+  choiceRequired: 'Choose one option.',
   invalid: 'Check this value.',
   invalidNumber: 'Enter a number, for example 120 or 120.5.',
   ambiguousNumber: 'Use at most two decimals, and no dot or comma between thousands.',

@@ -1,5 +1,6 @@
 export const validation = {
   required: 'Uzupełnij to pole.',
+  choiceRequired: 'Wybierz jedną z opcji.',
   invalid: 'Sprawdź tę wartość.',
   invalidNumber: 'Wpisz liczbę, na przykład 120 lub 120,5.',
   ambiguousNumber: 'Wpisz najwyżej dwie cyfry po przecinku, bez kropki między tysiącami.',

@@ -1,0 +1,1 @@
+export { AddSolarScreen as default } from '@/components/wizard/add-solar-screen';

@@ -1,0 +1,1 @@
+export { EditAnswersScreen as default } from '@/components/wizard/edit-answers-screen';

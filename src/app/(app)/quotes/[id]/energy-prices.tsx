@@ -1,0 +1,1 @@
+export { EnergyPricesScreen as default } from '@/components/quotes/energy-prices-screen';

@@ -1,0 +1,35 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OfflineBanner } from '@/components/outbox/offline-banner';
+import { CalculatorTiles, openCalculator } from '@/components/quotes/calculator-tiles';
+import { RecentQuotesSection } from '@/components/quotes/recent-quotes-section';
+import { Screen } from '@/ui/layout/screen';
+import { Section } from '@/ui/layout/section';
+
+import { HomeTitle } from './home-title';
+
+const EVENING_START_HOUR = 18;
+const MORNING_START_HOUR = 5;
+
+function getPartOfDay(hour: number): 'morning' | 'afternoon' | 'evening' {
+  if (hour < MORNING_START_HOUR || hour >= EVENING_START_HOUR) return 'evening';
+  return hour < 12 ? 'morning' : 'afternoon';
+}
+
+export function CustomerHomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+
+  return (
+    <Screen onRefresh={() => queryClient.invalidateQueries()}>
+      <HomeTitle eyebrow={t(`shell.greeting.${getPartOfDay(new Date().getHours())}`)} />
+      <OfflineBanner />
+      <Section title={t('quotes.getQuote')}>
+        <CalculatorTiles onSelect={openCalculator} />
+      </Section>
+      <RecentQuotesSection />
+    </Screen>
+  );
+}

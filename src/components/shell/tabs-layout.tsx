@@ -1,0 +1,33 @@
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useProfile } from '@/api/profile/hooks';
+import { TabBar } from '@/ui/layout/tab-bar';
+
+import { TAB_ROUTE_NAMES, TABS_BY_ROLE } from './tabs';
+
+export function TabsLayout(): ReactElement {
+  const { t } = useTranslation();
+  const tabs = TABS_BY_ROLE[useProfile().role];
+
+  function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+    return (
+      <TabBar
+        tabs={tabs.map((tab) => ({ ...tab, label: t(`shell.tabs.${tab.labelKey}`) }))}
+        activeName={state.routes[state.index]?.name}
+        onSelect={(name) => navigation.navigate(name)}
+      />
+    );
+  }
+
+  return (
+    <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      {TAB_ROUTE_NAMES.map((name) => (
+        <Tabs.Protected key={name} guard={tabs.some((tab) => tab.name === name)}>
+          <Tabs.Screen name={name} />
+        </Tabs.Protected>
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,19 @@
+import type { Profile } from '@/api/profile/queries';
+import type { shell } from '@/ui/i18n/en';
+import type { IconName } from '@/ui/primitives/icon';
+
+/** `name` is the route's file in `src/app/(app)/(tabs)`. */
+type TabDefinition = { name: string; labelKey: keyof typeof shell.tabs; icon: IconName };
+
+const HOME: TabDefinition = { name: 'index', labelKey: 'home', icon: 'home-outline' };
+const QUOTES: TabDefinition = { name: 'quotes', labelKey: 'quotes', icon: 'file-document-outline' };
+
+export const TABS_BY_ROLE: Record<Profile['role'], TabDefinition[]> = {
+  customer: [HOME, QUOTES],
+  sales: [HOME, QUOTES],
+  staff: [HOME, QUOTES],
+};
+
+export const TAB_ROUTE_NAMES = [
+  ...new Set(Object.values(TABS_BY_ROLE).flatMap((tabs) => tabs.map((tab) => tab.name))),
+];

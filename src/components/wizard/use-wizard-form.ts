@@ -1,0 +1,66 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
+
+import type { QuoteContext, QuoteSnapshot } from '@/core/quotes/types';
+import { validateValues } from '@/core/wizard/quote-form';
+
+import type { WizardDefinition, WizardState } from './wizard-definition';
+
+type WizardFormOptions<Values extends FieldValues, Snapshot extends QuoteSnapshot> = {
+  definition: WizardDefinition<Values, Snapshot>;
+  context: QuoteContext;
+  initialValues: Values;
+  onChange: (values: Values) => void;
+};
+
+type WizardForm<Values extends FieldValues, Snapshot extends QuoteSnapshot> = {
+  form: UseFormReturn<Values, unknown, Snapshot['inputs']>;
+  state: WizardState<Values, Snapshot>;
+  invalidFields: PropertyKey[];
+};
+
+/** One form for all steps, validated and priced again after every change. */
+export function useWizardForm<Values extends FieldValues, Snapshot extends QuoteSnapshot>({
+  definition,
+  context,
+  initialValues,
+  onChange,
+}: WizardFormOptions<Values, Snapshot>): WizardForm<Values, Snapshot> {
+  const [values, setValues] = useState(initialValues);
+  const form = useForm<Values, unknown, Snapshot['inputs']>({
+    values: initialValues,
+    resolver: (currentValues, ...options) =>
+      zodResolver(definition.form.buildSchema(currentValues, context.catalog))(
+        currentValues,
+        ...options,
+      ),
+  });
+
+  const handleChange = useEffectEvent((changedValues: Values) => {
+    // react-hook-form mutates nested values in place, which would hide the change from React.
+    const copiedValues = structuredClone(changedValues);
+
+    setValues(copiedValues);
+    onChange(copiedValues);
+  });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: (formState) => handleChange(formState.values),
+      }),
+    [form],
+  );
+
+  // Errors show without a submit, since they explain why "Next" is disabled.
+  useEffect(() => {
+    void form.trigger();
+  }, [form, values]);
+
+  const { inputs, invalidFields } = validateValues(definition.form, values, context.catalog);
+  const snapshot = inputs && definition.calculate(inputs, context);
+
+  return { form, state: { values, inputs, snapshot, context }, invalidFields };
+}

@@ -1,0 +1,33 @@
+import type { z } from 'zod';
+
+import type { Catalog } from '@/core/catalog/types';
+
+/** Formats a number as the user would type it. */
+export type FormatInput = (value: number) => string;
+
+/** The rules of one calculator's form. `Values` holds text as typed; `Inputs` is validated. */
+export interface QuoteForm<Values, Inputs> {
+  /** Some rules depend on other answers, so the schema is built for the current `values`. */
+  buildSchema(values: Values, catalog: Catalog): z.ZodType<Inputs, Values>;
+  toValues(inputs: Inputs, formatInput: FormatInput): Values;
+}
+
+export interface Validation<Inputs> {
+  /** Null while any field is invalid. */
+  inputs: Inputs | null;
+  /** The top-level fields that have an error. */
+  invalidFields: PropertyKey[];
+}
+
+export function validateValues<Values, Inputs>(
+  form: QuoteForm<Values, Inputs>,
+  values: Values,
+  catalog: Catalog,
+): Validation<Inputs> {
+  const { data, error } = form.buildSchema(values, catalog).safeParse(values);
+
+  return {
+    inputs: data ?? null,
+    invalidFields: error?.issues.flatMap((issue) => issue.path.slice(0, 1)) ?? [],
+  };
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+
+import type { ChipOption } from '@/ui/primitives/chip';
+import { Row } from '@/ui/primitives/stack';
+import { Text } from '@/ui/primitives/text';
+import { Touchable } from '@/ui/primitives/touchable';
+import { createStyles } from '@/ui/theme/theme';
+import { radii, sizes } from '@/ui/theme/tokens';
+
+type SegmentedControlProps<Value> = {
+  accessibilityLabel: string;
+  options: readonly ChipOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+};
+
+/** Two or three short options side by side. Unlike chips, it also reads well inside a card. */
+export function SegmentedControl<Value>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <Row
+      role="radiogroup"
+      aria-label={accessibilityLabel}
+      gap={0}
+      align="stretch"
+      style={styles.track}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
+          >
+            <Text variant="captionStrong" color={isSelected ? 'onPrimary' : 'text'} align="center">
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  track: { borderRadius: radii.round, backgroundColor: colors.surfaceMuted },
+  segment: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    borderRadius: radii.round,
+    backgroundColor: colors.surfaceMuted,
+  },
+  selectedSegment: { backgroundColor: colors.primary },
+}));
