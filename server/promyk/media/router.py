@@ -7,23 +7,22 @@ from fastapi.responses import FileResponse
 from pydantic import ValidationError
 from starlette.datastructures import FormData, UploadFile
 
-from promyk.accounts.dependencies import BearerCredentials, CurrentUser, get_current_auth_session
+from promyk.accounts.dependencies import CurrentUser
 from promyk.body_limit import set_body_limit
 from promyk.database import DatabaseSession, SessionFactory
-from promyk.errors import InvalidInputError, NotFoundError
+from promyk.errors import NotFoundError
 from promyk.media.models import MediaKind, MediaPurpose
 from promyk.media.policies import get_max_upload_bytes
 from promyk.media.schemas import FILE_KEY_PATTERN, MediaFile, UploadFields
 from promyk.media.service import fetch_readable_file
 from promyk.media.storage import get_file_location
 from promyk.media.uploads import save_upload
+from promyk.multipart import MULTIPART_OVERHEAD_BYTES, Uploader, describe_form, get_file_part
 from promyk.rate_limits.limiter import Limiter, RateLimit
 from promyk.settings import AppSettings
 
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
 UPLOAD_LIMIT = RateLimit("upload", max_attempt_count=100, window=timedelta(hours=1))
 
-# Declared here because a File parameter makes FastAPI read the body before it authenticates.
 UPLOAD_BODY_SCHEMA = {
     "type": "object",
     "required": ["file", "purpose"],
@@ -42,10 +41,8 @@ FileKeyPath = Annotated[str, Path(pattern=FILE_KEY_PATTERN)]
 
 
 def parse_upload_form(form: FormData) -> tuple[UploadFile, UploadFields]:
-    values = dict(form)
-    file = values.pop("file", None)
-    if not isinstance(file, UploadFile):
-        raise InvalidInputError("The form has no file part", fields={"file": "Field required"})
+    file = get_file_part(form)
+    values = {name: value for name, value in form.items() if name != "file"}
 
     try:
         return file, UploadFields.model_validate({"name": file.filename, **values})
@@ -53,25 +50,12 @@ def parse_upload_form(form: FormData) -> tuple[UploadFile, UploadFields]:
         raise RequestValidationError(error.errors()) from error
 
 
-@router.post(
-    "/media",
-    status_code=201,
-    openapi_extra={
-        "requestBody": {
-            "required": True,
-            "content": {"multipart/form-data": {"schema": UPLOAD_BODY_SCHEMA}},
-        }
-    },
-)
+@router.post("/media", status_code=201, openapi_extra=describe_form(UPLOAD_BODY_SCHEMA))
 async def upload_file(
-    request: Request, credentials: BearerCredentials, settings: AppSettings, limiter: Limiter
+    request: Request, user: Uploader, settings: AppSettings, limiter: Limiter
 ) -> MediaFile:
     """Store a file to attach to a record. A repeated `upload_id` returns the stored file."""
-    # A request-long session would hold a pooled connection for the whole transfer.
     session_factory: SessionFactory = request.app.state.session_factory
-    async with session_factory() as session:
-        user = (await get_current_auth_session(credentials, session, settings)).profile
-
     set_body_limit(request, get_max_upload_bytes(user.role) + MULTIPART_OVERHEAD_BYTES)
     await limiter.count_attempt(UPLOAD_LIMIT, user.id)
 

@@ -1,25 +1,18 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query, Request, Response
-from starlette.datastructures import UploadFile
 
-from promyk.accounts.dependencies import (
-    BearerCredentials,
-    CurrentStaff,
-    get_current_auth_session,
-    require_role,
-)
+from promyk.accounts.dependencies import CurrentStaff
 from promyk.accounts.models import Role
 from promyk.body_limit import set_body_limit
 from promyk.catalog.price_list import service
 from promyk.catalog.price_list.schemas import PriceListFormat, PriceListReport
 from promyk.clock import get_business_date
 from promyk.database import DatabaseSession
-from promyk.errors import InvalidInputError
-from promyk.settings import AppSettings
+from promyk.errors import ForbiddenError
+from promyk.multipart import MULTIPART_OVERHEAD_BYTES, Uploader, describe_form, get_file_part
 
 MAX_FILE_BYTES = 5 * 1024 * 1024
-MULTIPART_OVERHEAD_BYTES = 4096
 
 MEDIA_TYPES = {
     PriceListFormat.CSV: "text/csv",
@@ -27,10 +20,9 @@ MEDIA_TYPES = {
 }
 
 BINARY_SCHEMA = {"type": "string", "format": "binary"}
-UPLOAD_SCHEMA = {"type": "object", "properties": {"file": BINARY_SCHEMA}, "required": ["file"]}
-UPLOAD_OPENAPI = {
-    "requestBody": {"required": True, "content": {"multipart/form-data": {"schema": UPLOAD_SCHEMA}}}
-}
+UPLOAD_OPENAPI = describe_form(
+    {"type": "object", "properties": {"file": BINARY_SCHEMA}, "required": ["file"]}
+)
 DOWNLOAD_RESPONSE = {
     "content": {media_type: {"schema": BINARY_SCHEMA} for media_type in MEDIA_TYPES.values()}
 }
@@ -38,20 +30,13 @@ DOWNLOAD_RESPONSE = {
 router = APIRouter(prefix="/staff/price-list", tags=["catalog"])
 
 
-async def read_staff_upload(
-    request: Request, credentials: BearerCredentials, settings: AppSettings
-) -> bytes:
-    """Authenticate before reading the body, and hold no connection while it arrives."""
-    async with request.app.state.session_factory() as session:
-        auth_session = await get_current_auth_session(credentials, session, settings)
-        await require_role(Role.STAFF)(auth_session)
+async def read_staff_upload(request: Request, user: Uploader) -> bytes:
+    if user.role is not Role.STAFF:
+        raise ForbiddenError(f"role must be staff, not {user.role}")
 
     set_body_limit(request, MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES)
     async with request.form(max_files=1) as form:
-        file = form.get("file")
-        if not isinstance(file, UploadFile):
-            raise InvalidInputError("The form has no file part", fields={"file": "Field required"})
-        return await file.read()
+        return await get_file_part(form).read()
 
 
 StaffUpload = Annotated[bytes, Depends(read_staff_upload)]
