@@ -13,10 +13,13 @@ from promyk.catalog.price_list.router import router as price_list_router
 from promyk.catalog.router import router as catalog_router
 from promyk.catalog.staff_router import router as catalog_staff_router
 from promyk.content.router import router as content_router
+from promyk.customers.router import router as customers_router
 from promyk.database import open_session_factory
 from promyk.errors import ErrorResponse, add_error_handlers
+from promyk.installations.router import router as installations_router
 from promyk.leads.router import router as leads_router
 from promyk.media.router import router as media_router
+from promyk.push.router import router as push_router
 from promyk.quotes.router import router as quotes_router
 from promyk.rate_limits.limiter import open_rate_limiter
 from promyk.referrals.router import router as referrals_router
@@ -24,6 +27,9 @@ from promyk.request_context import RequestContextMiddleware
 from promyk.rewards.router import router as rewards_router
 from promyk.settings import Settings
 from promyk.task_queue import DISPATCHER_INFO_KEY, open_task_dispatcher
+from promyk.tickets.live.hub import open_live_hub
+from promyk.tickets.live.router import router as live_router
+from promyk.tickets.router import router as tickets_router
 
 ROUTERS = [
     health.router,
@@ -35,6 +41,11 @@ ROUTERS = [
     quotes_router,
     leads_router,
     media_router,
+    customers_router,
+    installations_router,
+    tickets_router,
+    live_router,
+    push_router,
     referrals_router,
     rewards_router,
     content_router,
@@ -48,10 +59,12 @@ async def open_resources(app: FastAPI) -> AsyncIterator[None]:
         open_session_factory(settings) as session_factory,
         open_rate_limiter(settings) as rate_limiter,
         open_task_dispatcher(settings) as task_dispatcher,
+        open_live_hub(settings, session_factory) as live_hub,
     ):
         session_factory.configure(info={DISPATCHER_INFO_KEY: task_dispatcher})
         app.state.session_factory = session_factory
         app.state.rate_limiter = rate_limiter
+        app.state.live_hub = live_hub
         yield
 
 

@@ -20,6 +20,7 @@ from promyk.database import Base
 from promyk.main import create_app
 from promyk.migration import upgrade_database
 from promyk.notifications.tasks import send_pending_mail
+from tests.push.gateway_stub import GatewayStub, serve_gateway
 
 
 @pytest.fixture(scope="session")
@@ -125,6 +126,15 @@ async def deliver_mail(settings, session_factory, monkeypatch):
     async with open_smtp_server(inbox, port=0) as server:
         monkeypatch.setattr(settings, "smtp_port", server.sockets[0].getsockname()[1])
         yield deliver
+
+
+@pytest.fixture
+async def push_gateway(settings, session_factory, monkeypatch):
+    """`await push_gateway.deliver_pushes()` runs the push task against a recording gateway."""
+    gateway = GatewayStub(settings)
+    async with serve_gateway(gateway) as url:
+        monkeypatch.setattr(settings, "push_gateway_url", url)
+        yield gateway
 
 
 @pytest.fixture

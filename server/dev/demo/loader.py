@@ -5,8 +5,10 @@ from sqlalchemy import exists, select
 from dev.demo.accounts import load_accounts
 from dev.demo.catalog import load_catalog
 from dev.demo.content import load_content
+from dev.demo.installations import DemoFiles, load_installations
 from dev.demo.leads import load_leads
 from dev.demo.rewards import load_rewards
+from dev.demo.tickets import load_tickets
 from promyk.accounts.models import Profile, Role
 from promyk.database import open_transaction
 from promyk.settings import Settings
@@ -22,3 +24,6 @@ async def load_demo_data_once(settings: Settings) -> None:
         load_leads(session, profiles[Role.SALES])
         await load_rewards(session, settings, profiles[Role.STAFF], profiles[Role.CUSTOMER])
         await load_content(session, settings, profiles[Role.STAFF])
+
+        files = DemoFiles(session, settings, profiles[Role.STAFF])
+        await load_tickets(files, await load_installations(files, profiles[Role.CUSTOMER]))

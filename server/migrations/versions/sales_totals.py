@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "sales_totals"
-down_revision = "media"
+down_revision = "rewards"
 
 # The join skips a salesperson whose profile is being deleted.
 ADD_TO_TOTALS = """

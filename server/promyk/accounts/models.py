@@ -3,11 +3,12 @@ from enum import StrEnum, auto
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from promyk.accounts.tokens import generate_code
 from promyk.database import Base, CreatedAt, UuidPrimaryKey
+from promyk.search import create_search_column, create_search_index
 
 REFERRAL_CODE_LENGTH = 8
 
@@ -30,7 +31,11 @@ class LinkPurpose(StrEnum):
 
 class Profile(Base):
     __tablename__ = "profiles"
-    __table_args__ = (CheckConstraint("points_balance >= 0", name="points_balance_not_negative"),)
+    __table_args__ = (
+        CheckConstraint("points_balance >= 0", name="points_balance_not_negative"),
+        Index(None, "role", "created_at", "id"),
+        create_search_index(__tablename__),
+    )
 
     id: Mapped[UuidPrimaryKey]
     role: Mapped[Role]
@@ -49,6 +54,7 @@ class Profile(Base):
     )
     points_balance: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[CreatedAt]
+    search_text: Mapped[str] = create_search_column("full_name", "phone", "email")
 
     @property
     def is_email_verified(self) -> bool:
