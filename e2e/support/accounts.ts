@@ -1,0 +1,27 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import { queryDatabase } from './database';
+import { waitForMail } from './stand-ins';
+
+/** Stores an invite, as `promyk create-invite` does, and returns its code. */
+export async function createInvite(): Promise<string> {
+  const code = randomBytes(6).toString('hex').toUpperCase();
+
+  await queryDatabase(
+    `INSERT INTO invites (id, code_hash, expires_at, created_at)
+     VALUES (gen_random_uuid(), $1, now() + interval '1 day', now())`,
+    [createHash('sha256').update(code).digest('hex')],
+  );
+
+  return code;
+}
+
+/** Follows the link in a mail, through the server's page, into the app. */
+export async function openMailedLink(page: Page, address: string, subject: RegExp): Promise<void> {
+  const { links } = await waitForMail(address, subject);
+
+  await page.goto(String(links[0]));
+  await page.getByRole('link').click();
+}
