@@ -3,6 +3,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { queryDatabase } from './database';
+import { getUrl } from './stack';
 import { waitForMail } from './stand-ins';
 
 /** Stores an invite, as `promyk create-invite` does, and returns its code. */
@@ -18,10 +19,11 @@ export async function createInvite(): Promise<string> {
   return code;
 }
 
-/** Follows the link in a mail, through the server's page, into the app. */
+/** Follows the link in a mail, which the server's page redirects into the app. */
 export async function openMailedLink(page: Page, address: string, subject: RegExp): Promise<void> {
   const { links } = await waitForMail(address, subject);
+  const { pathname, search } = new URL(String(links[0]));
 
-  await page.goto(String(links[0]));
-  await page.getByRole('link').click();
+  // The development stack mails the computer's network address, which is meant for a phone.
+  await page.goto(getUrl('api') + pathname + search);
 }

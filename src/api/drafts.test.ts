@@ -1,4 +1,4 @@
-import { act, cleanupAsync } from '@testing-library/react-native';
+import { act, cleanupAsync, waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
 
 import { FakeApi } from '@/testing/fake-api';
@@ -20,6 +20,7 @@ beforeEach(async () => {
   const result = renderDraft();
 
   act(() => result.current.saveDraft({ area: '120,5' }));
+  await waitFor(() => expect(result.current.draft).not.toBeNull());
 });
 
 afterEach(() => device.reset());
@@ -33,6 +34,7 @@ test('a draft is there in the first render after a restart', async () => {
 test('a cleared draft stays cleared after a restart', async () => {
   const result = renderDraft();
   act(() => result.current.clearDraft());
+  await waitFor(() => expect(result.current.draft).toBeNull());
 
   await device.restart();
 

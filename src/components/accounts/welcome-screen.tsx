@@ -2,7 +2,7 @@ import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSession } from '@/api/session/session-provider';
@@ -17,11 +17,14 @@ import { createStyles } from '@/ui/theme/theme';
 import { WelcomePicture } from './welcome-picture';
 
 const GUTTER = 24;
+// Below this height, the full-size title would push the buttons off the screen.
+const COMPACT_HEIGHT = 640;
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
   const isFocused = useIsFocused();
   const session = useSession();
   const hasExpired = session.status === 'signed_out' && session.reason === 'expired';
@@ -47,7 +50,12 @@ export function WelcomeScreen(): ReactElement {
           <WelcomePicture />
         </View>
 
-        <Text role="heading" variant="title" color="onHero" style={styles.title}>
+        <Text
+          role="heading"
+          variant={isCompact ? 'figure' : 'title'}
+          color="onHero"
+          style={!isCompact && styles.title}
+        >
           {t('accounts.welcome.title')}
         </Text>
         <Text color="onHeroMuted">{t('accounts.welcome.message')}</Text>
@@ -73,7 +81,7 @@ const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.hero },
   content: { flexGrow: 1, gap: 10, paddingHorizontal: GUTTER, paddingTop: 12 },
   logo: { overflow: 'hidden', borderWidth: 1, borderColor: colors.heroRaised, borderRadius: 11 },
-  picture: { flexGrow: 1, minHeight: 170, marginHorizontal: -GUTTER },
+  picture: { flexGrow: 1, minHeight: 140, marginHorizontal: -GUTTER },
   title: { fontSize: 31, lineHeight: 38, letterSpacing: -0.7 },
   actions: { paddingTop: 14 },
 }));

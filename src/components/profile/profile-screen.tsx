@@ -23,7 +23,7 @@ export function ProfileScreen(): ReactElement {
   return (
     <Screen header={<NavigationHeader title={t('profile.title')} />}>
       <ProfileSummary profile={profile} />
-      {!profile.is_email_verified && <VerificationBanner email={profile.email} />}
+      {!profile.is_email_verified && <VerificationBanner />}
       <PreferenceSections />
       <Section title={t('profile.account')}>
         <ListCard>

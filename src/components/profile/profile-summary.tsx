@@ -13,10 +13,10 @@ export function ProfileSummary({ profile }: { profile: Profile }): ReactElement 
 
   return (
     <Card size="hero" color="hero" gap={10}>
-      <Row gap={14} style={{ paddingBottom: 6 }}>
-        <Avatar name={profile.full_name} size={60} />
+      <Row gap={12} style={{ paddingBottom: 6 }}>
+        <Avatar name={profile.full_name} size={54} />
         <Column gap={0} fill>
-          <Text role="heading" variant="figure" color="onHero">
+          <Text role="heading" variant="heading" color="onHero">
             {profile.full_name}
           </Text>
           <Text color="onHeroMuted">{t(`profile.roles.${profile.role}`)}</Text>

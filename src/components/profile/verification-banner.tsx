@@ -6,7 +6,7 @@ import { useErrorToast } from '@/components/shared/use-error-toast';
 import { Banner } from '@/ui/feedback/banner';
 import { useShowToast } from '@/ui/feedback/toast';
 
-export function VerificationBanner({ email }: { email: string }): ReactElement {
+export function VerificationBanner(): ReactElement {
   const { t } = useTranslation();
   const { mutate, isPending } = useResendVerification();
   const showToast = useShowToast();
@@ -26,7 +26,7 @@ export function VerificationBanner({ email }: { email: string }): ReactElement {
       tone="warning"
       icon="email-alert-outline"
       title={t('profile.verification.title')}
-      message={t('profile.verification.message', { email })}
+      message={t('profile.verification.message')}
       action={{ label: t('profile.verification.resend'), onPress: resendLink }}
     />
   );

@@ -11,8 +11,7 @@ export const outbox = {
   pendingCount_other: '{{count}} items will be sent once you are back online.',
   failedCount_one: '{{count}} item could not be sent.',
   failedCount_other: '{{count}} items could not be sent.',
-  explanation:
-    'Everything here is saved on this phone. It is sent automatically as soon as there is a connection.',
+  explanation: 'Saved on this phone. We will send it automatically.',
   sendNow: 'Send now',
   empty: {
     title: 'Everything is sent',

@@ -5,7 +5,7 @@ export const profile = {
   phone: 'Phone',
   verification: {
     title: 'Confirm your email',
-    message: 'Open the link we sent to {{email}}.',
+    message: 'Open the link we sent you.',
     resend: 'Send again',
     resent: 'We have sent a new link.',
   },
@@ -13,7 +13,7 @@ export const profile = {
     title: 'Language',
     hint: 'Also used for emails, notifications and PDFs.',
   },
-  appearance: { title: 'Appearance', system: 'Automatic', light: 'Light', dark: 'Dark' },
+  appearance: { title: 'Appearance', system: 'Auto', light: 'Light', dark: 'Dark' },
   account: 'Account',
   password: {
     change: 'Change password',

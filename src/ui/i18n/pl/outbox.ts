@@ -17,8 +17,7 @@ export const outbox = {
   failedCount_few: 'Nie udało się wysłać {{count}} pozycji.',
   failedCount_many: 'Nie udało się wysłać {{count}} pozycji.',
   failedCount_other: 'Nie udało się wysłać {{count}} pozycji.',
-  explanation:
-    'Wszystko jest zapisane w tym telefonie. Wyślemy to automatycznie, gdy tylko będzie połączenie.',
+  explanation: 'Zapisane w telefonie. Wyślemy automatycznie.',
   sendNow: 'Wyślij teraz',
   empty: {
     title: 'Wszystko wysłane',

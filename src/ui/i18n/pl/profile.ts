@@ -5,7 +5,7 @@ export const profile = {
   phone: 'Telefon',
   verification: {
     title: 'Potwierdź e-mail',
-    message: 'Otwórz link wysłany na {{email}}.',
+    message: 'Otwórz link z naszej wiadomości.',
     resend: 'Wyślij ponownie',
     resent: 'Wysłaliśmy nowy link.',
   },
@@ -13,7 +13,7 @@ export const profile = {
     title: 'Język',
     hint: 'Także dla e-maili, powiadomień i plików PDF.',
   },
-  appearance: { title: 'Wygląd', system: 'Automatyczny', light: 'Jasny', dark: 'Ciemny' },
+  appearance: { title: 'Wygląd', system: 'Auto', light: 'Jasny', dark: 'Ciemny' },
   account: 'Konto',
   password: {
     change: 'Zmień hasło',
