@@ -106,6 +106,11 @@ export async function updateCachedLists<Row extends { id: string }>(
   id: string,
   getRow: (listKey: QueryKey) => Row | null,
 ): Promise<void> {
+  const incompleteLists = queryClient
+    .getQueryCache()
+    .findAll({ queryKey })
+    .filter(({ state }) => state.data === undefined || state.fetchStatus === 'fetching');
+
   // A response already in flight may predate the write.
   await queryClient.cancelQueries({ queryKey });
 
@@ -119,4 +124,9 @@ export async function updateCachedLists<Row extends { id: string }>(
   }
 
   void queryClient.invalidateQueries({ queryKey });
+  // Invalidation refetches only the lists on screen, and an interrupted prefetch is not one.
+  void queryClient.refetchQueries({
+    type: 'inactive',
+    predicate: (query) => incompleteLists.includes(query),
+  });
 }

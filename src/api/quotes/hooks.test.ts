@@ -1,12 +1,13 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, waitFor } from '@testing-library/react-native';
 
 import { buildErrorResponse, FakeApi } from '@/testing/fake-api';
 import { buildQuote } from '@/testing/records';
 
+import { flushPromises } from '../testing/manual-clock';
 import { TestDevice } from '../testing/test-device';
 import { useDeleteQuote, useQuote, useQuotes, useSaveQuote } from './hooks';
-import { type Quote, summarizeQuote } from './queries';
+import { type Quote, quoteKeys, summarizeQuote } from './queries';
 
 const device = new TestDevice();
 const storedQuote = buildQuote();
@@ -22,6 +23,10 @@ function createServerQuote(body: unknown) {
   api.setHandler(`GET /quotes/${quote.id}`, () => quote);
 
   return quote;
+}
+
+function listServerQuotes() {
+  return { items: [...serverQuotes.values()].reverse().map(summarizeQuote), next_cursor: null };
 }
 
 function setOnline(isOnline: boolean) {
@@ -53,10 +58,7 @@ beforeEach(async () => {
   serverQuotes = new Map();
   createServerQuote(storedQuote);
   api.setHandler('POST /quotes', ({ body }) => createServerQuote(body));
-  api.setHandler('GET /quotes', () => ({
-    items: [...serverQuotes.values()].reverse().map(summarizeQuote),
-    next_cursor: null,
-  }));
+  api.setHandler('GET /quotes', listServerQuotes);
   setOnline(true);
   await device.signIn();
 });
@@ -171,6 +173,24 @@ test('a sent quote opens after a restart with no network', async () => {
   const { result } = device.renderHook(() => useQuote(id));
 
   expect(result.current.quote).toMatchObject({ snapshot, sync: { status: 'synced' } });
+});
+
+test('a quote sent during the prefetch does not leave the stored list incomplete', async () => {
+  const list = await renderQuotes();
+  setOnline(false);
+  await act(() => list.result.current.saveQuote({ snapshot }));
+  await cleanupAsync();
+  await device.store.signOut();
+  setOnline(true);
+  api.setHandler('GET /quotes', () => flushPromises().then(listServerQuotes));
+
+  await device.signIn();
+
+  await waitFor(() =>
+    expect(device.getAccount().queryClient.getQueryData(quoteKeys.list())).toMatchObject({
+      pages: [{ items: { length: 2 } }],
+    }),
+  );
 });
 
 test('offline, a quote that is not on the phone gives an error and not a skeleton', async () => {

@@ -22,7 +22,7 @@ export function buildChange(
   };
 }
 
-export function describeItem(item: OutboxItem): string {
+function describeItem(item: OutboxItem): string {
   return `${item.action} ${getEntityKey(item)}`;
 }
 

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAuth } from '@/api/session/auth';
-import { useErrorToast } from '@/components/shared/use-error-toast';
-import { useShowToast } from '@/ui/feedback/toast';
+import { useRunAction } from '@/components/shared/use-run-action';
 import { NavigationHeader } from '@/ui/layout/navigation-header';
 import { Button } from '@/ui/primitives/button';
 
@@ -17,14 +16,10 @@ interface CheckMailProps {
 export function CheckMail({ email, onChangeEmail }: CheckMailProps): ReactElement {
   const { t } = useTranslation();
   const { requestLink } = useAuth();
-  const showToast = useShowToast();
-  const showError = useErrorToast();
+  const runAction = useRunAction();
 
   function resendLink(): Promise<void> {
-    return requestLink(email).then(
-      () => showToast({ message: t('accounts.checkMail.resent') }),
-      showError,
-    );
+    return runAction(() => requestLink(email), t('accounts.checkMail.resent'));
   }
 
   return (

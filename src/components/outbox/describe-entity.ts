@@ -1,3 +1,5 @@
+import type { Href } from 'expo-router';
+
 import { isEntityOf, type PendingEntity } from '@/api/outbox/pending-entities';
 import { languageResource } from '@/api/profile/outbox-resource';
 import { type QuotePayload, quoteResource } from '@/api/quotes/outbox-resource';
@@ -9,20 +11,28 @@ interface EntityDescription {
   title: string;
   /** What tells it apart from others of its kind. */
   details: string[];
+  /** The screen on which it can be read and corrected. */
+  href?: Href;
 }
 
 function describeQuote(
-  { action, payload }: PendingEntity<QuotePayload>,
+  { id, action, payload }: PendingEntity<QuotePayload>,
   { t, formatRoundedMoney }: Localizer,
 ): EntityDescription {
-  const isPriced = payload?.snapshot.individual_design_reason === null;
-  const price = isPriced ? formatRoundedMoney(payload.snapshot.net_pln) : null;
-
-  return {
+  const heading = {
     icon: 'file-document-outline',
     title: t(`outbox.resources.quote.${action}`),
-    details: [payload?.lead_name, price].filter((text) => typeof text === 'string'),
-  };
+  } as const;
+
+  if (payload === null) {
+    return { ...heading, details: [] };
+  }
+
+  const { snapshot, lead_name } = payload;
+  const price = snapshot.individual_design_reason ? null : formatRoundedMoney(snapshot.net_pln);
+  const details = [lead_name, t(`quotes.type.${snapshot.type}.name`), price];
+
+  return { ...heading, details: details.filter((text) => text !== null), href: `/quotes/${id}` };
 }
 
 /** Says what a waiting entity is, in the user's words. Each outbox resource has a branch here. */

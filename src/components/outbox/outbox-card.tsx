@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { PendingEntity } from '@/api/outbox/pending-entities';
@@ -22,7 +23,7 @@ interface OutboxCardProps {
 export function OutboxCard({ entity, onRetry, onDiscard }: OutboxCardProps): ReactElement {
   const localizer = useLocalizer();
   const { t, formatDayTime } = localizer;
-  const { icon, title, details } = describeEntity(entity, localizer);
+  const { icon, title, details, href } = describeEntity(entity, localizer);
   const { sync } = entity;
 
   return (
@@ -31,6 +32,7 @@ export function OutboxCard({ entity, onRetry, onDiscard }: OutboxCardProps): Rea
         leading={<IconTile icon={icon} tone={sync.status === 'failed' ? 'danger' : 'neutral'} />}
         title={title}
         subtitle={details.join(' · ')}
+        onPress={href ? () => router.push(href) : undefined}
       />
       <Row justify="space-between" gap={8} wrap>
         <SyncBadge sync={sync} />

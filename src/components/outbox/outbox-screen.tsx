@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/api/connectivity';
 import { useAllPendingEntities, useOutboxActions } from '@/api/outbox/hooks';
-import { useErrorToast } from '@/components/shared/use-error-toast';
+import { useRunAction } from '@/components/shared/use-run-action';
 import { Banner } from '@/ui/feedback/banner';
 import { ConfirmSheet } from '@/ui/feedback/confirm-sheet';
 import { EmptyState } from '@/ui/feedback/empty-state';
@@ -29,7 +29,7 @@ export function OutboxScreen(): ReactElement {
   const isOnline = useIsOnline();
   const entities = useAllPendingEntities();
   const { sendNow, retry, discard } = useOutboxActions();
-  const showError = useErrorToast();
+  const runAction = useRunAction();
   const [discardedKey, setDiscardedKey] = useState<string | null>(null);
 
   const items = entities.map((entity) => ({ id: entity.key, entity }));
@@ -37,7 +37,7 @@ export function OutboxScreen(): ReactElement {
 
   async function confirmDiscard(): Promise<void> {
     if (discardedKey !== null) {
-      await discard(discardedKey).catch(showError);
+      await runAction(() => discard(discardedKey));
     }
 
     setDiscardedKey(null);
@@ -61,7 +61,7 @@ export function OutboxScreen(): ReactElement {
         renderItem={({ entity }) => (
           <OutboxCard
             entity={entity}
-            onRetry={() => retry(entity.key).catch(showError)}
+            onRetry={() => runAction(() => retry(entity.key))}
             onDiscard={() => setDiscardedKey(entity.key)}
           />
         )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePreferences } from '@/api/preferences';
 import { useSaveLanguage } from '@/api/profile/hooks';
-import { useErrorToast } from '@/components/shared/use-error-toast';
+import { useRunAction } from '@/components/shared/use-run-action';
 import type { Language } from '@/ui/i18n/i18n';
 import { Section } from '@/ui/layout/section';
 import { ChipGroup, type ChipOption } from '@/ui/primitives/chip';
@@ -21,11 +21,11 @@ export function PreferenceSections(): ReactElement {
   const { t } = useTranslation();
   const preferences = usePreferences();
   const saveLanguage = useSaveLanguage();
-  const showError = useErrorToast();
+  const runAction = useRunAction();
 
   function changeLanguage(language: Language): void {
-    Promise.all([preferences.updatePreferences({ language }), saveLanguage(language)]).catch(
-      showError,
+    void runAction(() =>
+      Promise.all([preferences.updatePreferences({ language }), saveLanguage(language)]),
     );
   }
 
@@ -49,7 +49,7 @@ export function PreferenceSections(): ReactElement {
           layout="wrap"
           options={APPEARANCES.map((value) => ({ value, label: t(`profile.appearance.${value}`) }))}
           value={preferences.appearance}
-          onChange={(appearance) => preferences.updatePreferences({ appearance }).catch(showError)}
+          onChange={(appearance) => runAction(() => preferences.updatePreferences({ appearance }))}
         />
       </Section>
     </>

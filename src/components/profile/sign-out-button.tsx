@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAllPendingEntities } from '@/api/outbox/hooks';
 import { useAuth } from '@/api/session/auth';
-import { useErrorToast } from '@/components/shared/use-error-toast';
+import { useRunAction } from '@/components/shared/use-run-action';
 import { Banner } from '@/ui/feedback/banner';
 import { ConfirmSheet } from '@/ui/feedback/confirm-sheet';
 import { Button } from '@/ui/primitives/button';
@@ -11,14 +11,14 @@ import { Button } from '@/ui/primitives/button';
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const { signOut } = useAuth();
-  const showError = useErrorToast();
+  const runAction = useRunAction();
   const pendingCount = useAllPendingEntities().length;
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmSignOut(): Promise<void> {
     setIsConfirming(false);
 
-    return signOut().catch(showError);
+    return runAction(signOut);
   }
 
   return (

@@ -2,22 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useResendVerification } from '@/api/profile/hooks';
-import { useErrorToast } from '@/components/shared/use-error-toast';
+import { useRunAction } from '@/components/shared/use-run-action';
 import { Banner } from '@/ui/feedback/banner';
-import { useShowToast } from '@/ui/feedback/toast';
 
 export function VerificationBanner(): ReactElement {
   const { t } = useTranslation();
-  const { mutate, isPending } = useResendVerification();
-  const showToast = useShowToast();
-  const showError = useErrorToast();
+  const { mutateAsync, isPending } = useResendVerification();
+  const runAction = useRunAction();
 
   function resendLink(): void {
     if (!isPending) {
-      mutate(undefined, {
-        onSuccess: () => showToast({ message: t('profile.verification.resent') }),
-        onError: showError,
-      });
+      void runAction(mutateAsync, t('profile.verification.resent'));
     }
   }
 
