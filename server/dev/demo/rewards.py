@@ -52,6 +52,6 @@ async def load_store(session: AsyncSession, settings: Settings, staff: Profile) 
     rewards = []
     for name, fields in tomllib.loads(REWARDS_PATH.read_text(encoding="utf-8")).items():
         key = upload_demo_file(session, settings, staff, f"{name}.png", MediaPurpose.REWARD_IMAGE)
-        body = RewardCreate(id=uuid4(), image_key=key, active=True, **fields)
+        body = RewardCreate(image_key=key, active=True, **fields)
         rewards.append(await create_reward(session, staff, body))
     return rewards

@@ -14,6 +14,7 @@ from promyk.referrals.models import ACTIVE_PHONE_INDEX, ReferralRow, ReferralSou
 from promyk.referrals.schemas import ReferralCreate
 from promyk.rewards.ledger import add_points_entry, lock_points_balance
 from promyk.rewards.models import PointsEntryKind, PointsEntryRow
+from promyk.rewards.notifications import notify_points_awarded
 
 REFERRAL_POINTS = 500
 
@@ -92,6 +93,7 @@ async def set_referral_status(
             kind=PointsEntryKind.REFERRAL, points=REFERRAL_POINTS, referral_id=referral.id
         )
         add_points_entry(session, referrer, entry)
+        await notify_points_awarded(session, referrer, REFERRAL_POINTS)
 
 
 @asynccontextmanager

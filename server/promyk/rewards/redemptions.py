@@ -16,6 +16,7 @@ from promyk.rewards.models import (
     RedemptionStatus,
     RewardRow,
 )
+from promyk.rewards.notifications import notify_redemption_settled
 from promyk.rewards.queries import check_redemption_access
 from promyk.rewards.schemas import RedemptionCreate
 from promyk.tombstones.service import lock_row
@@ -63,6 +64,8 @@ async def settle_redemption(
         )
 
     await _apply_status(session, owner, redemption, status)
+    if user.id != owner.id:
+        await notify_redemption_settled(session, owner, redemption)
 
 
 async def cancel_pending_redemptions(session: AsyncSession, profile_id: UUID) -> None:
