@@ -103,7 +103,7 @@ def create_invite(
 
     async def store_invite() -> str:
         async with open_transaction(DatabaseSettings()) as session:
-            return issue_invite(session, valid_days)
+            return issue_invite(session, valid_days).code
 
     typer.echo(asyncio.run(store_invite()))
 

@@ -39,6 +39,7 @@ class ErrorCode(StrEnum):
     INVALID_INVITE = auto()
     INVALID_LINK = auto()
     WRONG_PASSWORD = auto()
+    LAST_STAFF_ACCOUNT = auto()
 
     UNSUPPORTED_MEDIA_TYPE = auto()
     VIDEO_TOO_LONG = auto()

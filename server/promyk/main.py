@@ -4,10 +4,12 @@ from importlib.metadata import version
 
 from fastapi import FastAPI
 from fastapi.routing import APIRoute
+from starlette.types import ASGIApp
 
 from promyk import health
 from promyk.accounts import link_page
 from promyk.accounts.router import router as accounts_router
+from promyk.accounts.staff_router import router as accounts_staff_router
 from promyk.body_limit import BodyLimitMiddleware
 from promyk.catalog.price_list.router import router as price_list_router
 from promyk.catalog.router import router as catalog_router
@@ -19,6 +21,7 @@ from promyk.errors import ErrorResponse, add_error_handlers
 from promyk.installations.router import router as installations_router
 from promyk.leads.router import router as leads_router
 from promyk.media.router import router as media_router
+from promyk.privacy.router import router as privacy_router
 from promyk.push.router import router as push_router
 from promyk.quotes.router import router as quotes_router
 from promyk.rate_limits.limiter import open_rate_limiter
@@ -35,6 +38,8 @@ ROUTERS = [
     health.router,
     link_page.router,
     accounts_router,
+    accounts_staff_router,
+    privacy_router,
     catalog_router,
     catalog_staff_router,
     price_list_router,
@@ -50,6 +55,12 @@ ROUTERS = [
     rewards_router,
     content_router,
 ]
+
+
+class Api(FastAPI):
+    def build_middleware_stack(self) -> ASGIApp:
+        """add_middleware would miss the 500 response, which the outermost layer sends."""
+        return RequestContextMiddleware(super().build_middleware_stack())
 
 
 @asynccontextmanager
@@ -74,7 +85,7 @@ def get_operation_id(route: APIRoute) -> str:
 
 def create_api() -> FastAPI:
     """Build the routes and their OpenAPI description, which depend on no setting."""
-    app = FastAPI(
+    app = Api(
         title="Promyk API",
         version=version("promyk"),
         lifespan=open_resources,
@@ -85,7 +96,6 @@ def create_api() -> FastAPI:
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
     app.add_middleware(BodyLimitMiddleware)
-    app.add_middleware(RequestContextMiddleware)
     add_error_handlers(app)
 
     for router in ROUTERS:

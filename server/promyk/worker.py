@@ -8,6 +8,7 @@ from celery import Celery
 from promyk.accounts.tasks import delete_expired_credentials
 from promyk.media.tasks import delete_unused_media
 from promyk.notifications.tasks import send_pending_mail
+from promyk.privacy.tasks import purge_deleted_accounts
 from promyk.push.tasks import send_pending_pushes
 from promyk.rate_limits.tasks import delete_expired_counters
 from promyk.settings import Settings
@@ -17,6 +18,7 @@ TASK_INTERVALS: dict[TaskFunction, timedelta] = {
     send_pending_mail: timedelta(seconds=30),
     send_pending_pushes: timedelta(seconds=30),
     delete_expired_credentials: timedelta(hours=1),
+    purge_deleted_accounts: timedelta(hours=1),
     delete_unused_media: timedelta(hours=1),
     delete_expired_counters: timedelta(hours=1),
 }

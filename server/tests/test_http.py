@@ -63,6 +63,13 @@ async def test_a_failed_commit_is_not_reported_as_success(probe_client):
     assert get_error(await probe_client.post("/failing-commit")) == (500, "internal_error")
 
 
+async def test_an_unhandled_error_has_the_request_id_and_hsts(probe_client):
+    response = await probe_client.post("/failing-commit")
+
+    assert len(response.headers["X-Request-ID"]) == 32
+    assert response.headers["Strict-Transport-Security"] == "max-age=31536000; includeSubDomains"
+
+
 async def test_an_unknown_path_has_the_error_format(anonymous_client):
     assert get_error(await anonymous_client.get("/unknown")) == (404, "not_found")
 

@@ -34,6 +34,7 @@ class Profile(Base):
     __table_args__ = (
         CheckConstraint("points_balance >= 0", name="points_balance_not_negative"),
         Index(None, "role", "created_at", "id"),
+        Index(None, "created_at", "id"),
         create_search_index(__tablename__),
     )
 
@@ -104,6 +105,8 @@ class Invite(Base):
 
     id: Mapped[UuidPrimaryKey]
     code_hash: Mapped[str] = mapped_column(unique=True)
+    # Whom it is for. Erased on use, because nothing links the invite to the new account.
+    label: Mapped[str] = mapped_column(server_default="")
     expires_at: Mapped[datetime]
     used_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]

@@ -97,3 +97,31 @@ class LinkSignInResult(SignInResult):
     is_new_password_required: bool = Field(
         description="Any earlier password was removed and all other sessions were revoked."
     )
+
+
+class AccountStatus(Schema):
+    is_disabled: bool
+
+
+class AccountSummary(AccountStatus):
+    id: UUID
+    role: Role
+    full_name: str
+    phone: str
+    email: str
+    created_at: datetime
+
+
+class InviteCreate(Schema):
+    label: PersonName = Field(description="Whom the invite is for.")
+    valid_days: int = Field(ge=1, le=365)
+
+
+class OpenInvite(Schema):
+    id: UUID
+    label: str = Field(description="Empty for an invite from the command line.")
+    expires_at: datetime
+
+
+class IssuedInvite(OpenInvite):
+    code: str

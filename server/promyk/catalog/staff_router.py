@@ -10,6 +10,7 @@ from promyk.catalog.schemas.energy_prices import EnergyPrices
 from promyk.catalog.schemas.enums import ProductCategory
 from promyk.catalog.schemas.products import Product, ProductPage
 from promyk.catalog.schemas.subsidies import SubsidyProgram
+from promyk.catalog.service import seed_catalog
 from promyk.database import DatabaseSession
 from promyk.errors import InvalidInputError
 from promyk.pagination import Page, Pagination
@@ -82,3 +83,9 @@ async def save_energy_prices(body: EnergyPrices, session: DatabaseSession) -> En
 async def save_company(body: Company, session: DatabaseSession) -> Company:
     await management.save_company(session, body)
     return body
+
+
+@router.post("/starter-catalog", status_code=204)
+async def add_starter_catalog(session: DatabaseSession) -> None:
+    """Add the starter products and programmes that are missing. Changes nothing else."""
+    await seed_catalog(session)

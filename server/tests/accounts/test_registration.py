@@ -11,7 +11,7 @@ from tests.helpers import advance_clock, get_error
 @pytest.fixture
 async def invite_code(session_factory):
     async with session_factory.begin() as session:
-        return issue_invite(session)
+        return issue_invite(session).code
 
 
 async def test_registration_signs_in_an_unverified_customer(client, registration):

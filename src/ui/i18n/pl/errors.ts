@@ -24,6 +24,8 @@ export const errors = {
     invalid_invite: 'Ten kod zaproszenia jest błędny, wykorzystany lub wygasł.',
     invalid_link: 'Ten link wygasł albo został już użyty.',
     wrong_password: 'To nie jest Twoje obecne hasło.',
+    last_staff_account:
+      'To jedyne aktywne konto koordynatora, a firma musi mieć co najmniej jedno.',
     unsupported_media_type: 'Ten plik jest uszkodzony albo ma format, którego tu nie przyjmujemy.',
     video_too_long: 'Ten film trwa dłużej niż 60\u00A0sekund.',
     unknown_file: 'Tego pliku nie ma już na serwerze. Wyślij go ponownie.',
