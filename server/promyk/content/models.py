@@ -3,11 +3,12 @@ from enum import StrEnum, auto
 
 from sqlalchemy import ForeignKey, Index, Text
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from promyk.accounts.models import Language
 from promyk.catalog.schemas.enums import QuoteType
 from promyk.database import Base, UuidPrimaryKey
+from promyk.media.models import MediaFileRow
 from promyk.search import create_search_column, create_search_index
 
 
@@ -55,3 +56,5 @@ class ContentRow(Base):
     is_published: Mapped[bool]
     published_at: Mapped[datetime]
     search_text: Mapped[str] = create_search_column("title", "summary", "tags_text", "body")
+
+    file: Mapped[MediaFileRow | None] = relationship(lazy="raise", viewonly=True)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Integer, and_, cast, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import Bundle, QueryableAttribute
+from sqlalchemy.orm import Bundle, QueryableAttribute, joinedload
 
 from promyk.accounts.models import Language, Profile, Role
 from promyk.content.models import ContentKind, ContentRow
@@ -57,7 +57,9 @@ async def list_content(
 
 
 async def fetch_content(session: AsyncSession, user: Profile, content_id: UUID) -> Content:
-    content = await session.get(ContentRow, content_id)
+    content = await session.get(
+        ContentRow, content_id, options=[joinedload(ContentRow.file)], populate_existing=True
+    )
     if content is None or not (content.is_published or user.role is Role.STAFF):
         raise NotFoundError(f"Content {content_id} does not exist or is not published")
     return Content.model_validate(content)

@@ -53,14 +53,16 @@ async def create_content(
     body: ContentCreate, session: DatabaseSession, user: CurrentStaff
 ) -> Content:
     """A replay returns the stored content."""
-    return Content.model_validate(await service.create_content(session, user, body))
+    await service.create_content(session, user, body)
+    return await queries.fetch_content(session, user, body.id)
 
 
 @router.put("/staff/content/{content_id}")
 async def update_content(
     content_id: UUID, body: ContentUpdate, session: DatabaseSession, user: CurrentStaff
 ) -> Content:
-    return Content.model_validate(await service.update_content(session, user, content_id, body))
+    await service.update_content(session, user, content_id, body)
+    return await queries.fetch_content(session, user, content_id)
 
 
 @router.delete("/staff/content/{content_id}", status_code=204)

@@ -7,7 +7,7 @@ from pydantic import Field, model_validator
 from promyk.accounts.models import Language
 from promyk.catalog.schemas.enums import QuoteType
 from promyk.content.models import ContentCover, ContentKind
-from promyk.media.schemas import FileKey
+from promyk.media.schemas import FileKey, MediaFile
 from promyk.schemas import MultilineText, Schema, SingleLineText
 
 Tag = Annotated[SingleLineText, Field(min_length=1, max_length=40)]
@@ -57,5 +57,6 @@ class ContentSummary(Schema):
 class Content(ContentSummary):
     body: str | None
     file_key: str | None
+    file: MediaFile | None
     calculator: QuoteType | None
     tags: list[str]

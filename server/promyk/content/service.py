@@ -29,18 +29,18 @@ _FILE_KINDS: dict[ContentKind, list[MediaKind]] = {
 }
 
 
-async def create_content(session: AsyncSession, staff: Profile, body: ContentCreate) -> ContentRow:
-    if stored_content := await lock_row(session, ContentRow, body.id):
-        return stored_content
+async def create_content(session: AsyncSession, staff: Profile, body: ContentCreate) -> None:
+    if await lock_row(session, ContentRow, body.id):
+        return
 
     await check_not_deleted(session, ContentRow, body.id)
     await _replace_content_file(session, staff, None, body)
-    return _add_content(session, body)
+    _add_content(session, body)
 
 
 async def update_content(
     session: AsyncSession, staff: Profile, content_id: UUID, body: ContentUpdate
-) -> ContentRow:
+) -> None:
     content = await lock_row(session, ContentRow, content_id)
     if content is None:
         return await raise_missing_row(session, ContentRow, content_id)
@@ -53,7 +53,6 @@ async def update_content(
     if body.is_published and not content.is_published:
         content.published_at = get_now()
     _apply_fields(content, body)
-    return content
 
 
 async def delete_content(session: AsyncSession, content_id: UUID) -> None:
@@ -75,11 +74,10 @@ async def seed_content(session: AsyncSession) -> int:
     return added_count
 
 
-def _add_content(session: AsyncSession, body: ContentCreate) -> ContentRow:
+def _add_content(session: AsyncSession, body: ContentCreate) -> None:
     content = ContentRow(published_at=get_now())
     _apply_fields(content, body)
     session.add(content)
-    return content
 
 
 def _apply_fields(content: ContentRow, body: ContentUpdate) -> None:

@@ -2,7 +2,7 @@ import pytest
 
 from tests.media.files import PDF_CONTENT, build_video, upload_file
 
-READ_ONLY_FIELDS = {"id", "reading_minutes", "published_at"}
+READ_ONLY_FIELDS = {"id", "file", "reading_minutes", "published_at"}
 
 
 async def update_content(staff_client, content, **overrides):
@@ -65,6 +65,15 @@ async def test_a_customer_can_download_a_video(post_content, staff_client, custo
     response = await customer_client.get(f"/media/{file_key}")
 
     assert response.headers["content-type"] == "video/mp4"
+
+
+async def test_content_describes_its_replaced_file(post_content, staff_client, pdf_key):
+    guide = (await post_content(kind="guide", file_key=pdf_key)).json()
+    new_key = await upload_file(staff_client, PDF_CONTENT, "knowledge_file", name="Zima.pdf")
+
+    response = await update_content(staff_client, guide, file_key=new_key)
+
+    assert response.json()["file"]["name"] == "Zima.pdf"
 
 
 async def test_a_video_refuses_a_pdf(post_content, pdf_key):
