@@ -9,6 +9,8 @@ const fieldErrorSchema = z.union([
       'notInteger',
       'invalidPhone',
       'invalidEmail',
+      'notInFuture',
+      'endBeforeStart',
     ]),
     params: z.undefined().optional(),
   }),

@@ -7,6 +7,7 @@ export const common = {
   delete: 'Delete',
   undo: 'Undo',
   next: 'Next',
+  choose: 'Choose',
   retry: 'Try again',
   seeAll: 'See all',
   loading: 'Loading',

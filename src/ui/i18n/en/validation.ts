@@ -7,6 +7,8 @@ export const validation = {
   notInteger: 'Enter a whole number.',
   invalidPhone: 'Enter a 9-digit phone number.',
   invalidEmail: 'Enter an email address, for example anna@example.com.',
+  notInFuture: 'Choose a time that has not passed yet.',
+  endBeforeStart: 'The end date cannot be earlier than the start date.',
   tooShort: 'Write at least {{min}} characters.',
   passwordTooShort: 'Use at least {{min}} characters.',
   tooLong: 'Use at most {{max}} characters.',

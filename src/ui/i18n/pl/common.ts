@@ -7,6 +7,7 @@ export const common = {
   delete: 'Usuń',
   undo: 'Cofnij',
   next: 'Dalej',
+  choose: 'Wybierz',
   retry: 'Spróbuj ponownie',
   seeAll: 'Wszystkie',
   loading: 'Wczytywanie',

@@ -7,6 +7,8 @@ export const validation = {
   notInteger: 'Wpisz liczbę całkowitą.',
   invalidPhone: 'Wpisz 9-cyfrowy numer telefonu.',
   invalidEmail: 'Wpisz adres e-mail, na przykład anna@example.com.',
+  notInFuture: 'Wybierz termin, który jeszcze nie minął.',
+  endBeforeStart: 'Data końcowa nie może być wcześniejsza niż początkowa.',
   tooShort: 'Wpisz co najmniej {{min}} znaków.',
   passwordTooShort: 'Użyj co najmniej {{min}} znaków.',
   tooLong: 'Użyj najwyżej {{max}} znaków.',
