@@ -43,7 +43,7 @@ async def update_content(
 ) -> None:
     content = await lock_row(session, ContentRow, content_id)
     if content is None:
-        return await raise_missing_row(session, ContentRow, content_id)
+        await raise_missing_row(session, ContentRow, content_id)
     if body.kind is not content.kind:
         raise InvalidInputError(
             f"kind is {content.kind} and cannot change", fields={"kind": "Cannot change"}
