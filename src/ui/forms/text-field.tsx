@@ -34,11 +34,18 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
+  // An empty field has its message, but is not framed as a mistake before anything is typed.
+  const hasInvalidText = Boolean(error && inputProps.value);
+
   return (
     <Field label={label} isRequired={isRequired} hint={hint} error={error}>
       <Row
         gap={0}
-        style={[styles.frame, isFocused && styles.focusedFrame, !!error && styles.invalidFrame]}
+        style={[
+          styles.frame,
+          isFocused && styles.focusedFrame,
+          hasInvalidText && styles.invalidFrame,
+        ]}
       >
         <TextInput
           aria-label={label}

@@ -23,12 +23,19 @@ export function HouseHero({ equipment, children, footer }: HouseHeroProps): Reac
 
   return (
     <Card color="hero" size="hero" gap={8}>
-      <Row gap={0} align="flex-start">
+      <Row gap={0} align={footer ? 'flex-start' : 'center'}>
         <Column gap={2} fill>
           {children}
         </Column>
         {fontScale <= MAX_FONT_SCALE_WITH_HOUSE && (
-          <View style={{ marginTop: -10, marginRight: -18, marginLeft: -6 }}>
+          <View
+            style={{
+              marginTop: -10,
+              marginBottom: footer ? 0 : -10,
+              marginRight: -18,
+              marginLeft: -6,
+            }}
+          >
             <Illustration
               svg={buildHouseSvg(equipment)}
               width={houseWidth}

@@ -81,7 +81,9 @@ export function ChipGroup<Value>({
 const useStyles = createStyles((colors) => ({
   chip: {
     minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
     maxWidth: '100%',
+    alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 16,
     borderRadius: radii.round,

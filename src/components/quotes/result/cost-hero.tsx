@@ -13,6 +13,8 @@ export function CostHero({ snapshot }: { snapshot: QuoteSnapshot }): ReactElemen
   const localizer = useLocalizer();
   const { t, formatRoundedMoney } = localizer;
   const hasSubsidy = snapshot.subsidy_pln > 0;
+  const isCombined = snapshot.type === 'pv' && snapshot.inputs.heat_pump !== null;
+  const costLabel = t(hasSubsidy ? 'result.hero.costAfterSubsidy' : 'result.hero.cost');
 
   const costSplit = (
     <>
@@ -36,7 +38,7 @@ export function CostHero({ snapshot }: { snapshot: QuoteSnapshot }): ReactElemen
   return (
     <HouseHero equipment={getHouseEquipment(snapshot)} footer={hasSubsidy && costSplit}>
       <Text variant="caption" color="onHeroMuted">
-        {t(hasSubsidy ? 'result.hero.costAfterSubsidy' : 'result.hero.cost')}
+        {isCombined ? t('result.hero.solarPart') : costLabel}
       </Text>
       <HeroFigure text={formatRoundedMoney(snapshot.net_pln)} />
       <Text variant="caption" color="onHeroMuted">

@@ -5,9 +5,9 @@ import { CLIMATE_BY_ZONE, CLIMATE_ZONES, findCities } from '@/core/heat-pump/cli
 import type { ClimateZone } from '@/core/quotes/types';
 import { Field } from '@/ui/forms/field';
 import { SearchField } from '@/ui/forms/search-field';
+import { SegmentedControl } from '@/ui/forms/segmented-control';
 import { useLocalizer } from '@/ui/i18n/localizer';
 import { ListCard } from '@/ui/primitives/card';
-import { ChipGroup } from '@/ui/primitives/chip';
 import { ListRow } from '@/ui/primitives/list-row';
 import { Column } from '@/ui/primitives/stack';
 import { Text } from '@/ui/primitives/text';
@@ -66,9 +66,8 @@ export function ClimateZoneField({ value, onChange }: ClimateZoneFieldProps): Re
         {isSearching && matches.length === 0 && (
           <Text variant="caption">{t('wizard.heatPump.noCity')}</Text>
         )}
-        <ChipGroup
+        <SegmentedControl
           accessibilityLabel={t('wizard.heatPump.zone')}
-          layout="wrap"
           options={CLIMATE_ZONES.map((zone) => ({ value: zone, label: zone }))}
           value={value}
           onChange={selectZone}

@@ -7,6 +7,7 @@ export const result = {
   hero: {
     cost: 'Your cost',
     costAfterSubsidy: 'Your cost after subsidy',
+    solarPart: 'Your cost for the solar part',
     installed: 'installed',
     gross: 'Gross {{amount}}',
     subsidy: 'Subsidy {{amount}}',
@@ -103,7 +104,7 @@ export const result = {
     chartDescription:
       'By month: you produce {{production}} a year, mostly in summer, and use {{consumption}}.',
     selfSufficiency: 'Self-sufficiency',
-    selfSufficiencyHint: 'The share of your use that your roof covers directly',
+    selfSufficiencyHint: 'The share of your use that your own electricity covers',
     selfConsumed: 'Saved by own use',
     depositUsed: 'Net-billing credit used',
     exported: '{{energy}} sold to the grid',

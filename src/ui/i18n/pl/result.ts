@@ -7,6 +7,7 @@ export const result = {
   hero: {
     cost: 'Twój koszt',
     costAfterSubsidy: 'Twój koszt po dotacji',
+    solarPart: 'Koszt samej fotowoltaiki',
     installed: 'z\u00A0montażem',
     gross: 'Brutto {{amount}}',
     subsidy: 'Dotacja {{amount}}',

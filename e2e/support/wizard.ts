@@ -1,0 +1,69 @@
+import type { Locator, Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import type { BuildingStandard, Fuel, QuoteType } from '@/core/quotes/types';
+import { i18n } from '@/ui/i18n/i18n';
+
+const ENGLISH = i18n.getFixedT('en');
+
+/** Text on the screen in front. The screens under it stay in the document, hidden. */
+export function getVisibleText(page: Page, text: string | RegExp): Locator {
+  return page.getByText(text).filter({ visible: true });
+}
+
+export async function openCalculator(
+  page: Page,
+  type: QuoteType,
+  t: TFunction = ENGLISH,
+): Promise<void> {
+  await page.getByRole('button', { name: t(`quotes.type.${type}.tagline`) }).click();
+}
+
+export async function pressNext(page: Page, t: TFunction = ENGLISH): Promise<void> {
+  await page.getByRole('button', { name: t('common.next') }).click();
+}
+
+export async function pressSeeQuote(page: Page, t: TFunction = ENGLISH): Promise<void> {
+  await page.getByRole('button', { name: t('wizard.seeQuote') }).click();
+}
+
+export async function chooseOption(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('radio', { name }).first().click();
+}
+
+export async function fillField(page: Page, name: string, text: string): Promise<void> {
+  await page.getByRole('textbox', { name }).last().fill(text);
+}
+
+interface HeatPumpAnswers {
+  area?: string;
+  standard?: BuildingStandard;
+  fuel?: Fuel;
+}
+
+/** Goes from Home to the wizard's last step. */
+export async function answerHeatPumpSteps(
+  page: Page,
+  { area = '150', standard = 'modernised', fuel = 'old_coal' }: HeatPumpAnswers = {},
+  t: TFunction = ENGLISH,
+): Promise<void> {
+  await openCalculator(page, 'heat_pump', t);
+  await fillField(page, t('wizard.heatPump.area'), area);
+  await chooseOption(page, t(`quotes.standard.${standard}.description`));
+  await pressNext(page, t);
+  await chooseOption(page, t(`quotes.fuel.${fuel}.name`));
+  await pressNext(page, t);
+  await pressNext(page, t);
+}
+
+/** Waits until a stored value contains `text`, so that a restart will find it. */
+export async function waitForStoredText(page: Page, text: string): Promise<void> {
+  await page.waitForFunction(
+    (expected) => Object.values(localStorage).some((value) => value.includes(expected)),
+    text,
+  );
+}
+
+export function waitForStoredCatalog(page: Page): Promise<void> {
+  return waitForStoredText(page, 'subsidy_programs');
+}
