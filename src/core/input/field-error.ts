@@ -9,6 +9,8 @@ const fieldErrorSchema = z.union([
       'notInteger',
       'invalidPhone',
       'invalidEmail',
+      'invalidPostalCode',
+      'consentRequired',
       'notInFuture',
       'endBeforeStart',
     ]),

@@ -81,3 +81,6 @@ export const newPasswordField: Field<string> = currentPasswordField.min(
   PASSWORD_LENGTH.min,
   encodeFieldError('passwordTooShort', { min: PASSWORD_LENGTH.min }),
 );
+
+/** A checkbox that must be ticked. */
+export const consentField = z.boolean().pipe(z.literal(true, encodeFieldError('consentRequired')));

@@ -10,11 +10,23 @@ type EmptyStateProps = {
   title: string;
   message: string;
   action?: { label: string; onPress: () => unknown };
+  /** For a screen that has other content above it. */
+  isCompact?: boolean;
 };
 
-export function EmptyState({ picture, title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  picture,
+  title,
+  message,
+  action,
+  isCompact = false,
+}: EmptyStateProps): ReactElement {
   return (
-    <Column align="center" gap={20} style={{ paddingTop: 48, paddingBottom: 16 }}>
+    <Column
+      align="center"
+      gap={isCompact ? 12 : 20}
+      style={{ paddingTop: isCompact ? 8 : 48, paddingBottom: 16 }}
+    >
       {picture}
       <Column align="center" gap={4} style={{ maxWidth: 300 }}>
         <Text role="heading" variant="heading" align="center">

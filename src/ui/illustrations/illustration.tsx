@@ -20,11 +20,13 @@ export function Illustration({ svg, width, height = width }: IllustrationProps):
   );
 }
 
+const CIRCLE_SIZES = { medium: 150, large: 200 };
+
 type IllustrationTileProps = {
   svg: string;
   color: ColorName;
-  /** `thumbnail` leads a row; `large` heads an empty state. */
-  size?: 'thumbnail' | 'large';
+  /** `thumbnail` leads a row; `medium` and `large` head an empty state. */
+  size?: 'thumbnail' | keyof typeof CIRCLE_SIZES;
 };
 
 export function IllustrationTile({
@@ -32,10 +34,10 @@ export function IllustrationTile({
   color,
   size = 'thumbnail',
 }: IllustrationTileProps): ReactElement {
-  if (size === 'large') {
+  if (size !== 'thumbnail') {
     return (
-      <Tile color={color} size={200}>
-        <Illustration svg={svg} width={160} />
+      <Tile color={color} size={CIRCLE_SIZES[size]}>
+        <Illustration svg={svg} width={CIRCLE_SIZES[size] * 0.8} />
       </Tile>
     );
   }

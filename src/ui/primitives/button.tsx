@@ -20,6 +20,8 @@ const VARIANT_COLORS = {
   text: { foreground: 'success' },
 } satisfies Record<string, ButtonColors>;
 
+const LABEL_VARIANTS = { large: 'button', small: 'bodyStrong', compact: 'captionStrong' } as const;
+
 const DISABLED_COLORS: ButtonColors = { background: 'surfaceMuted', foreground: 'textMuted' };
 
 type ButtonProps = {
@@ -27,7 +29,7 @@ type ButtonProps = {
   /** While a returned promise is pending, the button shows a spinner and ignores further taps. */
   onPress: () => unknown;
   variant?: keyof typeof VARIANT_COLORS;
-  size?: 'large' | 'small';
+  size?: keyof typeof LABEL_VARIANTS;
   icon?: IconName;
   trailingIcon?: IconName;
   disabled?: boolean;
@@ -64,7 +66,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} aria-hidden />}
       {!isBusy && icon && <Icon name={icon} size={20} color={foreground} />}
-      <Text variant={size === 'large' ? 'button' : 'bodyStrong'} color={foreground} align="center">
+      <Text variant={LABEL_VARIANTS[size]} color={foreground} align="center">
         {label}
       </Text>
       {!isBusy && trailingIcon && <Icon name={trailingIcon} size={20} color={foreground} />}
@@ -106,4 +108,5 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: sizes.control, paddingHorizontal: 22 },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: 16 },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: 8 },
 });

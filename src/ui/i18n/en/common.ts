@@ -16,6 +16,7 @@ export const common = {
   hidePassword: 'Hide password',
   increase: 'Increase: {{label}}',
   decrease: 'Decrease: {{label}}',
+  call: 'Call {{name}}',
   today: 'Today',
   yesterday: 'Yesterday',
   loadFailed: {

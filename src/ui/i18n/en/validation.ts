@@ -9,6 +9,8 @@ export const validation = {
   invalidEmail: 'Enter an email address, for example anna@example.com.',
   notInFuture: 'Choose a time that has not passed yet.',
   endBeforeStart: 'The end date cannot be earlier than the start date.',
+  invalidPostalCode: 'Enter a 5-digit postcode, for example 00-950.',
+  consentRequired: 'We need this consent to continue.',
   tooShort: 'Write at least {{min}} characters.',
   passwordTooShort: 'Use at least {{min}} characters.',
   tooLong: 'Use at most {{max}} characters.',

@@ -16,6 +16,7 @@ export const common = {
   hidePassword: 'Ukryj hasło',
   increase: 'Zwiększ: {{label}}',
   decrease: 'Zmniejsz: {{label}}',
+  call: 'Zadzwoń: {{name}}',
   today: 'Dziś',
   yesterday: 'Wczoraj',
   loadFailed: {

@@ -9,6 +9,8 @@ export const validation = {
   invalidEmail: 'Wpisz adres e-mail, na przykład anna@example.com.',
   notInFuture: 'Wybierz termin, który jeszcze nie minął.',
   endBeforeStart: 'Data końcowa nie może być wcześniejsza niż początkowa.',
+  invalidPostalCode: 'Wpisz 5-cyfrowy kod, na przykład 00-950.',
+  consentRequired: 'Ta zgoda jest potrzebna, aby przejść dalej.',
   tooShort: 'Wpisz co najmniej {{min}} znaków.',
   passwordTooShort: 'Użyj co najmniej {{min}} znaków.',
   tooLong: 'Użyj najwyżej {{max}} znaków.',
