@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import type { FileStore } from '../device/file-store';
 import type { AccessTokenSource, ApiClient } from '../http/client';
 import type { ApiServices } from '../services';
 import type { OutboxChange, OutboxItem, OutboxPriority } from './item';
@@ -11,6 +12,7 @@ export interface SenderContext {
   client: ApiClient;
   queryClient: QueryClient;
   services: ApiServices;
+  fileStore: FileStore;
   /** For requests that do not go through `client`, such as file uploads. */
   tokens: AccessTokenSource;
 }

@@ -40,7 +40,8 @@ export async function openAccount(
 ): Promise<OpenAccount | null> {
   const client = createApiClient(services.apiUrl, tokens);
   const queryClient = createQueryClient();
-  const context: SenderContext = { client, queryClient, services, tokens };
+  const fileStore = services.openFileStore(id);
+  const context: SenderContext = { client, queryClient, services, fileStore, tokens };
   const cacheStore = createAccountStore(id, 'cache');
   const persister = new CachePersister(queryClient, cacheStore);
   const outbox = new Outbox({
@@ -78,7 +79,7 @@ export async function openAccount(
 
   async function close(): Promise<void> {
     await stop();
-    await Promise.all([cacheStore.clear(), services.openFileStore(id).clearDownloads()]);
+    await Promise.all([cacheStore.clear(), fileStore.clearDownloads()]);
   }
 
   return { account, stop, close };

@@ -1,6 +1,7 @@
 export { accounts } from './accounts';
 export { common } from './common';
 export { errors } from './errors';
+export { media } from './media';
 export { outbox } from './outbox';
 export { profile } from './profile';
 export { quotes } from './quotes';

@@ -1,0 +1,65 @@
+import type { UploadRequest } from '../device/file-uploader';
+import type { LocalFile } from '../device/local-file';
+import { ApiError, buildResponseError } from '../http/api-error';
+import type { SenderContext } from '../outbox/resource';
+import type { MediaFile, MediaPurpose } from './types';
+
+/** A slow upload may take any time. One that sends nothing for this long is abandoned. */
+const STALL_TIMEOUT_MS = 90_000;
+
+interface MediaUpload extends Pick<UploadRequest, 'onProgress' | 'continuesInBackground'> {
+  file: LocalFile;
+  purpose: MediaPurpose;
+  /** Repeating an upload with the same UUID returns the file that is already stored. */
+  uploadId?: string;
+}
+
+async function sendFile({ services }: SenderContext, request: UploadRequest): Promise<Response> {
+  const controller = new AbortController();
+  const startTimer = (): ReturnType<typeof setTimeout> =>
+    setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
+  let timer = startTimer();
+
+  function handleProgress(fraction: number): void {
+    clearTimeout(timer);
+    timer = startTimer();
+    request.onProgress?.(fraction);
+  }
+
+  try {
+    return await services.fileUploader.uploadFile({
+      ...request,
+      onProgress: handleProgress,
+      signal: controller.signal,
+    });
+  } catch (cause) {
+    const kind = controller.signal.aborted ? 'timeout' : 'network';
+
+    throw new ApiError(kind, `POST ${request.url} got no response (${kind})`, { cause });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** Stores a file on the server, to be attached to a record by its `file_key`. */
+export function uploadMedia(
+  context: SenderContext,
+  { purpose, uploadId, ...request }: MediaUpload,
+): Promise<MediaFile> {
+  return context.tokens.withAccessToken(async (accessToken) => {
+    const response = await sendFile(context, {
+      ...request,
+      url: `${context.services.apiUrl}/media`,
+      fields: { purpose, name: request.file.name, ...(uploadId && { upload_id: uploadId }) },
+      headers: { Authorization: `Bearer ${accessToken}` },
+    });
+
+    if (!response.ok) {
+      const retryAfter = response.headers.get('Retry-After');
+
+      throw buildResponseError(response.status, await response.text(), retryAfter);
+    }
+
+    return response.json();
+  });
+}
