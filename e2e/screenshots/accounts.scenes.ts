@@ -3,6 +3,7 @@ import { blockApi, goOffline } from '../support/device';
 import { getButton, getField } from '../support/locators';
 import { refuseRequests } from '../support/outbox';
 import { scene } from '../support/scene';
+import { answerHeatPumpSteps, pressSeeQuote } from '../support/wizard';
 
 scene('welcome and registration', async ({ openApp, capture, t }) => {
   const page = await openApp();
@@ -84,4 +85,27 @@ scene('profile and outbox', async ({ createUser, openApp, capture, t, language }
   await getButton(page, t('common.back')).click();
   await getButton(page, t('profile.signOut.action')).click();
   await capture(page, 'sign-out-warning');
+});
+
+scene('outbox with quotes', async ({ createUser, openApp, capture, t }) => {
+  const page = await openApp({ user: await createUser() });
+  await answerHeatPumpSteps(page, {}, t);
+  await pressSeeQuote(page, t);
+  const acceptRequests = await refuseRequests(page, 'POST', '/quotes');
+  await getButton(page, t('common.save')).click();
+  await getButton(page, t('outbox.view')).waitFor();
+
+  await acceptRequests();
+  await goOffline(page);
+  await page.goto('/');
+  await answerHeatPumpSteps(page, { area: '90' }, t);
+  await pressSeeQuote(page, t);
+  await getButton(page, t('common.save')).click();
+  await getButton(page, t('result.saved')).waitFor();
+  await page.goto('/quotes');
+  await getButton(page, t('outbox.view')).waitFor();
+  await capture(page, 'quotes-unsent');
+
+  await getButton(page, t('outbox.view')).click();
+  await capture(page, 'outbox-quotes');
 });
