@@ -96,7 +96,7 @@ test('a refresh that finishes after the sign-out stores no tokens', async () => 
 
   await device.getAccount().client.GET('/me');
 
-  expect(await device.services.tokenStore.read()).toBeNull();
+  expect(await device.services.tokenStore.read()).not.toContain('access-2');
 });
 
 test('sign-out revokes the session on the server', async () => {
@@ -109,14 +109,37 @@ test('sign-out revokes the session on the server', async () => {
   );
 });
 
-test('sign-out offline leaves nothing on the phone but the waiting items', async () => {
+test('sign-out offline removes the cache and downloads and keeps the waiting items', async () => {
   await saveQuoteOffline();
 
   await device.store.signOut();
 
   expect(await AsyncStorage.getAllKeys()).toEqual(['account/anna/outbox/1']);
-  expect(await device.services.tokenStore.read()).toBeNull();
   expect(device.clearDownloads).toHaveBeenCalledTimes(1);
+});
+
+test('a sign-out made offline is revoked at the next start', async () => {
+  api.setHandler('POST /auth/logout', () => undefined);
+  api.isReachable = false;
+  await device.store.signOut();
+  await flushPromises();
+  api.isReachable = true;
+
+  await device.restart();
+
+  await waitFor(async () => expect(await device.services.tokenStore.read()).toBeNull());
+  expect(api.getRequests('POST /auth/logout')).toHaveLength(1);
+  expect(device.store.session.get().status).toBe('signed_out');
+});
+
+test('a late answer to a sign-out keeps the next account signed in', async () => {
+  api.setHandler('POST /auth/logout', () => device.signIn(marek));
+  await device.store.signOut();
+  await flushPromises();
+
+  await device.restart();
+
+  expect(device.getAccount().id).toBe('marek');
 });
 
 test('a second account sees and sends nothing of the first', async () => {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { setCachedData } from '../cache/set-cached-data';
+import { subscribeToResume } from '../connectivity';
 import { type ApiClient, createApiClient, readData } from '../http/client';
 import { ObservableValue } from '../observable-value';
 import { buildProfileQuery, type Profile } from '../profile/queries';
@@ -10,6 +11,7 @@ import { parseJson } from '../storage/parse-json';
 import { TaskQueue } from '../storage/task-queue';
 import type { Account } from './account';
 import { type OpenAccount, openAccount } from './open-account';
+import { SessionRevoker } from './session-revoker';
 import { TokenManager, type TokenPair } from './token-manager';
 
 export type SignOutReason = 'expired';
@@ -35,10 +37,13 @@ export class SessionStore {
 
   // Serializing every change keeps a late token refresh from undoing a sign-out.
   private readonly tasks = new TaskQueue();
+  private readonly revoker: SessionRevoker;
+  private unsubscribeFromResume: (() => void) | null = null;
   private active: ActiveSession | null = null;
 
   constructor(private readonly services: ApiServices) {
     this.anonymousClient = createApiClient(services.apiUrl);
+    this.revoker = new SessionRevoker(this.anonymousClient, services.tokenStore, this.tasks);
   }
 
   /** Restores the stored session without using the network. */
@@ -57,13 +62,17 @@ export class SessionStore {
 
       if (!this.active) {
         this.session.set({ status: 'signed_out', reason: null });
+        this.revoker.retry();
       }
+
+      this.unsubscribeFromResume = subscribeToResume(() => this.revoker.retry());
     });
   }
 
   /** Stops background work and keeps everything that is stored. */
   stop(): Promise<void> {
     return this.tasks.run(async () => {
+      this.unsubscribeFromResume?.();
       await this.active?.stop();
       this.active = null;
     });
@@ -124,20 +133,16 @@ export class SessionStore {
       return;
     }
 
-    await this.services.tokenStore.clear();
+    if (reason === null) {
+      await this.revoker.revoke(closing.tokens.getRefreshToken());
+    } else {
+      await this.services.tokenStore.clear();
+    }
+
     this.active = null;
     this.session.set({ status: 'signed_out', reason });
 
-    if (reason === null) {
-      this.revokeSession(closing.tokens.getRefreshToken());
-    }
-
     await closing.close();
-  }
-
-  /** Signing out must work offline, so it does not wait for the answer or depend on it. */
-  private revokeSession(refresh_token: string): void {
-    this.anonymousClient.POST('/auth/logout', { body: { refresh_token } }).catch(() => undefined);
   }
 
   private saveCredentials(accountId: string, tokens: TokenPair): Promise<void> {
