@@ -2,20 +2,20 @@ import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSession } from '@/api/session/session-provider';
 import { Banner } from '@/ui/feedback/banner';
 import { Illustration } from '@/ui/illustrations/illustration';
+import { buildHouseSvg } from '@/ui/illustrations/svg/house';
 import { logoSvg } from '@/ui/illustrations/svg/logo';
 import { Button } from '@/ui/primitives/button';
 import { Column, Row } from '@/ui/primitives/stack';
 import { Text } from '@/ui/primitives/text';
 import { createStyles } from '@/ui/theme/theme';
 
-import { WelcomePicture } from './welcome-picture';
-
+const HOUSE_SVG = buildHouseSvg({ hasPanels: true, hasOutdoorUnit: true, hasBattery: true });
 const GUTTER = 24;
 // Below this height, the full-size title would push the buttons off the screen.
 const COMPACT_HEIGHT = 640;
@@ -47,7 +47,9 @@ export function WelcomeScreen(): ReactElement {
         {hasExpired && <Banner tone="warning" message={t('accounts.welcome.expired')} />}
 
         <View style={styles.picture}>
-          <WelcomePicture />
+          <View style={StyleSheet.absoluteFill}>
+            <Illustration svg={HOUSE_SVG} width="100%" />
+          </View>
         </View>
 
         <Text
