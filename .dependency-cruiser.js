@@ -40,12 +40,7 @@ module.exports = {
     forbidImports(
       'app-has-no-development-code',
       { path: '^(src/|index\\.tsx$)' },
-      { path: '^(dev|e2e|bench)/', pathNot: '^dev/fixtures/' },
-    ),
-    forbidImports(
-      'only-tests-use-fixtures',
-      { path: '^(src/|index\\.tsx$)', pathNot: TEST_CODE },
-      { path: '^dev/fixtures/' },
+      { path: '^(dev|e2e|bench)/' },
     ),
     forbidImports(
       'app-has-no-test-code',

@@ -38,7 +38,7 @@ function createNativeProject(displayName, platform, testMatch) {
 
 module.exports = {
   // The first render of a flow test transforms every route.
-  testTimeout: 90_000,
+  testTimeout: 180_000,
   projects: [
     {
       displayName: 'core',
