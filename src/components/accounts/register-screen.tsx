@@ -5,6 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { useAuth } from '@/api/session/auth';
+import { RegistrationCodeFields } from '@/components/referrals/registration-code-fields';
 import { SubmitButton, useFormSubmit } from '@/components/shared/form-submit';
 import { PASSWORD_LENGTH } from '@/core/limits';
 import { FormChoiceCards, FormTextField } from '@/ui/forms/form-fields';
@@ -28,6 +29,8 @@ const EMPTY_REGISTRATION: RegistrationValues = {
   phone: '',
   email: '',
   password: '',
+  referral_code: '',
+  referral_consent: false,
 };
 
 export function RegisterScreen(): ReactElement {
@@ -43,6 +46,7 @@ export function RegisterScreen(): ReactElement {
   const formSubmit = useFormSubmit(form, (values) => register({ ...values, language }), {
     email_taken: 'email',
     invalid_invite: 'invite_code',
+    invalid_referral_code: 'referral_code',
   });
 
   return (
@@ -116,6 +120,7 @@ export function RegisterScreen(): ReactElement {
         returnKeyType="go"
         onSubmitEditing={formSubmit.submit}
       />
+      {role === 'customer' && <RegistrationCodeFields control={control} />}
       <Button
         label={t('accounts.register.hasAccount')}
         variant="text"

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
+import { encodeFieldError } from '@/core/input/field-error';
 import {
+  createOptionalTextField,
   createRequiredTextField,
   currentPasswordField,
   emailField,
@@ -17,16 +19,25 @@ const registrationFields = {
 };
 
 export const registrationSchema = z.discriminatedUnion('role', [
-  z.object({
-    ...registrationFields,
-    role: z.literal('customer'),
-    // The field is hidden for a customer, so its text neither blocks the form nor is sent.
-    invite_code: z.string().transform(() => null),
-  }),
+  z
+    .object({
+      ...registrationFields,
+      role: z.literal('customer'),
+      // The field is hidden for a customer, so its text neither blocks the form nor is sent.
+      invite_code: z.string().transform(() => null),
+      referral_code: createOptionalTextField({ max: CODE_MAX_LENGTH }),
+      referral_consent: z.boolean(),
+    })
+    .refine((values) => values.referral_code === '' || values.referral_consent, {
+      path: ['referral_consent'],
+      error: encodeFieldError('consentRequired'),
+    }),
   z.object({
     ...registrationFields,
     role: z.literal('sales'),
     invite_code: createRequiredTextField({ max: CODE_MAX_LENGTH }),
+    referral_code: z.string().transform(() => null),
+    referral_consent: z.boolean().transform(() => null),
   }),
 ]);
 

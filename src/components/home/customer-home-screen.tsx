@@ -2,9 +2,12 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useProfile } from '@/api/profile/hooks';
+import { LatestArticlesSection } from '@/components/knowledge/latest-articles-section';
 import { OfflineBanner } from '@/components/outbox/offline-banner';
 import { CalculatorTiles, openCalculator } from '@/components/quotes/calculator-tiles';
 import { RecentQuotesSection } from '@/components/quotes/recent-quotes-section';
+import { PointsCard } from '@/components/rewards/points-card';
 import { Screen } from '@/ui/layout/screen';
 import { Section } from '@/ui/layout/section';
 
@@ -21,6 +24,7 @@ function getPartOfDay(hour: number): 'morning' | 'afternoon' | 'evening' {
 export function CustomerHomeScreen(): ReactElement {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
+  const { role } = useProfile();
 
   return (
     <Screen onRefresh={() => queryClient.invalidateQueries()}>
@@ -29,7 +33,9 @@ export function CustomerHomeScreen(): ReactElement {
       <Section title={t('quotes.getQuote')}>
         <CalculatorTiles onSelect={openCalculator} />
       </Section>
+      {role === 'customer' && <PointsCard />}
       <RecentQuotesSection />
+      <LatestArticlesSection />
     </Screen>
   );
 }

@@ -7,11 +7,17 @@ type TabDefinition = { name: string; labelKey: keyof typeof shell.tabs; icon: Ic
 
 const HOME: TabDefinition = { name: 'index', labelKey: 'home', icon: 'home-outline' };
 const QUOTES: TabDefinition = { name: 'quotes', labelKey: 'quotes', icon: 'file-document-outline' };
+const REWARDS: TabDefinition = { name: 'rewards', labelKey: 'rewards', icon: 'gift-outline' };
+const LEARN: TabDefinition = {
+  name: 'learn',
+  labelKey: 'learn',
+  icon: 'book-open-page-variant-outline',
+};
 
 export const TABS_BY_ROLE: Record<Profile['role'], TabDefinition[]> = {
-  customer: [HOME, QUOTES],
-  sales: [HOME, QUOTES],
-  staff: [HOME, QUOTES],
+  customer: [HOME, QUOTES, REWARDS, LEARN],
+  sales: [HOME, QUOTES, LEARN],
+  staff: [HOME, QUOTES, REWARDS],
 };
 
 export const TAB_ROUTE_NAMES = [

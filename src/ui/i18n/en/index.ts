@@ -1,11 +1,14 @@
 export { accounts } from './accounts';
 export { common } from './common';
 export { errors } from './errors';
+export { knowledge } from './knowledge';
 export { media } from './media';
 export { outbox } from './outbox';
 export { profile } from './profile';
 export { quotes } from './quotes';
+export { referrals } from './referrals';
 export { result } from './result';
+export { rewards } from './rewards';
 export { shell } from './shell';
 export { validation } from './validation';
 export { wizard } from './wizard';

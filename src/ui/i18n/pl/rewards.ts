@@ -1,0 +1,96 @@
+export const rewards = {
+  title: 'Nagrody',
+  balance: 'Twoje punkty',
+  refresh: 'Odśwież',
+  points_one: '{{count, number}}\u00A0punkt',
+  points_few: '{{count, number}}\u00A0punkty',
+  points_many: '{{count, number}}\u00A0punktów',
+  points_other: '{{count, number}}\u00A0punktu',
+  home: { earn: 'Zyskaj {{points}} za każde udane polecenie', refer: 'Poleć' },
+  section: { store: 'Sklep', referrals: 'Polecenia', orders: 'Zamówienia', history: 'Historia' },
+  store: {
+    redeem: 'Odbierz',
+    outOfStock: 'Chwilowo brak',
+    stock: 'Dostępne: {{count, number}}\u00A0szt.',
+    missing_one: 'Brakuje {{count, number}}\u00A0punktu',
+    missing_few: 'Brakuje {{count, number}}\u00A0punktów',
+    missing_many: 'Brakuje {{count, number}}\u00A0punktów',
+    missing_other: 'Brakuje {{count, number}}\u00A0punktu',
+  },
+  empty: {
+    store: {
+      title: 'Nowe nagrody już wkrótce',
+      message: 'Punkty nie tracą ważności, więc możesz zbierać je już teraz.',
+    },
+    offline: {
+      title: 'Sklep wymaga połączenia',
+      message: 'Twoje punkty są bezpieczne. Połącz się z internetem, aby zobaczyć nagrody.',
+    },
+    referrals: {
+      title: 'Nie masz jeszcze poleceń',
+      message: 'Dostaniesz {{points}}\u00A0punktów za każdą osobę, która podpisze z nami umowę.',
+    },
+    orders: {
+      title: 'Nie masz jeszcze zamówień',
+      message: 'Wymień punkty na nagrodę, a tutaj sprawdzisz jej status.',
+      action: 'Przejdź do sklepu',
+    },
+    history: {
+      title: 'Nie masz jeszcze punktów',
+      message: 'Zobaczysz tu każdy zdobyty i wydany punkt.',
+    },
+  },
+  history: {
+    balance: 'saldo {{points}}',
+    kind: { referral: 'Polecenie', redemption: 'Nagroda', refund: 'Zwrot' },
+  },
+  redeem: {
+    title: 'Nagroda',
+    cost: 'Cena',
+    balance: 'Masz',
+    address: 'Adres dostawy',
+    street: 'Ulica i numer',
+    postalCode: 'Kod pocztowy',
+    city: 'Miejscowość',
+    confirm: 'Odbierz za {{cost}}',
+    done: 'Nagroda zamówiona',
+  },
+  order: {
+    title: 'Twoje zamówienie',
+    status: { pending: 'Pakujemy', shipped: 'Wysłane', cancelled: 'Anulowane' },
+    headline: {
+      pending: 'Przygotowujemy Twoją nagrodę',
+      shipped: 'Nagroda została wysłana',
+      cancelled: 'Zamówienie anulowane',
+    },
+    explanation: {
+      pending: 'Zamówiono {{date}}. Do czasu wysyłki możesz zrezygnować.',
+      shipped: 'Nadaliśmy ją {{date}}. Niech dobrze służy!',
+      cancelled: 'Punkty wróciły na Twoje konto {{date}}.',
+    },
+    cancel: {
+      action: 'Anuluj zamówienie',
+      title: 'Anulować zamówienie?',
+      message: 'Od razu zwrócimy {{points}} na konto.',
+      dismiss: 'Zostaw zamówienie',
+      done: 'Zamówienie anulowane, punkty zwrócone',
+    },
+    ship: {
+      action: 'Wysłane',
+      title: 'Czy paczka została nadana?',
+      message: 'Powiadomimy klienta. Zamówienia nie będzie już można anulować.',
+      dismiss: 'Jeszcze nie',
+      done: 'Oznaczono jako wysłane',
+    },
+  },
+  staff: {
+    statusFilter: 'Status',
+    filter: { pending: 'Do wysłania', shipped: 'Wysłane', cancelled: 'Anulowane' },
+    emptyTitle: 'Brak zamówień',
+    emptyMessage: {
+      pending: 'Gdy klient odbierze nagrodę, pojawi się tutaj razem z adresem.',
+      shipped: 'Tu trafią zamówienia oznaczone jako wysłane.',
+      cancelled: 'Tu trafią zamówienia anulowane przez Ciebie lub klienta.',
+    },
+  },
+};
