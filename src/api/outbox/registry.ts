@@ -1,9 +1,16 @@
 import { languageResource } from '../profile/outbox-resource';
 import { quoteResource } from '../quotes/outbox-resource';
+import { attachmentResource, messageResource, ticketResource } from '../tickets/outbox-resources';
 import type { OutboxResource } from './resource';
 
 /** Every resource that is written through the outbox. */
-const RESOURCES: OutboxResource[] = [languageResource, quoteResource];
+const RESOURCES: OutboxResource[] = [
+  languageResource,
+  quoteResource,
+  ticketResource,
+  messageResource,
+  attachmentResource,
+];
 
 export function getOutboxResource(name: string): OutboxResource {
   const resource = RESOURCES.find((candidate) => candidate.name === name);

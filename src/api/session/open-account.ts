@@ -4,6 +4,7 @@ import { setCachedData } from '../cache/set-cached-data';
 import { buildCatalogQuery } from '../catalog';
 import { subscribeToResume } from '../connectivity';
 import { type AccessTokenSource, createApiClient } from '../http/client';
+import { buildInstallationListQuery } from '../installations/queries';
 import { systemClock } from '../outbox/clock';
 import { Outbox } from '../outbox/outbox';
 import { getOutboxResource } from '../outbox/registry';
@@ -23,9 +24,13 @@ export interface OpenAccount {
 }
 
 /** Fetches what must be on the phone before it loses its signal. */
-function prefetchOfflineData({ client, queryClient }: Account): void {
+function prefetchOfflineData({ client, queryClient, initialProfile }: Account): void {
   void queryClient.prefetchQuery(buildCatalogQuery(client));
   void queryClient.prefetchInfiniteQuery(buildQuoteListQuery(client));
+
+  if (initialProfile.role === 'customer' && initialProfile.is_email_verified) {
+    void queryClient.prefetchInfiniteQuery(buildInstallationListQuery(client));
+  }
 }
 
 /**

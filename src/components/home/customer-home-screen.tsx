@@ -8,6 +8,7 @@ import { OfflineBanner } from '@/components/outbox/offline-banner';
 import { CalculatorTiles, openCalculator } from '@/components/quotes/calculator-tiles';
 import { RecentQuotesSection } from '@/components/quotes/recent-quotes-section';
 import { PointsCard } from '@/components/rewards/points-card';
+import { ActiveTickets } from '@/components/tickets/active-tickets';
 import { Screen } from '@/ui/layout/screen';
 import { Section } from '@/ui/layout/section';
 
@@ -30,6 +31,7 @@ export function CustomerHomeScreen(): ReactElement {
     <Screen onRefresh={() => queryClient.invalidateQueries()}>
       <HomeTitle eyebrow={t(`shell.greeting.${getPartOfDay(new Date().getHours())}`)} />
       <OfflineBanner />
+      {role === 'customer' && <ActiveTickets />}
       <Section title={t('quotes.getQuote')}>
         <CalculatorTiles onSelect={openCalculator} />
       </Section>

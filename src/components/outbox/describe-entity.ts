@@ -3,10 +3,11 @@ import type { Href } from 'expo-router';
 import { isEntityOf, type PendingEntity } from '@/api/outbox/pending-entities';
 import { languageResource } from '@/api/profile/outbox-resource';
 import { type QuotePayload, quoteResource } from '@/api/quotes/outbox-resource';
+import { describeTicketEntity } from '@/components/tickets/describe-ticket-entity';
 import type { Localizer } from '@/ui/i18n/localizer';
 import type { IconName } from '@/ui/primitives/icon';
 
-interface EntityDescription {
+export interface EntityDescription {
   icon: IconName;
   title: string;
   /** What tells it apart from others of its kind. */
@@ -47,5 +48,11 @@ export function describeEntity(entity: PendingEntity, localizer: Localizer): Ent
     return { icon: 'translate', title: t('outbox.resources.language'), details: [] };
   }
 
-  return { icon: 'cloud-upload-outline', title: t('outbox.resources.unknown'), details: [] };
+  return (
+    describeTicketEntity(entity, t) ?? {
+      icon: 'cloud-upload-outline',
+      title: t('outbox.resources.unknown'),
+      details: [],
+    }
+  );
 }

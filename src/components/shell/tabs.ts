@@ -7,6 +7,7 @@ type TabDefinition = { name: string; labelKey: keyof typeof shell.tabs; icon: Ic
 
 const HOME: TabDefinition = { name: 'index', labelKey: 'home', icon: 'home-outline' };
 const QUOTES: TabDefinition = { name: 'quotes', labelKey: 'quotes', icon: 'file-document-outline' };
+const SERVICE: TabDefinition = { name: 'service', labelKey: 'service', icon: 'wrench-outline' };
 const REWARDS: TabDefinition = { name: 'rewards', labelKey: 'rewards', icon: 'gift-outline' };
 const LEARN: TabDefinition = {
   name: 'learn',
@@ -15,7 +16,7 @@ const LEARN: TabDefinition = {
 };
 
 export const TABS_BY_ROLE: Record<Profile['role'], TabDefinition[]> = {
-  customer: [HOME, QUOTES, REWARDS, LEARN],
+  customer: [HOME, QUOTES, SERVICE, REWARDS, LEARN],
   sales: [HOME, QUOTES, LEARN],
   staff: [HOME, QUOTES, REWARDS],
 };

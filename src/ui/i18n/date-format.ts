@@ -1,3 +1,5 @@
+import { getWarsawDate } from '@/core/calendar';
+
 import { i18n, type Language } from './i18n';
 import { LOCALES } from './number-format';
 
@@ -19,9 +21,15 @@ export type DateFormatter = {
   formatDay: (value: DateValue, now?: Date) => string;
   /** Today, 09:00 */
   formatDayTime: (value: DateValue, now?: Date) => string;
+  /** Tomorrow, 09:00; Tuesday, 09:00 within a week; 14 May, 09:00 otherwise */
+  formatAppointment: (value: DateValue, now?: Date) => string;
   /** 25 min ago */
   formatElapsed: (value: DateValue, now?: Date) => string;
 };
+
+function capitalize(text: string): string {
+  return text.replace(/^./, (char) => char.toUpperCase());
+}
 
 /** Visits happen in Poland, so every time is shown in Warsaw's zone wherever the phone is. */
 export function createDateFormatter(language: Language): DateFormatter {
@@ -44,6 +52,7 @@ export function createDateFormatter(language: Language): DateFormatter {
   const formatDayMonth = createFormat({ day: 'numeric', month: 'short' });
   const formatYear = createFormat({ year: 'numeric' });
   const formatWeekday = createFormat({ weekday: 'long', day: 'numeric', month: 'long' });
+  const formatWeekdayName = createFormat({ weekday: 'long' });
   const formatTime = createFormat({ hour: '2-digit', minute: '2-digit' });
 
   function formatDay(value: DateValue, now = new Date()): string {
@@ -52,6 +61,16 @@ export function createDateFormatter(language: Language): DateFormatter {
     if (date === formatDate(now)) return t('common.today');
     if (date === formatDate(new Date(now.getTime() - DAY_MS))) return t('common.yesterday');
     return formatYear(value) === formatYear(now) ? formatDayMonth(value) : formatShortDate(value);
+  }
+
+  function formatAppointmentDay(value: DateValue, now = new Date()): string {
+    const daysAhead =
+      (Date.parse(getWarsawDate(new Date(value))) - Date.parse(getWarsawDate(now))) / DAY_MS;
+
+    if (daysAhead === 1) return t('common.tomorrow');
+    return daysAhead > 1 && daysAhead < 7
+      ? capitalize(formatWeekdayName(value))
+      : formatDay(value, now);
   }
 
   function formatElapsed(value: DateValue, now = new Date()): string {
@@ -69,10 +88,11 @@ export function createDateFormatter(language: Language): DateFormatter {
 
   return {
     formatDate,
-    formatWeekdayDate: (value) => formatWeekday(value).replace(/^./, (char) => char.toUpperCase()),
+    formatWeekdayDate: (value) => capitalize(formatWeekday(value)),
     formatTime,
     formatDay,
     formatDayTime: (value, now) => `${formatDay(value, now)}, ${formatTime(value)}`,
+    formatAppointment: (value, now) => `${formatAppointmentDay(value, now)}, ${formatTime(value)}`,
     formatElapsed,
   };
 }

@@ -1,6 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { RefreshControl, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, useColors } from '@/ui/theme/theme';
@@ -32,6 +36,7 @@ type ScreenProps = ScreenFrameProps & {
   /** Changing it scrolls back to the top with new content. */
   contentKey?: string | number;
   onRefresh?: () => Promise<unknown>;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 };
 
 /** A scrolling screen that keeps the focused field clear of the keyboard and the footer. */
@@ -41,6 +46,7 @@ export function Screen({
   gap = spacing.gap,
   contentKey,
   onRefresh,
+  scrollRef,
   children,
 }: ScreenProps): ReactElement {
   const colors = useColors();
@@ -58,6 +64,7 @@ export function Screen({
     <ScreenFrame header={header}>
       <KeyboardAwareScrollView
         key={contentKey}
+        ref={scrollRef}
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[

@@ -18,6 +18,7 @@ export const common = {
   decrease: 'Decrease: {{label}}',
   call: 'Call {{name}}',
   today: 'Today',
+  tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
   loadFailed: {
     title: 'We could not load this',

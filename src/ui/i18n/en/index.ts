@@ -9,6 +9,8 @@ export { quotes } from './quotes';
 export { referrals } from './referrals';
 export { result } from './result';
 export { rewards } from './rewards';
+export { service } from './service';
 export { shell } from './shell';
+export { tickets } from './tickets';
 export { validation } from './validation';
 export { wizard } from './wizard';

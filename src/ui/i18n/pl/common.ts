@@ -18,6 +18,7 @@ export const common = {
   decrease: 'Zmniejsz: {{label}}',
   call: 'Zadzwoń: {{name}}',
   today: 'Dziś',
+  tomorrow: 'Jutro',
   yesterday: 'Wczoraj',
   loadFailed: {
     title: 'Nie udało się wczytać',

@@ -1,0 +1,43 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { isErrorKind } from '../http/api-error';
+import { type PagedList, usePagedList } from '../paged-list';
+import { useProfile } from '../profile/hooks';
+import { useAccount } from '../session/account';
+import {
+  buildInstallationListQuery,
+  buildInstallationQuery,
+  findListedInstallation,
+  type Installation,
+} from './queries';
+
+interface InstallationResult {
+  installation: Installation | null;
+  isLoading: boolean;
+  error: Error | null;
+  refresh(): Promise<unknown>;
+}
+
+/** The user's own installations or, for staff, one customer's. Newest first. */
+export function useInstallations(customerId?: string): PagedList<Installation> {
+  const { client } = useAccount();
+  const { is_email_verified } = useProfile();
+
+  // An unverified account's list is empty, and caching that would outlast the verification.
+  return usePagedList({
+    ...buildInstallationListQuery(client, customerId),
+    enabled: is_email_verified,
+  });
+}
+
+/** Works offline for any installation that a stored list holds. */
+export function useInstallation(id: string): InstallationResult {
+  const { client, queryClient } = useAccount();
+  const { data, error, isFetching, refetch } = useQuery({
+    ...buildInstallationQuery(client, id),
+    initialData: () => findListedInstallation(queryClient, id),
+  });
+  const installation = isErrorKind(error, 'refused') ? null : (data ?? null);
+
+  return { installation, isLoading: !installation && isFetching, error, refresh: refetch };
+}

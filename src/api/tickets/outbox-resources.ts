@@ -1,0 +1,129 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+
+import type { Report } from '@/core/tickets/report';
+
+import type { StoredFile } from '../device/file-store';
+import type { LocalFile } from '../device/local-file';
+import { readData } from '../http/client';
+import type { InstallationSummary } from '../installations/queries';
+import { uploadMedia } from '../media/upload';
+import { getEntityKey } from '../outbox/item';
+import type { OutboxResource, SenderContext } from '../outbox/resource';
+import { cacheTicket } from './queries';
+
+/** The installation is not sent. It labels the ticket while it waits. */
+export type TicketPayload = Report & { installation: InstallationSummary };
+
+export interface MessagePayload {
+  ticket_id: string;
+  body: string;
+}
+
+export interface AttachmentPayload {
+  ticket_id: string;
+  file: StoredFile;
+  /** Null for a photo. */
+  durationSeconds: number | null;
+}
+
+export const ticketResource: OutboxResource<TicketPayload> = {
+  name: 'ticket',
+
+  async sendCreate(context, id, { installation_id, category, description }) {
+    const body = { id, installation_id, category, description };
+
+    await cacheTicket(context, await readData(context.client.POST('/tickets', { body })));
+  },
+};
+
+function getTicketKey({ ticket_id }: { ticket_id: string }): string {
+  return getEntityKey({ resource: ticketResource.name, entityId: ticket_id });
+}
+
+export const messageResource: OutboxResource<MessagePayload> = {
+  name: 'ticket_message',
+  getParentKey: getTicketKey,
+
+  async sendCreate(context, id, { ticket_id, body }) {
+    const request = context.client.POST('/tickets/{ticket_id}/messages', {
+      params: { path: { ticket_id } },
+      body: { id, body },
+    });
+
+    await cacheTicket(context, await readData(request));
+  },
+};
+
+function getProgressKey(attachmentId: string): string[] {
+  return ['upload-progress', attachmentId];
+}
+
+/** Null unless the attachment is being uploaded right now. */
+export function useUploadPercent(attachmentId: string): number | null {
+  const queryKey = getProgressKey(attachmentId);
+
+  return useQuery<number | null>({ queryKey, queryFn: skipToken }).data ?? null;
+}
+
+async function uploadAttachment(
+  context: SenderContext,
+  id: string,
+  file: LocalFile,
+): Promise<string> {
+  const setPercent = (percent: number | null): void =>
+    void context.queryClient.setQueryData(getProgressKey(id), percent);
+
+  try {
+    const { file_key } = await uploadMedia(context, {
+      file,
+      purpose: 'ticket_attachment',
+      uploadId: id,
+      continuesInBackground: true,
+      onProgress: (fraction) => setPercent(Math.floor(fraction * 100)),
+    });
+
+    return file_key;
+  } finally {
+    setPercent(null);
+  }
+}
+
+/** The local file is gone if the app stopped between removing it and leaving the outbox. */
+async function confirmAttached(
+  context: SenderContext,
+  id: string,
+  ticketId: string,
+): Promise<void> {
+  const params = { path: { ticket_id: ticketId } };
+  const ticket = await readData(context.client.GET('/tickets/{ticket_id}', { params }));
+
+  if (!ticket.attachments.some((attachment) => attachment.id === id)) {
+    throw new Error(`The file of attachment ${id} is neither on this phone nor on the server`);
+  }
+
+  await cacheTicket(context, ticket);
+}
+
+export const attachmentResource: OutboxResource<AttachmentPayload> = {
+  name: 'ticket_attachment',
+  priority: 'background',
+  getParentKey: getTicketKey,
+  releasePayload: ({ fileStore }, { file }) => fileStore.removeFile(file),
+
+  // Every attempt uploads first, so a key that the server has purged is never reused.
+  async sendCreate(context, id, { ticket_id, file }) {
+    const localFile = await context.fileStore.openFile(file);
+
+    if (localFile === null) {
+      return confirmAttached(context, id, ticket_id);
+    }
+
+    const request = context.client.POST('/tickets/{ticket_id}/attachments', {
+      params: { path: { ticket_id } },
+      body: { id, file_key: await uploadAttachment(context, id, localFile) },
+    });
+
+    await cacheTicket(context, await readData(request));
+    await context.fileStore.removeFile(file);
+  },
+};

@@ -1,0 +1,1 @@
+export { InstallationScreen as default } from '@/components/installations/installation-screen';

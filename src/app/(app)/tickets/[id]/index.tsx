@@ -1,0 +1,1 @@
+export { CustomerTicketScreen as default } from '@/components/tickets/detail/customer-ticket-screen';

@@ -1,0 +1,1 @@
+export { TicketListScreen as default } from '@/components/tickets/ticket-list-screen';

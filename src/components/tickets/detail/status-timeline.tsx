@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { TicketView } from '@/api/tickets/merge';
+import { buildTimeline, type TimelineStep } from '@/core/tickets/status';
+import { useLocalizer } from '@/ui/i18n/localizer';
+import { Card } from '@/ui/primitives/card';
+import { Icon, type IconName } from '@/ui/primitives/icon';
+import { Column, Row } from '@/ui/primitives/stack';
+import { Text } from '@/ui/primitives/text';
+import { useColors } from '@/ui/theme/theme';
+import type { ColorName } from '@/ui/theme/tokens';
+
+const STEP_GAP = 12;
+
+const STEP_MARKERS: Record<TimelineStep['state'], { name: IconName; color: ColorName }> = {
+  done: { name: 'check-circle', color: 'success' },
+  current: { name: 'record-circle', color: 'info' },
+  upcoming: { name: 'circle-outline', color: 'inputBorder' },
+};
+
+function StepRow({ step, isLast }: { step: TimelineStep; isLast: boolean }): ReactElement {
+  const { t, formatDayTime } = useLocalizer();
+  const colors = useColors();
+  const { status, state, reachedAt } = step;
+  const label = t(`tickets.statuses.${status}`);
+  const time = reachedAt === null ? '' : formatDayTime(reachedAt);
+  const lineColor = state === 'done' ? colors.success : colors.border;
+
+  return (
+    <Row
+      accessible
+      role="listitem"
+      aria-label={[label, t(`tickets.timeline.${state}`), time].filter(Boolean).join(', ')}
+      align="stretch"
+    >
+      <Column gap={0} align="center">
+        <Icon {...STEP_MARKERS[state]} />
+        {!isLast && <View style={{ flex: 1, width: 2, backgroundColor: lineColor }} />}
+      </Column>
+      <Row gap={4} justify="space-between" fill wrap style={!isLast && { paddingBottom: STEP_GAP }}>
+        <Text
+          variant={state === 'upcoming' ? 'body' : 'label'}
+          color={state === 'upcoming' ? 'textMuted' : 'text'}
+        >
+          {label}
+        </Text>
+        <Text variant="caption" color="textMuted" isTabular>
+          {time}
+        </Text>
+      </Row>
+    </Row>
+  );
+}
+
+export function StatusTimeline({ ticket }: { ticket: TicketView }): ReactElement {
+  const { t } = useLocalizer();
+  const steps = buildTimeline(ticket.status, ticket.events);
+
+  return (
+    <Card>
+      <Column role="list" aria-label={t('tickets.timeline.title')} gap={0}>
+        {steps.map((step, index) => (
+          <StepRow key={step.status} step={step} isLast={index === steps.length - 1} />
+        ))}
+      </Column>
+    </Card>
+  );
+}

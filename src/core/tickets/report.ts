@@ -1,0 +1,80 @@
+import { z } from 'zod';
+
+import { createRequiredTextField } from '@/core/input/fields';
+
+import type { TicketCategory } from './types';
+
+// The server enforces the same limits.
+export const TICKET_TEXT_MAX_LENGTH = 2000;
+export const DESCRIPTION_MIN_LENGTH = 10;
+export const ATTACHMENT_MAX_COUNT = 5;
+export const VIDEO_MAX_SECONDS = 60;
+export const VIDEO_MAX_MEGABYTES = 50;
+
+const VIDEO_MAX_BYTES = VIDEO_MAX_MEGABYTES * 1024 * 1024;
+
+export const TICKET_CATEGORIES: readonly TicketCategory[] = [
+  'no_heat',
+  'leak',
+  'error_code',
+  'noise',
+  'other',
+];
+
+export const reportSchema = z.object({
+  installation_id: z.uuid(),
+  category: z.enum(TICKET_CATEGORIES),
+  description: createRequiredTextField({
+    min: DESCRIPTION_MIN_LENGTH,
+    max: TICKET_TEXT_MAX_LENGTH,
+  }),
+});
+
+export type Report = z.infer<typeof reportSchema>;
+
+export function isUrgent(category: TicketCategory): boolean {
+  return category === 'no_heat' || category === 'leak';
+}
+
+interface Candidate {
+  name: string;
+  sizeBytes: number;
+  durationSeconds?: number;
+}
+
+export interface AttachmentRefusal {
+  name: string;
+  reason: 'tooLong' | 'tooLarge' | 'tooMany' | 'unreadable';
+}
+
+function findRefusalReason(
+  { sizeBytes, durationSeconds = 0 }: Candidate,
+  attachedCount: number,
+): AttachmentRefusal['reason'] | null {
+  // Rounded, because a camera that stops at the limit overshoots it by a few frames.
+  if (Math.round(durationSeconds) > VIDEO_MAX_SECONDS) return 'tooLong';
+  if (sizeBytes > VIDEO_MAX_BYTES) return 'tooLarge';
+
+  return attachedCount >= ATTACHMENT_MAX_COUNT ? 'tooMany' : null;
+}
+
+/** Splits picked files into those that fit beside `attachedCount` others, and the rest. */
+export function checkAttachments<File extends Candidate>(
+  files: readonly File[],
+  attachedCount: number,
+): { accepted: File[]; refusals: AttachmentRefusal[] } {
+  const accepted: File[] = [];
+  const refusals: AttachmentRefusal[] = [];
+
+  for (const file of files) {
+    const reason = findRefusalReason(file, attachedCount + accepted.length);
+
+    if (reason === null) {
+      accepted.push(file);
+    } else {
+      refusals.push({ name: file.name, reason });
+    }
+  }
+
+  return { accepted, refusals };
+}

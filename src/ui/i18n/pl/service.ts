@@ -1,0 +1,60 @@
+export const service = {
+  call: 'Zadzwoń: {{phone}}',
+  empty: {
+    title: 'Nie ma tu jeszcze instalacji',
+    message:
+      'Po montażu znajdziesz tu gwarancję, dokumenty i serwis. Masz już instalację od nas? Zadzwoń, a dodamy ją do konta.',
+    refresh: 'Sprawdź ponownie',
+  },
+  unverified: {
+    title: 'Najpierw potwierdź e-mail',
+    message:
+      'Twoja instalacja i jej dokumenty są prywatne. Aby je zobaczyć, otwórz link wysłany na {{email}}.',
+    resend: 'Wyślij link ponownie',
+  },
+  emergency: {
+    title: 'To nie może czekać?',
+    message: 'Telefon alarmowy: {{phone}}',
+    call: 'Zadzwoń',
+  },
+  installation: {
+    title: 'Moja instalacja',
+    others: 'Pozostałe instalacje',
+    openHint: 'Otwiera urządzenia i dokumenty',
+    installedOn: 'Montaż {{date}}',
+    warranty: 'Gwarancja',
+    warrantyUntil: 'do {{date}}',
+    warrantyEnded: 'wygasła {{date}}',
+    types: {
+      heat_pump: 'Pompa ciepła',
+      pv: 'Fotowoltaika',
+      ac: 'Klimatyzacja',
+      heating: 'Ogrzewanie i\u00A0ciepła woda',
+      combined: 'Pompa ciepła i\u00A0fotowoltaika',
+    },
+  },
+  equipment: {
+    title: 'Urządzenia',
+    serialNumber: 'Nr seryjny {{number}}',
+    categories: {
+      heat_pump: 'Pompa ciepła',
+      panel: 'Panel fotowoltaiczny',
+      inverter: 'Falownik',
+      battery: 'Magazyn energii',
+      ac_indoor: 'Jednostka wewnętrzna',
+      ac_outdoor: 'Jednostka zewnętrzna',
+      radiator: 'Grzejnik',
+      ufh: 'Ogrzewanie podłogowe',
+      tank: 'Zasobnik ciepłej wody',
+      labor: 'Montaż',
+    },
+  },
+  documents: {
+    title: 'Dokumenty',
+    pdf: 'PDF',
+    image: 'Obraz',
+    downloaded: 'zapisany w telefonie',
+    emptyTitle: 'Nie ma jeszcze dokumentów',
+    emptyMessage: 'Pojawią się tu karta gwarancyjna i protokół odbioru.',
+  },
+};
