@@ -53,7 +53,7 @@ export function WizardFooter({
           {value}
         </Text>
       </Column>
-      <Column fill>
+      <Column style={{ minWidth: '48%', maxWidth: '60%' }}>
         <Button
           label={finishLabel ?? t('common.next')}
           trailingIcon={finishLabel ? undefined : 'arrow-right'}

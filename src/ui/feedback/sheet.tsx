@@ -15,12 +15,15 @@ import { Text } from '@/ui/primitives/text';
 import { createStyles } from '@/ui/theme/theme';
 import { radii, spacing } from '@/ui/theme/tokens';
 
+import { useShowToast } from './toast';
+
 type SheetProps = { isOpen: boolean; title: string; onClose: () => void; children: ReactNode };
 
 /** For choices and confirmations. Anything that needs the keyboard gets a screen instead. */
 export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const showToast = useShowToast();
   const modalRef = useRef<BottomSheetModal>(null);
   // Dismissing a modal that is not presented leaves it unable to present again.
   const isPresentedRef = useRef(false);
@@ -30,12 +33,14 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
 
     isPresentedRef.current = isOpen;
     if (isOpen) {
+      // A toast would cover the sheet's buttons.
+      showToast(null);
       Keyboard.dismiss();
       modalRef.current?.present();
     } else {
       modalRef.current?.dismiss();
     }
-  }, [isOpen]);
+  }, [isOpen, showToast]);
 
   useAndroidBack(isOpen, onClose);
 

@@ -22,11 +22,12 @@ export const TOAST_DURATION_MS = 5000;
 // Clears the tab bar and a screen's footer.
 const BOTTOM_OFFSET = 92;
 
-const ToastContext = createContext<(toast: Toast) => void>(() => {
+const ToastContext = createContext<(toast: Toast | null) => void>(() => {
   throw new Error('useShowToast requires a ToastProvider ancestor.');
 });
 
-export function useShowToast(): (toast: Toast) => void {
+/** Returns a function that replaces the current toast, or removes it when given null. */
+export function useShowToast(): (toast: Toast | null) => void {
   return use(ToastContext);
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { QuoteTypePicture } from '@/components/quotes/quote-visuals';
-import { IndividualDesignNotice } from '@/components/wizard/individual-design-notice';
+import { IndividualDesignStep } from '@/components/wizard/individual-design-step';
 import { OptionCard } from '@/components/wizard/option-card';
 import { setAnswer } from '@/components/wizard/set-answer';
 import type { AcStepProps } from '@/components/wizard/wizard-definition';
@@ -14,14 +14,7 @@ import { Column } from '@/ui/primitives/stack';
 export function SystemStep({ form, snapshot, context }: AcStepProps): ReactElement {
   const { t, formatPower, formatRoundedMoney } = useLocalizer();
 
-  if (!snapshot?.details) {
-    return (
-      <>
-        <PageTitle title={t('wizard.individualDesignTitle')} />
-        <IndividualDesignNotice snapshot={snapshot} />
-      </>
-    );
-  }
+  if (!snapshot?.details) return <IndividualDesignStep snapshot={snapshot} />;
 
   const options = listAcBrandOptions(snapshot.inputs, context);
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { QuoteTypePicture } from '@/components/quotes/quote-visuals';
-import { IndividualDesignNotice } from '@/components/wizard/individual-design-notice';
+import { IndividualDesignStep } from '@/components/wizard/individual-design-step';
 import { OptionCard, type OptionBadge } from '@/components/wizard/option-card';
 import { setAnswer } from '@/components/wizard/set-answer';
 import type { HeatPumpStepProps } from '@/components/wizard/wizard-definition';
@@ -28,14 +28,7 @@ export function UnitStep({ form, snapshot, context }: HeatPumpStepProps): ReactE
   const { t, formatMoney, formatNumber, formatPower, formatQuantity } = useLocalizer();
   const [brandFilter, setBrandFilter] = useState<string | null>(null);
 
-  if (!snapshot?.details) {
-    return (
-      <>
-        <PageTitle title={t('wizard.individualDesignTitle')} />
-        <IndividualDesignNotice snapshot={snapshot} />
-      </>
-    );
-  }
+  if (!snapshot?.details) return <IndividualDesignStep snapshot={snapshot} />;
 
   const options = listHeatPumpOptions(snapshot.inputs, context);
   const brands = options.map(({ product }) => product.brand).sort();

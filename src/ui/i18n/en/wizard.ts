@@ -12,7 +12,6 @@ export const wizard = {
     heating: 'Heat needed',
   },
   houseTitle: 'Tell us about the\u00A0house',
-  individualDesignTitle: 'This one is for our\u00A0designer',
   buildingStandard: 'Building standard',
   hotWaterUsers: 'People using hot water',
   brand: 'Brand',

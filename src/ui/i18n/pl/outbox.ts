@@ -1,6 +1,6 @@
 export const outbox = {
   title: 'Do wysłania',
-  pending: 'Czeka na wysłanie',
+  pending: 'Do wysłania',
   failed: 'Nie wysłano',
   view: 'Zobacz',
   itemCount_one: '{{count}} pozycja',

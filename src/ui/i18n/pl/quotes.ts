@@ -118,27 +118,27 @@ export const quotes = {
   orientation: {
     north: {
       name: 'Północ',
-      symbol: 'Pn',
+      symbol: 'N',
     },
     east: {
       name: 'Wschód',
-      symbol: 'Wsch',
+      symbol: 'E',
     },
     south_east: {
       name: 'Południowy wschód',
-      symbol: 'PdW',
+      symbol: 'SE',
     },
     south: {
       name: 'Południe',
-      symbol: 'Pd',
+      symbol: 'S',
     },
     south_west: {
       name: 'Południowy zachód',
-      symbol: 'PdZ',
+      symbol: 'SW',
     },
     west: {
       name: 'Zachód',
-      symbol: 'Zach',
+      symbol: 'W',
     },
   },
   acSystem: {

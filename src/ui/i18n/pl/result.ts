@@ -41,8 +41,8 @@ export const result = {
     years_few: '{{years}}\u00A0lata',
     years_many: '{{years}}\u00A0lat',
     years_other: '{{years}}\u00A0roku',
-    range: 'zapewne od {{min}} do {{max}}',
-    openRange: 'zapewne {{min}} lub dłużej',
+    range: 'zapewne {{min}}–{{max}}',
+    openRange: 'zapewne {{min}} lub więcej',
   },
   advice: {
     title: 'Co przyspieszy zwrot',
