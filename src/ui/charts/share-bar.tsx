@@ -17,15 +17,15 @@ export function ShareBar({
     <Row aria-hidden gap={3}>
       {parts
         .filter((part) => part.value > 0)
-        .map((part) => (
+        .map(({ value, color }) => (
           <View
-            key={part.color}
+            key={color}
             style={{
-              flex: part.value,
+              flex: value,
               minWidth: 10,
               height: 10,
               borderRadius: radii.round,
-              backgroundColor: colors[part.color],
+              backgroundColor: colors[color],
             }}
           />
         ))}
