@@ -7,6 +7,7 @@ from dev.demo.catalog import load_catalog
 from dev.demo.content import load_content
 from dev.demo.installations import DemoFiles, load_installations
 from dev.demo.leads import load_leads
+from dev.demo.quotes import load_quotes
 from dev.demo.rewards import load_rewards
 from dev.demo.tickets import load_tickets
 from promyk.accounts.models import Profile, Role
@@ -22,6 +23,7 @@ async def load_demo_data_once(settings: Settings) -> None:
         profiles = await load_accounts(session)
         await load_catalog(session)
         load_leads(session, profiles[Role.SALES])
+        await load_quotes(session, profiles)
         await load_rewards(session, settings, profiles[Role.STAFF], profiles[Role.CUSTOMER])
         await load_content(session, settings, profiles[Role.STAFF])
 

@@ -37,6 +37,19 @@ async def request_contact(
         return quote
 
     await limiter.count_attempt(CONTACT_REQUESTS_PER_USER, customer.id)
+    lead = await add_contact_request(session, customer, quote, body)
+
+    if company := await fetch_company(session):
+        content = build_mail_content(lead, quote.type)
+        queue_mail(
+            session, content, recipient=company.email, language=Language.PL, profile_id=customer.id
+        )
+    return quote
+
+
+async def add_contact_request(
+    session: AsyncSession, customer: Profile, quote: QuoteRow, body: ContactRequestCreate
+) -> LeadRow:
     lead = LeadRow(
         owner_id=customer.id,
         is_contact_request=True,
@@ -51,13 +64,7 @@ async def request_contact(
 
     quote.lead_id = lead.id
     quote.contact_requested_at = lead.created_at
-
-    if company := await fetch_company(session):
-        content = build_mail_content(lead, quote.type)
-        queue_mail(
-            session, content, recipient=company.email, language=Language.PL, profile_id=customer.id
-        )
-    return quote
+    return lead
 
 
 def build_mail_content(lead: LeadRow, quote_type: QuoteType) -> MailContent:

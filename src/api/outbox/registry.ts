@@ -1,3 +1,8 @@
+import {
+  contactRequestResource,
+  leadResource,
+  quoteStatusResource,
+} from '../leads/outbox-resources';
 import { languageResource } from '../profile/outbox-resource';
 import { quoteResource } from '../quotes/outbox-resource';
 import { attachmentResource, messageResource, ticketResource } from '../tickets/outbox-resources';
@@ -7,6 +12,9 @@ import type { OutboxResource } from './resource';
 const RESOURCES: OutboxResource[] = [
   languageResource,
   quoteResource,
+  leadResource,
+  contactRequestResource,
+  quoteStatusResource,
   ticketResource,
   messageResource,
   attachmentResource,

@@ -6,7 +6,15 @@ import type { ApiServices } from '../services';
 import type { OutboxChange, OutboxItem, OutboxPriority } from './item';
 
 /** Stored with each item, so a name never changes. */
-export type ResourceName = 'language' | 'quote' | 'ticket' | 'ticket_message' | 'ticket_attachment';
+export type ResourceName =
+  | 'language'
+  | 'quote'
+  | 'lead'
+  | 'contact_request'
+  | 'quote_status'
+  | 'ticket'
+  | 'ticket_message'
+  | 'ticket_attachment';
 
 export interface SenderContext {
   client: ApiClient;

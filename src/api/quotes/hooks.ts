@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 
 import { isErrorKind } from '../http/api-error';
+import { useApplySalesChanges } from '../leads/quote-changes';
 import { usePendingEntities } from '../outbox/hooks';
 import { mergeRow, mergeRows, type PendingEntity, type WithSync } from '../outbox/pending-entities';
 import { buildDeleteChange, buildSaveChange } from '../outbox/resource';
@@ -52,13 +53,16 @@ export function useQuotes({ leadId }: { leadId?: string } = {}): PagedList<WithS
   const account = useAccount();
   const list = usePagedList(buildQuoteListQuery(account.client, leadId));
   const entities = usePendingEntities(quoteResource);
+  const applySalesChanges = useApplySalesChanges();
 
   const items = useMemo(
     () =>
       mergeRows(list.items, entities, (payload, entity, row) =>
         summarizeQuote(buildLocalQuote(account.id, payload, entity, row)),
-      ).filter((quote) => isInList(quote, leadId)),
-    [list.items, entities, account.id, leadId],
+      )
+        .map(applySalesChanges)
+        .filter((quote) => isInList(quote, leadId)),
+    [list.items, entities, account.id, leadId, applySalesChanges],
   );
 
   function refresh(): void {
@@ -73,6 +77,7 @@ export function useQuotes({ leadId }: { leadId?: string } = {}): PagedList<WithS
 export function useQuote(id: string, { isOnServer = true } = {}): QuoteResult {
   const account = useAccount();
   const entity = usePendingEntities(quoteResource).find((candidate) => candidate.id === id);
+  const applySalesChanges = useApplySalesChanges();
   const { data, error, isFetching, refetch } = useQuery({
     ...buildQuoteQuery(account.client, id),
     enabled: isOnServer && (entity === undefined || entity.action === 'update'),
@@ -80,10 +85,11 @@ export function useQuote(id: string, { isOnServer = true } = {}): QuoteResult {
 
   // A refusal means that the quote was deleted or reassigned, so the cached copy is void.
   const row = isErrorKind(error, 'refused') ? undefined : data;
-  const quote = useMemo(
-    () => mergeRow(row, entity, (...parts) => buildLocalQuote(account.id, ...parts)),
-    [row, entity, account.id],
-  );
+  const quote = useMemo(() => {
+    const mergedRow = mergeRow(row, entity, (...parts) => buildLocalQuote(account.id, ...parts));
+
+    return mergedRow && applySalesChanges(mergedRow);
+  }, [row, entity, account.id, applySalesChanges]);
 
   return { quote, isLoading: !quote && isFetching, error: quote ? null : error, refresh: refetch };
 }

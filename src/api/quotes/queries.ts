@@ -15,6 +15,7 @@ export const quoteKeys = {
   lists: ['quotes', 'list'],
   list: (leadId?: string) => ['quotes', 'list', leadId ?? null],
   detail: (id: string) => ['quotes', 'detail', id],
+  salesSummary: ['quotes', 'sales-summary'],
 };
 
 export function buildQuoteListQuery(
@@ -64,10 +65,12 @@ export async function cacheQuote(
   await updateCachedLists(queryClient, quoteKeys.lists, quote.id, ([, , leadId]) =>
     isInList(quote, leadId) ? summarizeQuote(quote) : null,
   );
+  void queryClient.invalidateQueries({ queryKey: quoteKeys.salesSummary });
 }
 
 export async function removeCachedQuote(queryClient: QueryClient, id: string): Promise<void> {
   queryClient.removeQueries({ queryKey: quoteKeys.detail(id) });
 
   await updateCachedLists(queryClient, quoteKeys.lists, id, () => null);
+  void queryClient.invalidateQueries({ queryKey: quoteKeys.salesSummary });
 }

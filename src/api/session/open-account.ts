@@ -5,6 +5,7 @@ import { buildCatalogQuery } from '../catalog';
 import { subscribeToResume } from '../connectivity';
 import { type AccessTokenSource, createApiClient } from '../http/client';
 import { buildInstallationListQuery } from '../installations/queries';
+import { prefetchLeads } from '../leads/queries';
 import { systemClock } from '../outbox/clock';
 import { Outbox } from '../outbox/outbox';
 import { getOutboxResource } from '../outbox/registry';
@@ -24,9 +25,15 @@ export interface OpenAccount {
 }
 
 /** Fetches what must be on the phone before it loses its signal. */
-function prefetchOfflineData({ client, queryClient, initialProfile }: Account): void {
+function prefetchOfflineData(account: Account): void {
+  const { client, queryClient, initialProfile } = account;
+
   void queryClient.prefetchQuery(buildCatalogQuery(client));
   void queryClient.prefetchInfiniteQuery(buildQuoteListQuery(client));
+
+  if (initialProfile.role === 'sales') {
+    void prefetchLeads(account);
+  }
 
   if (initialProfile.role === 'customer' && initialProfile.is_email_verified) {
     void queryClient.prefetchInfiniteQuery(buildInstallationListQuery(client));

@@ -3,6 +3,7 @@ import type { Href } from 'expo-router';
 import { isEntityOf, type PendingEntity } from '@/api/outbox/pending-entities';
 import { languageResource } from '@/api/profile/outbox-resource';
 import { type QuotePayload, quoteResource } from '@/api/quotes/outbox-resource';
+import { describeSalesEntity } from '@/components/sales/describe-sales-entity';
 import { describeTicketEntity } from '@/components/tickets/describe-ticket-entity';
 import type { Localizer } from '@/ui/i18n/localizer';
 import type { IconName } from '@/ui/primitives/icon';
@@ -49,6 +50,7 @@ export function describeEntity(entity: PendingEntity, localizer: Localizer): Ent
   }
 
   return (
+    describeSalesEntity(entity, localizer) ??
     describeTicketEntity(entity, t) ?? {
       icon: 'cloud-upload-outline',
       title: t('outbox.resources.unknown'),

@@ -1,39 +1,70 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import type { WithSync } from '@/api/outbox/pending-entities';
+import { useProfile } from '@/api/profile/hooks';
 import type { QuoteSummary } from '@/api/quotes/queries';
 import { SyncBadge } from '@/components/outbox/sync-badge';
+import { QuoteStatusBadge } from '@/components/sales/quote-status';
 import { useLocalizer } from '@/ui/i18n/localizer';
-import { ListRow } from '@/ui/primitives/list-row';
-import { Column } from '@/ui/primitives/stack';
+import { Badge } from '@/ui/primitives/badge';
+import { Column, Row } from '@/ui/primitives/stack';
 import { Text } from '@/ui/primitives/text';
+import { Touchable } from '@/ui/primitives/touchable';
 
 import { QuoteTypePicture } from './quote-visuals';
 import { formatSize } from './texts/summary';
 
 type QuoteRowProps = { quote: WithSync<QuoteSummary>; onPress?: () => void };
 
+/** Salespeople and staff see the lead and the status; a customer sees the type. */
 export function QuoteRow({ quote, onPress }: QuoteRowProps): ReactElement {
   const localizer = useLocalizer();
   const { t, formatDay, formatRoundedMoney } = localizer;
-  const size = quote.size_w > 0 && formatSize(quote.type, quote.size_w, localizer);
+  const isCustomer = useProfile().role === 'customer';
 
-  return (
-    <ListRow
-      leading={<QuoteTypePicture type={quote.type} />}
-      title={t(`quotes.type.${quote.type}.name`)}
-      subtitle={[size, formatDay(quote.created_at)].filter(Boolean).join(' · ')}
-      trailing={
-        <Column gap={2} align="flex-end" style={{ maxWidth: '42%' }}>
-          <Text variant="bodyStrong" align="right">
+  const typeName = t(`quotes.type.${quote.type}.name`);
+  const size = quote.size_w > 0 && formatSize(quote.type, quote.size_w, localizer);
+  const details = [size, (quote.lead_name && quote.lead_city) || formatDay(quote.created_at)];
+
+  const content = (
+    <Row>
+      <QuoteTypePicture type={quote.type} />
+      <Column gap={2} fill>
+        <WrappingLine>
+          <Text
+            variant="bodyStrong"
+            accessibilityLabel={quote.lead_name ? `${quote.lead_name}, ${typeName}` : undefined}
+          >
+            {quote.lead_name ?? typeName}
+          </Text>
+          <Text variant="bodyStrong">
             {quote.needs_individual_design
               ? t('quotes.unpriced')
               : formatRoundedMoney(quote.net_pln)}
           </Text>
+        </WrappingLine>
+        <WrappingLine>
+          <Text variant="caption" color="textMuted">
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+          {!isCustomer && <QuoteStatusBadge status={quote.status} />}
+          {isCustomer && quote.contact_requested_at && (
+            <Badge tone="success" label={t('sales.request.sent')} />
+          )}
           <SyncBadge sync={quote.sync} />
-        </Column>
-      }
-      onPress={onPress}
-    />
+        </WrappingLine>
+      </Column>
+    </Row>
+  );
+
+  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+}
+
+/** Its items stand at both ends, and move to the next line instead of breaking a word. */
+function WrappingLine({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Row justify="space-between" gap={8} wrap style={{ rowGap: 2 }}>
+      {children}
+    </Row>
   );
 }

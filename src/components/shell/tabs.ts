@@ -14,10 +14,11 @@ const LEARN: TabDefinition = {
   labelKey: 'learn',
   icon: 'book-open-page-variant-outline',
 };
+const LEADS: TabDefinition = { name: 'leads', labelKey: 'leads', icon: 'account-multiple-outline' };
 
 export const TABS_BY_ROLE: Record<Profile['role'], TabDefinition[]> = {
   customer: [HOME, QUOTES, SERVICE, REWARDS, LEARN],
-  sales: [HOME, QUOTES, LEARN],
+  sales: [HOME, QUOTES, LEADS, LEARN],
   staff: [HOME, QUOTES, REWARDS],
 };
 

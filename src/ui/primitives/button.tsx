@@ -74,7 +74,8 @@ export function Button({
   );
 }
 
-function useSingleFlight(action: () => unknown): { isRunning: boolean; run: () => void } {
+/** Runs `action`, and ignores further calls while the promise that it returned is pending. */
+export function useSingleFlight(action: () => unknown): { isRunning: boolean; run: () => void } {
   // State alone would let a second tap through before the next render.
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { formatPayback } from '@/components/quotes/texts/key-figures';
+import { describeCombinedInvestment } from '@/components/quotes/texts/totals';
 import type { CombinedInvestment, QuoteSnapshot } from '@/core/quotes/types';
 import { ShareBar } from '@/ui/charts/share-bar';
 import { useLocalizer } from '@/ui/i18n/localizer';
@@ -13,7 +13,8 @@ type CombinedCardProps = { pv: QuoteSnapshot; combined: CombinedInvestment };
 /** The heat pump and the PV installation as one investment, after subsidies. */
 export function CombinedCard({ pv, combined }: CombinedCardProps): ReactElement {
   const localizer = useLocalizer();
-  const { t, formatPower, formatRoundedMoney } = localizer;
+  const { t } = localizer;
+  const { parts, totals } = describeCombinedInvestment(pv, combined, localizer);
 
   return (
     <Card gap={10}>
@@ -26,29 +27,13 @@ export function CombinedCard({ pv, combined }: CombinedCardProps): ReactElement 
           { value: pv.net_pln, color: 'pv' },
         ]}
       />
-      <ValueRow
-        label={`${t('quotes.type.heat_pump.name')}, ${formatPower(combined.heat_pump_size_w)}`}
-        value={formatRoundedMoney(combined.heat_pump_net_pln)}
-      />
-      <ValueRow
-        label={`${t('quotes.type.pv.name')}, ${formatPower(pv.size_w, 'kWp')}`}
-        value={formatRoundedMoney(pv.net_pln)}
-      />
+      {parts.map((part) => (
+        <ValueRow key={part.label} {...part} />
+      ))}
       <Divider />
-      <ValueRow
-        isTotal
-        label={t('result.combined.cost')}
-        value={formatRoundedMoney(combined.net_pln)}
-      />
-      <ValueRow
-        label={t('result.savings.label')}
-        value={formatRoundedMoney(combined.annual_savings_pln)}
-        valueColor={combined.annual_savings_pln > 0 ? 'success' : 'danger'}
-      />
-      <ValueRow
-        label={t('result.payback.label')}
-        value={formatPayback(combined.payback_years, localizer)}
-      />
+      {totals.map((total) => (
+        <ValueRow key={total.label} {...total} />
+      ))}
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { getHouseEquipment } from '@/components/quotes/quote-visuals';
 import { summarizeSystem } from '@/components/quotes/texts/summary';
+import { describeCost } from '@/components/quotes/texts/totals';
 import type { QuoteSnapshot } from '@/core/quotes/types';
 import { ShareBar } from '@/ui/charts/share-bar';
 import { useLocalizer } from '@/ui/i18n/localizer';
@@ -11,10 +12,8 @@ import { Text } from '@/ui/primitives/text';
 
 export function CostHero({ snapshot }: { snapshot: QuoteSnapshot }): ReactElement {
   const localizer = useLocalizer();
-  const { t, formatRoundedMoney } = localizer;
-  const hasSubsidy = snapshot.subsidy_pln > 0;
-  const isCombined = snapshot.type === 'pv' && snapshot.inputs.heat_pump !== null;
-  const costLabel = t(hasSubsidy ? 'result.hero.costAfterSubsidy' : 'result.hero.cost');
+  const { t } = localizer;
+  const { label, value, gross, subsidy } = describeCost(snapshot, localizer);
 
   const costSplit = (
     <>
@@ -26,21 +25,21 @@ export function CostHero({ snapshot }: { snapshot: QuoteSnapshot }): ReactElemen
       />
       <Row justify="space-between" wrap style={{ rowGap: 0 }}>
         <Text variant="caption" color="onHeroMuted">
-          {t('result.hero.gross', { amount: formatRoundedMoney(snapshot.gross_pln) })}
+          {gross}
         </Text>
         <Text variant="captionStrong" color="accent">
-          {t('result.hero.subsidy', { amount: formatRoundedMoney(-snapshot.subsidy_pln) })}
+          {subsidy}
         </Text>
       </Row>
     </>
   );
 
   return (
-    <HouseHero equipment={getHouseEquipment(snapshot)} footer={hasSubsidy && costSplit}>
+    <HouseHero equipment={getHouseEquipment(snapshot)} footer={subsidy !== null && costSplit}>
       <Text variant="caption" color="onHeroMuted">
-        {isCombined ? t('result.hero.solarPart') : costLabel}
+        {label}
       </Text>
-      <HeroFigure text={formatRoundedMoney(snapshot.net_pln)} />
+      <HeroFigure text={value} />
       <Text variant="caption" color="onHeroMuted">
         {`${summarizeSystem(snapshot, localizer)} · ${t('result.hero.installed')}`}
       </Text>

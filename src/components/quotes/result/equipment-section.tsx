@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { QuoteTypePicture } from '@/components/quotes/quote-visuals';
 import { describeItem } from '@/components/quotes/texts/items';
-import { TAX_RELIEF_MAX_BASE_PLN, TAX_RELIEF_PERCENT } from '@/core/pricing/tax-relief';
+import { describeTaxRelief, listTotals } from '@/components/quotes/texts/totals';
 import type { QuoteSnapshot } from '@/core/quotes/types';
 import { useLocalizer } from '@/ui/i18n/localizer';
 import { Section } from '@/ui/layout/section';
@@ -14,7 +14,8 @@ import { ValueRow } from '@/ui/primitives/value-row';
 
 export function EquipmentSection({ snapshot }: { snapshot: QuoteSnapshot }): ReactElement {
   const localizer = useLocalizer();
-  const { t, formatMoney, formatRoundedMoney } = localizer;
+  const { t, formatMoney } = localizer;
+  const taxRelief = describeTaxRelief(snapshot, localizer);
 
   const [mainLine, ...otherLines] = snapshot.items.map((item) => ({
     ...describeItem(item, localizer),
@@ -38,37 +39,11 @@ export function EquipmentSection({ snapshot }: { snapshot: QuoteSnapshot }): Rea
           ))}
         </Column>
         <Column gap={8}>
-          <ValueRow
-            isTotal
-            label={t('result.equipment.gross')}
-            value={formatMoney(snapshot.gross_pln)}
-          />
-          {snapshot.subsidy_pln > 0 && (
-            <>
-              <ValueRow
-                label={t('result.subsidies.title')}
-                value={formatMoney(-snapshot.subsidy_pln)}
-                valueColor="success"
-              />
-              <ValueRow
-                isTotal
-                label={t('result.hero.costAfterSubsidy')}
-                value={formatMoney(snapshot.net_pln)}
-              />
-            </>
-          )}
+          {listTotals(snapshot, localizer).map((total) => (
+            <ValueRow key={total.label} {...total} />
+          ))}
         </Column>
-        {snapshot.tax_relief_pln > 0 && (
-          <ValueRow
-            label={t('result.equipment.taxRelief')}
-            caption={t('result.equipment.taxReliefTerms', {
-              percent: TAX_RELIEF_PERCENT,
-              limit: formatMoney(TAX_RELIEF_MAX_BASE_PLN),
-            })}
-            value={formatRoundedMoney(snapshot.tax_relief_pln)}
-            valueColor="textMuted"
-          />
-        )}
+        {taxRelief && <ValueRow {...taxRelief} />}
       </ListCard>
     </Section>
   );

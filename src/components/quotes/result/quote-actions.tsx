@@ -2,9 +2,11 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useProfile } from '@/api/profile/hooks';
 import { useDeleteQuote } from '@/api/quotes/hooks';
 import type { OpenQuote } from '@/api/quotes/open-quote';
 import { useRunAction } from '@/components/shared/use-run-action';
+import { getDiscountPln } from '@/core/quotes/calculate-quote';
 import { listEnergyPriceKeys } from '@/core/quotes/energy-price-keys';
 import { ConfirmSheet } from '@/ui/feedback/confirm-sheet';
 import { navigateBack } from '@/ui/layout/navigation-header';
@@ -15,6 +17,7 @@ import { ListRow } from '@/ui/primitives/list-row';
 /** The ways in which its owner can change a quote. */
 export function QuoteActions({ quote }: { quote: OpenQuote }): ReactElement {
   const { t } = useTranslation();
+  const isSalesperson = useProfile().role === 'sales';
   const deleteQuote = useDeleteQuote();
   const runAction = useRunAction();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
@@ -31,6 +34,20 @@ export function QuoteActions({ quote }: { quote: OpenQuote }): ReactElement {
   return (
     <>
       <ListCard>
+        {isSalesperson && !snapshot.individual_design_reason && (
+          <ListRow
+            leading={<Icon name="sale-outline" />}
+            title={t(getDiscountPln(snapshot) > 0 ? 'sales.discount.change' : 'sales.discount.add')}
+            onPress={() => router.navigate(`/quotes/${id}/discount`)}
+          />
+        )}
+        {isSalesperson && quote.lead_id && (
+          <ListRow
+            leading={<Icon name="account-switch-outline" />}
+            title={t('sales.assign.change')}
+            onPress={() => router.navigate(`/quotes/${id}/assign`)}
+          />
+        )}
         <ListRow
           leading={<Icon name="pencil-outline" />}
           title={t('result.editAnswers')}

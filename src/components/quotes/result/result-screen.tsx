@@ -1,11 +1,17 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useProfile } from '@/api/profile/hooks';
 import type { OpenQuote } from '@/api/quotes/open-quote';
+import { ShareOfferSheet } from '@/components/offer/share-offer-sheet';
+import { useShareOffer } from '@/components/offer/use-share-offer';
 import { OfflineBanner } from '@/components/outbox/offline-banner';
 import { QuoteGate } from '@/components/quotes/quote-gate';
+import { ContactRequestBanner } from '@/components/sales/contact-request-banner';
+import { QuoteLeadBar } from '@/components/sales/quote-lead-bar';
 import { NavigationHeader } from '@/ui/layout/navigation-header';
 import { Screen } from '@/ui/layout/screen';
+import { IconButton } from '@/ui/primitives/icon-button';
 
 import { AssumptionsSection } from './assumptions-section';
 import { IndividualDesignHero } from './individual-design-hero';
@@ -21,6 +27,10 @@ export function ResultScreen(): ReactElement {
 
 function Result({ quote }: { quote: OpenQuote }): ReactElement {
   const { t } = useTranslation();
+  const isCustomer = useProfile().role === 'customer';
+  const sharing = useShareOffer(quote);
+  const [isSharing, setIsSharing] = useState(false);
+
   const { snapshot } = quote;
   const designReason = snapshot.individual_design_reason;
 
@@ -28,10 +38,28 @@ function Result({ quote }: { quote: OpenQuote }): ReactElement {
 
   return (
     <Screen
-      header={<NavigationHeader title={t(`quotes.type.${snapshot.type}.resultTitle`)} />}
-      footer={quote.isOwn && <ResultFooter quote={quote} />}
+      header={
+        <NavigationHeader
+          title={t(`quotes.type.${snapshot.type}.resultTitle`)}
+          action={
+            <IconButton
+              icon="share-variant-outline"
+              accessibilityLabel={t('offer.share.title')}
+              onPress={() => setIsSharing(true)}
+            />
+          }
+        />
+      }
+      footer={
+        <ResultFooter
+          quote={quote}
+          onExportPdf={sharing.sharePdf}
+          onShare={() => setIsSharing(true)}
+        />
+      }
     >
       <OfflineBanner />
+      {isCustomer ? <ContactRequestBanner quote={quote} /> : <QuoteLeadBar quote={quote} />}
       <PricesChangedBanner quote={quote} />
       {designReason ? (
         <IndividualDesignHero snapshot={snapshot} reason={designReason} />
@@ -40,6 +68,7 @@ function Result({ quote }: { quote: OpenQuote }): ReactElement {
       )}
       <AssumptionsSection snapshot={snapshot} />
       {quote.isOwn && <QuoteActions quote={quote} />}
+      <ShareOfferSheet {...sharing} isOpen={isSharing} onClose={() => setIsSharing(false)} />
     </Screen>
   );
 }

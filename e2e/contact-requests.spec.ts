@@ -1,0 +1,74 @@
+import { goOffline, goOnline } from './support/device';
+import { getButton, getField } from './support/locators';
+import { assignLead, createContactRequest, listLeads, listQuotes } from './support/sales';
+import { expect, test } from './support/test';
+import {
+  answerHeatPumpSteps,
+  getVisibleText,
+  pressSeeQuote,
+  waitForStoredCatalog,
+} from './support/wizard';
+
+test('a request for an individual design waits offline and is then shown as received', async ({
+  createUser,
+  openApp,
+}) => {
+  const [user, staff] = [await createUser(), await createUser({ role: 'staff' })];
+  const page = await openApp({ user });
+  await waitForStoredCatalog(page);
+  await goOffline(page);
+  await answerHeatPumpSteps(page, { area: '2000', standard: 'old' });
+  await pressSeeQuote(page);
+  await getButton(page, 'Request contact').click();
+  await getField(page, 'Message').fill('After 5 pm');
+  await getButton(page, 'Send request').click();
+  await expect(getButton(page, 'Waiting to send')).toBeDisabled();
+
+  await goOnline(page);
+
+  await expect(getVisibleText(page, 'We have your request')).toBeVisible();
+  expect(await listLeads(staff, user.profile.phone)).toMatchObject([
+    { is_contact_request: true, sales_id: null, notes: 'After 5 pm', quote_count: 1 },
+  ]);
+});
+
+test("a request that staff assign appears on the salesperson's Home", async ({
+  createUser,
+  openApp,
+}) => {
+  const customer = await createUser({ full_name: 'Piotr Lis' });
+  // The name sorts first, so it is on the first page however many salespeople other tests add.
+  const salesName = `Adam ${customer.profile.referral_code}`;
+  const salesperson = await createUser({ role: 'sales', full_name: salesName });
+  await createContactRequest(customer);
+  const staffPage = await openApp({ user: await createUser({ role: 'staff' }), path: '/requests' });
+
+  await staffPage.getByRole('searchbox').fill(customer.profile.phone);
+  await expect(staffPage.getByRole('button', { name: /Not assigned/ })).toHaveCount(1);
+  await staffPage.getByRole('button', { name: /Piotr Lis/ }).click();
+  await getButton(staffPage, 'Assign a salesperson').click();
+  await staffPage.getByRole('radio', { name: salesName }).click();
+  await getButton(staffPage, 'Change the salesperson').waitFor();
+
+  const page = await openApp({ user: salesperson });
+  await expect(page.getByRole('button', { name: /Piotr Lis Asked for contact/ })).toBeVisible();
+});
+
+test("a salesperson can change only the status of a customer's quote", async ({
+  createUser,
+  openApp,
+}) => {
+  const [customer, user] = [await createUser(), await createUser({ role: 'sales' })];
+  const quote = await createContactRequest(customer);
+  await assignLead(await createUser({ role: 'staff' }), String(quote.lead_id), user);
+  const page = await openApp({ user, path: `/quotes/${quote.id}` });
+  await getButton(page, 'Quote status: Draft').click();
+  await goOffline(page);
+
+  await page.getByRole('radio', { name: /^Accepted/ }).click();
+  await expect(getButton(page, 'Quote status: Accepted')).toBeVisible();
+  await goOnline(page);
+
+  await expect.poll(() => listQuotes(customer)).toMatchObject([{ status: 'accepted' }]);
+  await expect(page.getByRole('button', { name: /discount|answers|Delete|Save/ })).toHaveCount(0);
+});

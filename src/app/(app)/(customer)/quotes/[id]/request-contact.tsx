@@ -1,0 +1,1 @@
+export { RequestContactScreen as default } from '@/components/sales/request-contact-screen';

@@ -1,0 +1,1 @@
+export { AssignQuoteScreen as default } from '@/components/sales/assign-quote-screens';

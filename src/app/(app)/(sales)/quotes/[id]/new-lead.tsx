@@ -1,0 +1,1 @@
+export { AssignToNewLeadScreen as default } from '@/components/sales/assign-quote-screens';

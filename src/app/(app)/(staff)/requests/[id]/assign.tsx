@@ -1,0 +1,1 @@
+export { AssignSalespersonScreen as default } from '@/components/leads/requests/assign-salesperson-screen';

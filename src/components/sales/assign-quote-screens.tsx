@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSaveLead } from '@/api/leads/hooks';
+import type { LeadPayload } from '@/api/leads/outbox-resources';
+import { useAssignQuote } from '@/api/leads/quote-hooks';
+import type { OpenQuote } from '@/api/quotes/open-quote';
+import { LeadForm } from '@/components/leads/lead-form';
+import { LeadList, NoLeadsState } from '@/components/leads/lead-list';
+import { LeadRow } from '@/components/leads/lead-row';
+import { useChooseAndLeave } from '@/components/leads/use-choose-and-leave';
+import { QuoteGate } from '@/components/quotes/quote-gate';
+import { useShowToast } from '@/ui/feedback/toast';
+import { SelectableCard } from '@/ui/forms/selectable-card';
+import { navigateBack, NavigationHeader } from '@/ui/layout/navigation-header';
+import { ScreenFrame } from '@/ui/layout/screen';
+import { Button } from '@/ui/primitives/button';
+import { Icon } from '@/ui/primitives/icon';
+
+export function AssignQuoteScreen(): ReactElement {
+  return <QuoteGate>{(quote) => <LeadPicker quote={quote} />}</QuoteGate>;
+}
+
+export function AssignToNewLeadScreen(): ReactElement {
+  return <QuoteGate>{(quote) => <NewLeadForm quote={quote} />}</QuoteGate>;
+}
+
+function LeadPicker({ quote }: { quote: OpenQuote }): ReactElement {
+  const { t } = useTranslation();
+  const assignQuote = useAssignQuote(quote);
+  const chooseAndLeave = useChooseAndLeave();
+
+  // The form replaces this list, so that saving it returns to the quote.
+  function openNewLeadForm(): void {
+    router.replace(`/quotes/${quote.id}/new-lead`);
+  }
+
+  return (
+    <ScreenFrame header={<NavigationHeader title={t('sales.assign.action')} />}>
+      <LeadList
+        controls={
+          <Button
+            label={t('leads.new')}
+            icon="plus"
+            variant="secondary"
+            onPress={openNewLeadForm}
+          />
+        }
+        renderLead={(lead) => (
+          <SelectableCard
+            isSelected={lead.id === quote.lead_id}
+            onPress={() =>
+              chooseAndLeave(() => assignQuote(lead), t('sales.assign.done', { name: lead.name }))
+            }
+          >
+            <LeadRow
+              lead={lead}
+              trailing={lead.id === quote.lead_id && <Icon name="check-circle" color="primary" />}
+            />
+          </SelectableCard>
+        )}
+        emptyState={<NoLeadsState onCreate={openNewLeadForm} />}
+      />
+    </ScreenFrame>
+  );
+}
+
+function NewLeadForm({ quote }: { quote: OpenQuote }): ReactElement {
+  const { t } = useTranslation();
+  const saveLead = useSaveLead();
+  const assignQuote = useAssignQuote(quote);
+  const showToast = useShowToast();
+
+  async function createAndAssign(payload: LeadPayload): Promise<void> {
+    await assignQuote({ ...payload, id: await saveLead(payload) });
+    navigateBack();
+    showToast({ message: t('sales.assign.done', { name: payload.name }) });
+  }
+
+  return (
+    <LeadForm
+      title={t('leads.new')}
+      submitLabel={t('sales.assign.saveAndAssign')}
+      onSubmit={createAndAssign}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+export const offer = {
+  title: 'Quote',
+  pdf: 'PDF',
+  send: 'Send offer',
+  preparedFor: 'Prepared for',
+  salesperson: 'Your adviser',
+  company: 'Installer',
+  taxId: 'Tax ID {{taxId}}',
+  item: 'Item',
+  amount: 'Amount with VAT',
+  co2Avoided: 'CO₂ avoided',
+  perYear: 'a year',
+  share: {
+    title: 'Share the quote',
+    pdf: 'PDF document',
+    pdfHint: 'Everything, ready to mail or print',
+    summary: 'Short summary',
+    summaryHint: 'The main figures, for a text message',
+  },
+};

@@ -1,0 +1,20 @@
+export const offer = {
+  title: 'Wycena',
+  pdf: 'PDF',
+  send: 'Wyślij ofertę',
+  preparedFor: 'Przygotowana dla',
+  salesperson: 'Twój doradca',
+  company: 'Wykonawca',
+  taxId: 'NIP {{taxId}}',
+  item: 'Pozycja',
+  amount: 'Wartość brutto',
+  co2Avoided: 'Mniej CO₂ o',
+  perYear: 'rocznie',
+  share: {
+    title: 'Udostępnij wycenę',
+    pdf: 'Dokument PDF',
+    pdfHint: 'Całość, do wysłania lub wydruku',
+    summary: 'Krótkie podsumowanie',
+    summaryHint: 'Najważniejsze liczby, np. do SMS-a',
+  },
+};
