@@ -11,12 +11,13 @@ from promyk.content.service import create_content, seed_content
 from promyk.media.models import MediaPurpose
 from promyk.settings import Settings
 
-# File name, kind, topic, and the title and summary by language. Oldest first.
+# File name, kind, calculator, cover, and the title and summary by language. Oldest first.
 ITEMS = [
     (
         "solar-day.{language}.mp4",
         ContentKind.VIDEO,
         QuoteType.PV,
+        ContentCover.BATTERY,
         {
             "pl": ("Doba z panelami i magazynem", "Dokąd płynie prąd od świtu do nocy."),
             "en": ("A day with solar and a battery", "Where the power goes from dawn to night."),
@@ -26,6 +27,7 @@ ITEMS = [
         "heat-pump-cycle.{language}.mp4",
         ContentKind.VIDEO,
         QuoteType.HEAT_PUMP,
+        ContentCover.HEAT_PUMP,
         {
             "pl": ("Jak działa pompa ciepła", "Cztery kroki od mroźnego powietrza do ciepła."),
             "en": ("How a heat pump works", "Four steps from frosty air to a warm house."),
@@ -35,6 +37,7 @@ ITEMS = [
         "installation-day.{language}.pdf",
         ContentKind.GUIDE,
         QuoteType.PV,
+        ContentCover.PV,
         {
             "pl": ("Montaż fotowoltaiki krok po kroku", "Co przygotować i o co zapytać ekipę."),
             "en": ("Solar installation, step by step", "What to prepare and what to ask."),
@@ -44,6 +47,7 @@ ITEMS = [
         "winter-checklist.{language}.pdf",
         ContentKind.GUIDE,
         QuoteType.HEAT_PUMP,
+        ContentCover.SERVICE,
         {
             "pl": ("Pompa ciepła przed zimą", "Lista kontrolna na pół godziny."),
             "en": ("Your heat pump before winter", "A half-hour checklist."),
@@ -53,7 +57,7 @@ ITEMS = [
 
 
 async def load_content(session: AsyncSession, settings: Settings, staff: Profile) -> None:
-    for file_name, kind, topic, texts in ITEMS:
+    for file_name, kind, calculator, cover, texts in ITEMS:
         for language in Language:
             title, summary = texts[language]
             name = file_name.format(language=language)
@@ -65,8 +69,8 @@ async def load_content(session: AsyncSession, settings: Settings, staff: Profile
                 title=title,
                 summary=summary,
                 file_key=file_key,
-                cover=ContentCover(topic),
-                calculator=topic,
+                cover=cover,
+                calculator=calculator,
                 tags=[],
                 is_published=True,
             )

@@ -1,7 +1,9 @@
 import tomllib
+from datetime import timedelta
 from pathlib import Path
 from uuid import uuid4
 
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.uploads import upload_demo_file
@@ -10,13 +12,14 @@ from promyk.media.models import MediaPurpose
 from promyk.referrals.models import ReferralStatus
 from promyk.referrals.schemas import ReferralCreate
 from promyk.referrals.service import create_referral, set_referral_status
-from promyk.rewards.models import RewardRow
+from promyk.rewards.models import PointsEntryRow, RewardRow
 from promyk.rewards.redemptions import redeem_reward
 from promyk.rewards.schemas import RedemptionCreate, RewardCreate
 from promyk.rewards.store import create_reward
 from promyk.settings import Settings
 
 REWARDS_PATH = Path(__file__).with_suffix(".toml")
+INTERVAL_BETWEEN_REFERRALS = timedelta(days=9)
 
 # Oldest first.
 REFERRALS = [
@@ -37,6 +40,13 @@ async def load_rewards(
         body = ReferralCreate(friend_name=name, friend_phone=f"6000004{index:02}", consent=True)
         referral = await create_referral(session, customer, body)
         await set_referral_status(session, referral.id, status)
+
+        referral.created_at -= (len(REFERRALS) - 1 - index) * INTERVAL_BETWEEN_REFERRALS
+        await session.execute(
+            update(PointsEntryRow)
+            .where(PointsEntryRow.referral_id == referral.id)
+            .values(created_at=referral.created_at + INTERVAL_BETWEEN_REFERRALS)
+        )
 
     cheapest_reward, *_ = await load_store(session, settings, staff)
     redemption = RedemptionCreate(

@@ -11,8 +11,10 @@ export type StaffReferral = Schemas['StaffReferral'];
 export type ReferralStatus = Schemas['ReferralStatus'];
 export type NextReferralStatus = Schemas['ReferralStatusChange']['status'];
 
-export const OWN_REFERRALS_KEY = ['referrals', 'own'];
-const STAFF_REFERRALS_KEY = ['referrals', 'staff'];
+export const REFERRALS_KEY = ['referrals'];
+
+const OWN_REFERRALS_KEY = [...REFERRALS_KEY, 'own'];
+const STAFF_REFERRALS_KEY = [...REFERRALS_KEY, 'staff'];
 
 export function useReferrals(): PagedList<Referral> {
   const { client } = useAccount();

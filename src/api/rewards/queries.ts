@@ -2,7 +2,7 @@ import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
 
 import { type ApiClient, readData } from '../http/client';
 import { PROFILE_KEY } from '../profile/queries';
-import { OWN_REFERRALS_KEY } from '../referrals/hooks';
+import { REFERRALS_KEY } from '../referrals/hooks';
 import type { components } from '../schema';
 
 type Schemas = components['schemas'];
@@ -35,7 +35,7 @@ export function buildRedemptionQuery(client: ApiClient, id: string): UseQueryOpt
 /** Refetches the balance together with everything that explains it or depends on it. */
 export async function refreshRewardData(queryClient: QueryClient): Promise<void> {
   await Promise.all(
-    [PROFILE_KEY, OWN_REFERRALS_KEY, rewardKeys.all].map((queryKey) =>
+    [PROFILE_KEY, REFERRALS_KEY, rewardKeys.all].map((queryKey) =>
       queryClient.invalidateQueries({ queryKey }),
     ),
   );

@@ -31,7 +31,7 @@ export function ReferralCode(): ReactElement {
   return (
     <Row gap={0} style={styles.frame}>
       <Row accessible gap={0} wrap fill style={styles.texts}>
-        <Text variant="caption" color="onAccent">
+        <Text variant="caption" color="onAccent" style={styles.label}>
           {t('referrals.code.label')}
         </Text>
         <Text variant="button" color="onAccent" selectable style={styles.code}>
@@ -50,7 +50,8 @@ export function ReferralCode(): ReactElement {
 
 const useStyles = createStyles((colors) => ({
   frame: { paddingLeft: 14, borderRadius: radii.input, backgroundColor: colors.accentRaised },
-  texts: { columnGap: 8, paddingVertical: 6 },
+  texts: { paddingVertical: 6 },
+  label: { marginRight: 8 },
   code: { letterSpacing: 1 },
   button: {
     width: sizes.touchTarget,

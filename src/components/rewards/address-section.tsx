@@ -6,6 +6,7 @@ import type { DeliveryAddressFields } from '@/core/rewards/delivery-address';
 import { FormTextField } from '@/ui/forms/form-fields';
 import { focusNextField } from '@/ui/forms/return-key';
 import { Section } from '@/ui/layout/section';
+import { Grid } from '@/ui/primitives/grid';
 
 type AddressSectionProps = { form: UseFormReturn<DeliveryAddressFields, unknown, string> };
 
@@ -23,26 +24,28 @@ export function AddressSection({ form }: AddressSectionProps): ReactElement {
         autoCorrect={false}
         isRequired
       />
-      <FormTextField
-        {...focusNextField(form, 'city')}
-        control={form.control}
-        name="postalCode"
-        label={t('rewards.redeem.postalCode')}
-        inputMode="numeric"
-        autoComplete="postal-code"
-        isRequired
-      />
-      <FormTextField
-        control={form.control}
-        name="city"
-        label={t('rewards.redeem.city')}
-        autoComplete="postal-address-locality"
-        textContentType="addressCity"
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
-        isRequired
-      />
+      <Grid>
+        <FormTextField
+          {...focusNextField(form, 'city')}
+          control={form.control}
+          name="postalCode"
+          label={t('rewards.redeem.postalCode')}
+          inputMode="numeric"
+          autoComplete="postal-code"
+          isRequired
+        />
+        <FormTextField
+          control={form.control}
+          name="city"
+          label={t('rewards.redeem.city')}
+          autoComplete="postal-address-locality"
+          textContentType="addressCity"
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="done"
+          isRequired
+        />
+      </Grid>
     </Section>
   );
 }

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useCallback } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProfile } from '@/api/profile/hooks';
@@ -19,10 +19,7 @@ export function CustomerRewardsScreen(): ReactElement {
   const params = useLocalSearchParams<{ section?: string }>();
   const pointsBalance = useProfile().points_balance;
   const sectionName = SECTION_NAMES.find((name) => name === params.section) ?? 'store';
-  const { query, emptyState, columnCount } = useRewardsSections(pointsBalance)[sectionName];
-
-  // A tab stays mounted, and staff change the balance from elsewhere.
-  useFocusEffect(useCallback(() => void refreshRewardData(queryClient), [queryClient]));
+  const { query, emptyState } = useRewardsSections(pointsBalance)[sectionName];
 
   function refreshAll(): void {
     void refreshRewardData(queryClient);
@@ -34,7 +31,6 @@ export function CustomerRewardsScreen(): ReactElement {
       <PagedList
         query={{ ...query, refresh: refreshAll }}
         renderItem={(cell) => cell.element}
-        columnCount={columnCount}
         emptyState={emptyState}
         header={
           <>

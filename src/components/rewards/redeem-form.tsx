@@ -41,7 +41,9 @@ export function RedeemForm({ reward, lastAddress }: RedeemFormProps): ReactEleme
   const form = useForm<DeliveryAddressFields, unknown, string>({
     resolver: zodResolver(deliveryAddressSchema),
     mode: 'onTouched',
-    defaultValues: splitDeliveryAddress(lastAddress),
+    // The last order can arrive after the form has opened.
+    values: splitDeliveryAddress(lastAddress),
+    resetOptions: { keepDirtyValues: true },
   });
 
   const formSubmit = useFormSubmit(form, async (address) => {
@@ -67,7 +69,7 @@ export function RedeemForm({ reward, lastAddress }: RedeemFormProps): ReactEleme
         )
       }
     >
-      <RewardPicture rewardId={reward.id} imageKey={reward.image_key} height={150} />
+      <RewardPicture rewardId={reward.id} imageKey={reward.image_key} height={140} />
       <PageTitle title={reward.name[language]} subtitle={reward.description[language]} />
       <Card gap={6}>
         <ValueRow label={t('rewards.redeem.cost')} value={cost} />

@@ -11,15 +11,7 @@ export function RedeemScreen(): ReactElement {
   const { data: reward, isFetching, error, refetch } = useReward(id);
   const redemptions = useRedemptions();
 
-  if (!reward || redemptions.isLoading) {
-    return (
-      <PlaceholderScreen
-        isLoading={isFetching || redemptions.isLoading}
-        error={error}
-        onRetry={refetch}
-      />
-    );
-  }
+  if (!reward) return <PlaceholderScreen isLoading={isFetching} error={error} onRetry={refetch} />;
 
   return <RedeemForm reward={reward} lastAddress={redemptions.items[0]?.address ?? ''} />;
 }

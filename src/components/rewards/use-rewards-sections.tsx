@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
 import type { PagedList } from '@/api/paged-list';
 import { useReferrals } from '@/api/referrals/hooks';
 import { usePointsHistory, useRedemptions, useRewards } from '@/api/rewards/hooks';
+import type { Reward } from '@/api/rewards/queries';
 import { openReferralForm } from '@/components/referrals/refer-screen';
 import { ReferralCard } from '@/components/referrals/referral-card';
 import { REFERRAL_POINTS } from '@/core/rewards/points';
@@ -17,7 +17,7 @@ import { neighboursSvg } from '@/ui/illustrations/svg/neighbours';
 import { parcelSvg } from '@/ui/illustrations/svg/parcel';
 import { subsidySvg } from '@/ui/illustrations/svg/subsidy';
 import { Card } from '@/ui/primitives/card';
-import { SINGLE_COLUMN_FONT_SCALE } from '@/ui/primitives/grid';
+import { Grid } from '@/ui/primitives/grid';
 
 import { PointsEntryCard } from './points-entry-card';
 import { RedemptionRow } from './redemption-row';
@@ -25,9 +25,11 @@ import { RewardCard } from './reward-card';
 
 export const SECTION_NAMES = ['store', 'referrals', 'orders', 'history'] as const;
 
+const STORE_COLUMN_COUNT = 2;
+
 type SectionName = (typeof SECTION_NAMES)[number];
 type Cell = { id: string; element: ReactElement };
-type Section = { query: PagedList<Cell>; emptyState: ReactElement; columnCount?: number };
+type Section = { query: PagedList<Cell>; emptyState: ReactElement };
 
 export function selectSection(section: SectionName): void {
   router.setParams({ section });
@@ -40,10 +42,23 @@ function renderRows<Row extends { id: string }>(
   return { ...list, items: list.items.map((row) => ({ id: row.id, element: renderRow(row) })) };
 }
 
+// FlashList keeps stale row heights when its column count changes, so a cell holds a grid row.
+function renderStoreRows(rewards: Reward[], pointsBalance: number): Cell[] {
+  return rewards.flatMap(({ id }, index) => {
+    if (index % STORE_COLUMN_COUNT !== 0) return [];
+
+    const cards = rewards
+      .slice(index, index + STORE_COLUMN_COUNT)
+      .map((reward) => (
+        <RewardCard key={reward.id} reward={reward} pointsBalance={pointsBalance} />
+      ));
+    return { id, element: <Grid columnCount={STORE_COLUMN_COUNT}>{cards}</Grid> };
+  });
+}
+
 /** The four lists in one shape, so that one list view shows them under a header that stays put. */
 export function useRewardsSections(pointsBalance: number): Record<SectionName, Section> {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   const isOnline = useIsOnline();
   const rewards = useRewards();
   const referrals = useReferrals();
@@ -68,11 +83,8 @@ export function useRewardsSections(pointsBalance: number): Record<SectionName, S
   }
 
   const store: Section = {
-    query: renderRows(rewards, (reward) => (
-      <RewardCard reward={reward} pointsBalance={pointsBalance} />
-    )),
+    query: { ...rewards, items: renderStoreRows(rewards.items, pointsBalance) },
     emptyState: renderEmptyState('store', giftSvg, referAction),
-    columnCount: fontScale >= SINGLE_COLUMN_FONT_SCALE ? 1 : 2,
   };
   const offlineStore: Section = {
     query: { ...rewards, items: [], isLoading: false, error: null },

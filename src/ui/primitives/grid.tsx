@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { Column, Row } from './stack';
 
-export const SINGLE_COLUMN_FONT_SCALE = 1.4;
+const SINGLE_COLUMN_FONT_SCALE = 1.4;
 
 /** Equal-width columns with equal-height rows. Large system text gets half as many columns. */
 export function Grid({

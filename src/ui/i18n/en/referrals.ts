@@ -17,7 +17,7 @@ export const referrals = {
   code: {
     label: 'Your code',
     title: 'Or share your code',
-    explanation: 'Your friend enters it when creating an account in the app.',
+    explanation: 'Your friend enters it when creating an account.',
     copy: 'Copy code',
     copied: 'Code copied',
     share: 'Share code',
