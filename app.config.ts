@@ -83,4 +83,13 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
 };
 
-export default config;
+/** Fails a release build with a plain HTTP address, which only a development build may use. */
+export default function getConfig(): ExpoConfig {
+  const isRelease = process.env.NODE_ENV === 'production';
+
+  if (isRelease && /^\s*http:/i.test(process.env.EXPO_PUBLIC_API_URL ?? '')) {
+    throw new Error('EXPO_PUBLIC_API_URL must be an https URL in a release build');
+  }
+
+  return config;
+}

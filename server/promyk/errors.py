@@ -41,6 +41,8 @@ class ErrorCode(StrEnum):
     WRONG_PASSWORD = auto()
     LAST_STAFF_ACCOUNT = auto()
 
+    DUPLICATE_PRODUCT = auto()
+
     UNSUPPORTED_MEDIA_TYPE = auto()
     VIDEO_TOO_LONG = auto()
     UNKNOWN_FILE = auto()

@@ -23,7 +23,7 @@ from promyk.catalog.service import (
     start_catalog_change,
 )
 from promyk.clock import get_business_date
-from promyk.errors import ConflictError, NotFoundError
+from promyk.errors import ConflictError, ErrorCode, NotFoundError
 from promyk.pagination import Page, PageRequest, fetch_page
 from promyk.search import match_search
 
@@ -67,6 +67,7 @@ async def save_product(session: AsyncSession, product: Product) -> None:
     if await fetch_products(session, ProductRow.key == key, ProductRow.id != product.id):
         raise ConflictError(
             "Another product has the same category, brand and model",
+            code=ErrorCode.DUPLICATE_PRODUCT,
             fields={"model": "Already in the catalog"},
         )
 

@@ -82,7 +82,7 @@ async def test_a_product_that_differs_only_in_case_and_spaces_is_a_duplicate(sta
 
     response = await save_product(staff_client, build_product(brand="żUBR", model="Magazyn  10"))
 
-    assert response.status_code == 409
+    assert (response.status_code, response.json()["code"]) == (409, "duplicate_product")
 
 
 async def test_products_are_found_by_series(staff_client, starter_catalog):

@@ -29,21 +29,24 @@ async function fetchMedia(url: string, headers: Record<string, string>): Promise
   return response;
 }
 
-function fetchContent(
-  { services, tokens }: SenderContext,
+/** Requests a `path` of the API whose response is not JSON. */
+export function fetchFile({ services, tokens }: SenderContext, path: string): Promise<Response> {
+  return tokens.withAccessToken((accessToken) =>
+    fetchMedia(`${services.apiUrl}${path}`, { Authorization: `Bearer ${accessToken}` }),
+  );
+}
+
+async function fetchContent(
+  context: SenderContext,
   path: string,
 ): Promise<ReadableStream<Uint8Array>> {
-  return tokens.withAccessToken(async (accessToken) => {
-    const { body } = await fetchMedia(`${services.apiUrl}/media/${path}`, {
-      Authorization: `Bearer ${accessToken}`,
-    });
+  const { body } = await fetchFile(context, `/media/${path}`);
 
-    if (body === null) {
-      throw new ApiError('server', `The response for /media/${path} has no body`);
-    }
+  if (body === null) {
+    throw new ApiError('server', `The response for /media/${path} has no body`);
+  }
 
-    return body;
-  });
+  return body;
 }
 
 /** Returns the copy on this phone, and downloads it first if there is none. */

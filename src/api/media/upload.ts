@@ -41,16 +41,16 @@ async function sendFile({ services }: SenderContext, request: UploadRequest): Pr
   }
 }
 
-/** Stores a file on the server, to be attached to a record by its `file_key`. */
-export function uploadMedia(
+/** Sends a file to a `path` of the API and returns the JSON answer. */
+export function postFile<Answer>(
   context: SenderContext,
-  { purpose, uploadId, ...request }: MediaUpload,
-): Promise<MediaFile> {
+  path: string,
+  request: Omit<UploadRequest, 'url' | 'headers' | 'signal'>,
+): Promise<Answer> {
   return context.tokens.withAccessToken(async (accessToken) => {
     const response = await sendFile(context, {
       ...request,
-      url: `${context.services.apiUrl}/media`,
-      fields: { purpose, name: request.file.name, ...(uploadId && { upload_id: uploadId }) },
+      url: `${context.services.apiUrl}${path}`,
       headers: { Authorization: `Bearer ${accessToken}` },
     });
 
@@ -62,4 +62,14 @@ export function uploadMedia(
 
     return response.json();
   });
+}
+
+/** Stores a file on the server, to be attached to a record by its `file_key`. */
+export function uploadMedia(
+  context: SenderContext,
+  { purpose, uploadId, ...request }: MediaUpload,
+): Promise<MediaFile> {
+  const fields = { purpose, name: request.file.name, ...(uploadId && { upload_id: uploadId }) };
+
+  return postFile(context, '/media', { ...request, fields });
 }

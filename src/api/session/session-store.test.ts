@@ -118,6 +118,24 @@ test('sign-out offline removes the cache and downloads and keeps the waiting ite
   expect(device.clearDownloads).toHaveBeenCalledTimes(1);
 });
 
+test('erasing an account removes its waiting items, files and tokens', async () => {
+  await saveQuoteOffline();
+
+  await device.store.eraseAccount('anna');
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(await device.services.tokenStore.read()).toBeNull();
+  expect(device.clearAll).toHaveBeenCalledTimes(1);
+});
+
+test('erasing an account whose session has just closed still confirms the deletion', async () => {
+  await device.store.signOut();
+
+  await device.store.eraseAccount('anna');
+
+  expect(device.store.session.get()).toEqual({ status: 'signed_out', reason: 'deleted' });
+});
+
 test('a sign-out made offline is revoked at the next start', async () => {
   api.setHandler('POST /auth/logout', () => undefined);
   api.isReachable = false;

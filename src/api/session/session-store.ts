@@ -7,6 +7,7 @@ import { ObservableValue } from '../observable-value';
 import { buildProfileQuery, type Profile } from '../profile/queries';
 import type { components } from '../schema';
 import type { ApiServices } from '../services';
+import { createAccountStore } from '../storage/key-value-store';
 import { parseJson } from '../storage/parse-json';
 import { TaskQueue } from '../storage/task-queue';
 import type { Account } from './account';
@@ -14,7 +15,7 @@ import { type OpenAccount, openAccount } from './open-account';
 import { SessionRevoker } from './session-revoker';
 import { TokenManager, type TokenPair } from './token-manager';
 
-export type SignOutReason = 'expired';
+export type SignOutReason = 'expired' | 'deleted';
 
 export type Session =
   | { status: 'loading' }
@@ -104,6 +105,18 @@ export class SessionStore {
 
   signOut(): Promise<void> {
     return this.tasks.run(() => this.closeSession(null));
+  }
+
+  /** Follows a deletion on the server. Unlike a sign-out, it also removes the waiting items. */
+  eraseAccount(accountId: string): Promise<void> {
+    return this.tasks.run(async () => {
+      await this.closeSession('deleted');
+      // Another request may have found the session revoked, and closed it as expired.
+      this.session.set({ status: 'signed_out', reason: 'deleted' });
+
+      await createAccountStore(accountId, 'outbox').clear();
+      await this.services.openFileStore(accountId).clearAll();
+    });
   }
 
   private async openSession(accountId: string, pair: TokenPair, profile?: Profile): Promise<void> {

@@ -14,8 +14,13 @@ import { SessionStore } from '../session/session-store';
 /** The data layer of one phone, whose storage outlives a restart of the app. */
 export class TestDevice {
   readonly clearDownloads = jest.fn(async () => undefined);
+  readonly clearAll = jest.fn(async () => undefined);
   readonly services = createFakeServices({
-    openFileStore: (id) => ({ ...openExpoFileStore(id), clearDownloads: this.clearDownloads }),
+    openFileStore: (id) => ({
+      ...openExpoFileStore(id),
+      clearDownloads: this.clearDownloads,
+      clearAll: this.clearAll,
+    }),
   });
   store = new SessionStore(this.services);
 

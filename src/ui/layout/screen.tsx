@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { RefreshControl, View, type ViewProps } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -26,6 +26,16 @@ export function ScreenFrame({ header, children }: ScreenFrameProps): ReactElemen
       {header}
       {children}
     </View>
+  );
+}
+
+/** The bar at the bottom of a screen that holds its main action. */
+export function ScreenFooter(props: Pick<ViewProps, 'children' | 'onLayout'>): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View {...props} style={[styles.footer, { paddingBottom: spacing.gap + insets.bottom }]} />
   );
 }
 
@@ -85,12 +95,9 @@ export function Screen({
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: spacing.gap + insets.bottom }]}
-          >
+          <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
             {footer}
-          </View>
+          </ScreenFooter>
         </KeyboardStickyView>
       ) : null}
     </ScreenFrame>

@@ -26,6 +26,7 @@ export const errors = {
     wrong_password: 'To nie jest Twoje obecne hasło.',
     last_staff_account:
       'To jedyne aktywne konto koordynatora, a firma musi mieć co najmniej jedno.',
+    duplicate_product: 'Ta marka i model są już w tej kategorii.',
     unsupported_media_type: 'Ten plik jest uszkodzony albo ma format, którego tu nie przyjmujemy.',
     video_too_long: 'Ten film trwa dłużej niż 60\u00A0sekund.',
     unknown_file: 'Tego pliku nie ma już na serwerze. Wyślij go ponownie.',
