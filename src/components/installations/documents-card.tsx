@@ -8,9 +8,17 @@ import { ListCard } from '@/ui/primitives/card';
 import { ListRow } from '@/ui/primitives/list-row';
 import { IconTile } from '@/ui/primitives/tile';
 
-type DocumentRowProps = { installationId: string; document: InstallationDocument };
+type DocumentRowProps = {
+  installationId: string;
+  document: InstallationDocument;
+  hasChevron?: boolean;
+};
 
-export function DocumentRow({ installationId, document }: DocumentRowProps): ReactElement {
+export function DocumentRow({
+  installationId,
+  document,
+  hasChevron = true,
+}: DocumentRowProps): ReactElement {
   const { t, formatFileSize } = useLocalizer();
   const { id, title, file } = document;
   const isDownloaded = useIsDownloaded(file.file_key);
@@ -25,6 +33,7 @@ export function DocumentRow({ installationId, document }: DocumentRowProps): Rea
       leading={<IconTile icon={isPdf ? 'file-pdf-box' : 'image-outline'} shape="square" />}
       title={title}
       subtitle={details.join(' · ')}
+      trailing={hasChevron ? undefined : false}
       onPress={() => router.navigate(`/installations/${installationId}/documents/${id}`)}
     />
   );

@@ -15,11 +15,17 @@ const LEARN: TabDefinition = {
   icon: 'book-open-page-variant-outline',
 };
 const LEADS: TabDefinition = { name: 'leads', labelKey: 'leads', icon: 'account-multiple-outline' };
+const TICKETS: TabDefinition = { name: 'index', labelKey: 'tickets', icon: 'wrench-outline' };
+const CUSTOMERS: TabDefinition = {
+  name: 'customers',
+  labelKey: 'customers',
+  icon: 'account-multiple-outline',
+};
 
 export const TABS_BY_ROLE: Record<Profile['role'], TabDefinition[]> = {
   customer: [HOME, QUOTES, SERVICE, REWARDS, LEARN],
   sales: [HOME, QUOTES, LEADS, LEARN],
-  staff: [HOME, QUOTES, REWARDS],
+  staff: [TICKETS, CUSTOMERS, REWARDS],
 };
 
 export const TAB_ROUTE_NAMES = [

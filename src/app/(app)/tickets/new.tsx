@@ -1,1 +1,5 @@
-export { ReportScreen as default } from '@/components/tickets/report/report-screen';
+import { StaffReportScreen } from '@/components/staff/tickets/staff-report-screen';
+import { createStaffSwitch } from '@/components/staff/staff-switch';
+import { ReportScreen } from '@/components/tickets/report/report-screen';
+
+export default createStaffSwitch(StaffReportScreen, ReportScreen);

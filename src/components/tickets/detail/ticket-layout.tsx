@@ -12,6 +12,8 @@ import type { LiveTicket } from './ticket-gate';
 import { TicketThread } from './ticket-thread';
 
 type TicketLayoutProps = Pick<LiveTicket, 'ticket' | 'refresh'> & {
+  /** Replaces the title in the customer's words. */
+  title?: string;
   headerAction: ReactNode;
   /** The role's own cards, above the thread. */
   children: ReactNode;
@@ -21,6 +23,7 @@ type TicketLayoutProps = Pick<LiveTicket, 'ticket' | 'refresh'> & {
 export function TicketLayout({
   ticket,
   refresh,
+  title,
   headerAction,
   children,
 }: TicketLayoutProps): ReactElement {
@@ -37,11 +40,11 @@ export function TicketLayout({
     shownMessageCountRef.current = messageCount;
   }
 
-  const title = number === null ? t('tickets.unsentTitle') : t('tickets.title', { number });
+  const defaultTitle = number === null ? t('tickets.unsentTitle') : t('tickets.title', { number });
 
   return (
     <Screen
-      header={<NavigationHeader title={title} action={headerAction} />}
+      header={<NavigationHeader title={title ?? defaultTitle} action={headerAction} />}
       footer={ticket.status !== 'closed' && <MessageComposer ticketId={ticket.id} />}
       scrollRef={scrollRef}
       onRefresh={refresh}

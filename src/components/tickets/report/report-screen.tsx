@@ -11,13 +11,12 @@ import { Screen } from '@/ui/layout/screen';
 
 import { ReportForm } from './report-form';
 
-/** Staff pass `customerId` to report on a caller's behalf. */
-type ReportParams = { installationId?: string; customerId?: string };
+type ReportParams = { installationId?: string };
 
 export function ReportScreen(): ReactElement {
   const { t } = useTranslation();
-  const { installationId, customerId } = useLocalSearchParams<ReportParams>();
-  const installations = useInstallations(customerId);
+  const { installationId } = useLocalSearchParams<ReportParams>();
+  const installations = useInstallations();
   const company = useCatalog().data?.company;
   const { items } = installations;
 
@@ -25,7 +24,6 @@ export function ReportScreen(): ReactElement {
     <NavigationHeader
       title={t('tickets.report.title')}
       action={
-        !customerId &&
         company && <CallButton name={t('tickets.thread.staff')} phone={company.emergency_phone} />
       }
     />

@@ -14,6 +14,7 @@ export { rewards } from './rewards';
 export { sales } from './sales';
 export { service } from './service';
 export { shell } from './shell';
+export { staff } from './staff';
 export { tickets } from './tickets';
 export { validation } from './validation';
 export { wizard } from './wizard';

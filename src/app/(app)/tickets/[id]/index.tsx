@@ -1,1 +1,5 @@
-export { CustomerTicketScreen as default } from '@/components/tickets/detail/customer-ticket-screen';
+import { StaffTicketScreen } from '@/components/staff/tickets/staff-ticket-screen';
+import { createStaffSwitch } from '@/components/staff/staff-switch';
+import { CustomerTicketScreen } from '@/components/tickets/detail/customer-ticket-screen';
+
+export default createStaffSwitch(StaffTicketScreen, CustomerTicketScreen);

@@ -1,0 +1,87 @@
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+
+import type { TicketSummary } from '@/core/tickets/types';
+
+import { PERSISTED } from '../cache/persistence';
+import { setCachedData } from '../cache/set-cached-data';
+import { type ApiClient, readData } from '../http/client';
+import { buildPagedQuery, type PagedList, usePagedList } from '../paged-list';
+import { buildQuoteQuery, type Quote, type QuoteSummary } from '../quotes/queries';
+import type { components } from '../schema';
+import { useAccount } from '../session/account';
+import { buildTicketListQuery } from '../tickets/queries';
+
+export type Customer = components['schemas']['Customer'];
+export type CustomerDetails = components['schemas']['PersonalDetails'];
+
+export const customerKeys = {
+  all: ['staff', 'customers'],
+  lists: ['staff', 'customers', 'list'],
+  list: (search: string) => ['staff', 'customers', 'list', search],
+  detail: (id: string) => ['staff', 'customers', 'detail', id],
+  quotes: (id: string) => ['staff', 'customers', 'quotes', id],
+};
+
+function buildCustomerQuery(client: ApiClient, id: string): UseQueryOptions<Customer> {
+  return {
+    ...PERSISTED,
+    queryKey: customerKeys.detail(id),
+    queryFn: () =>
+      readData(
+        client.GET('/staff/customers/{customer_id}', { params: { path: { customer_id: id } } }),
+      ),
+  };
+}
+
+export function useCustomers(search: string): PagedList<Customer> {
+  const { client } = useAccount();
+
+  return usePagedList({
+    ...(search === '' && PERSISTED),
+    ...buildPagedQuery(customerKeys.list(search), (cursor) =>
+      readData(client.GET('/staff/customers', { params: { query: { search, cursor } } })),
+    ),
+  });
+}
+
+export function useCustomer(id: string): UseQueryResult<Customer> {
+  return useQuery(buildCustomerQuery(useAccount().client, id));
+}
+
+export function useCustomerTickets(id: string): PagedList<TicketSummary> {
+  return usePagedList(buildTicketListQuery(useAccount().client, id));
+}
+
+export function useCustomerQuotes(id: string): PagedList<QuoteSummary> {
+  const { client } = useAccount();
+
+  return usePagedList(
+    buildPagedQuery(customerKeys.quotes(id), (cursor) =>
+      readData(
+        client.GET('/staff/customers/{customer_id}/quotes', {
+          params: { path: { customer_id: id }, query: { cursor } },
+        }),
+      ),
+    ),
+  );
+}
+
+export function useFetchQuote(): (id: string) => Promise<Quote> {
+  const { client, queryClient } = useAccount();
+
+  return (id) => queryClient.fetchQuery(buildQuoteQuery(client, id));
+}
+
+/** Returns a function that creates the account. The server mails its owner a sign-in link. */
+export function useCreateCustomer(): (details: CustomerDetails) => Promise<Customer> {
+  const { client, queryClient } = useAccount();
+
+  return async (body) => {
+    const customer = await readData(client.POST('/staff/customers', { body }));
+
+    setCachedData(queryClient, buildCustomerQuery(client, customer.id), customer);
+    void queryClient.invalidateQueries({ queryKey: customerKeys.lists });
+
+    return customer;
+  };
+}

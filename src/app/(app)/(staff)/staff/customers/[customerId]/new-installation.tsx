@@ -1,0 +1,1 @@
+export { NewInstallationScreen as default } from '@/components/staff/installations/new-installation-screen';

@@ -1,0 +1,1 @@
+export { EditInstallationScreen as default } from '@/components/staff/installations/edit-installation-screen';

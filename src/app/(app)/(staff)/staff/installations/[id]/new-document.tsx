@@ -1,0 +1,1 @@
+export { NewDocumentScreen as default } from '@/components/staff/installations/new-document-screen';

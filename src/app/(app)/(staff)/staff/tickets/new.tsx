@@ -1,0 +1,1 @@
+export { CallerScreen as default } from '@/components/staff/tickets/caller-screen';

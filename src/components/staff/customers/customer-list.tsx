@@ -1,0 +1,74 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { type Customer, useCustomers } from '@/api/staff/customers';
+import { OfflineBanner } from '@/components/outbox/offline-banner';
+import { useDebouncedValue } from '@/components/shared/use-debounced-value';
+import { EmptyState } from '@/ui/feedback/empty-state';
+import { SearchField } from '@/ui/forms/search-field';
+import { useLocalizer } from '@/ui/i18n/localizer';
+import { PagedList } from '@/ui/layout/paged-list';
+import { Card } from '@/ui/primitives/card';
+import { Icon } from '@/ui/primitives/icon';
+import { ListRow } from '@/ui/primitives/list-row';
+import { Avatar, IconTile } from '@/ui/primitives/tile';
+
+type CustomerListProps = {
+  /** Scrolls with the list, above the search field. */
+  header: ReactNode;
+  onSelect: (customer: Customer) => void;
+  onAdd: () => void;
+};
+
+/** Every customer, newest first, with a search field. */
+export function CustomerList({ header, onSelect, onAdd }: CustomerListProps): ReactElement {
+  const { t, formatPhone } = useLocalizer();
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
+  const customers = useCustomers(search);
+
+  function renderCustomer(customer: Customer): ReactElement {
+    const city = customer.city ?? t('staff.customers.noInstallation');
+
+    return (
+      <Card onPress={() => onSelect(customer)}>
+        <ListRow
+          leading={<Avatar name={customer.full_name} />}
+          title={customer.full_name}
+          subtitle={`${formatPhone(customer.phone)} · ${city}`}
+          trailing={<Icon name="chevron-right" color="textMuted" />}
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <PagedList
+      query={customers}
+      renderItem={renderCustomer}
+      header={
+        <>
+          {header}
+          <OfflineBanner />
+          <SearchField
+            placeholder={t('staff.customers.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </>
+      }
+      emptyState={
+        <EmptyState
+          picture={
+            <IconTile
+              icon={search ? 'account-search-outline' : 'account-multiple-outline'}
+              size={104}
+            />
+          }
+          title={t(search ? 'staff.noMatchTitle' : 'staff.customers.emptyTitle')}
+          message={t(search ? 'staff.customers.noMatchMessage' : 'staff.customers.emptyMessage')}
+          action={{ label: t('staff.customers.add'), onPress: onAdd }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PageTitle } from '@/ui/layout/page-title';
+import { ScreenFrame } from '@/ui/layout/screen';
+import { Card } from '@/ui/primitives/card';
+import { Icon } from '@/ui/primitives/icon';
+import { IconButton } from '@/ui/primitives/icon-button';
+import { Column, Row } from '@/ui/primitives/stack';
+import { Text } from '@/ui/primitives/text';
+import { Tile } from '@/ui/primitives/tile';
+import { sizes } from '@/ui/theme/tokens';
+
+import { CustomerList } from './customer-list';
+
+function openNewCustomer(): void {
+  router.navigate('/staff/customers/new');
+}
+
+export function CustomersScreen(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <ScreenFrame>
+      <CustomerList
+        onSelect={({ id }) => router.navigate(`/staff/customers/${id}`)}
+        onAdd={openNewCustomer}
+        header={
+          <>
+            <PageTitle
+              title={t('shell.tabs.customers')}
+              action={
+                <IconButton
+                  icon="plus"
+                  variant="primary"
+                  accessibilityLabel={t('staff.newCustomer.title')}
+                  onPress={openNewCustomer}
+                />
+              }
+            />
+            <RequestsCard />
+          </>
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+function RequestsCard(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Card color="hero" size="hero" onPress={() => router.navigate('/requests')}>
+      <Row>
+        <Tile color="accent" size={sizes.touchTarget}>
+          <Icon name="phone-incoming-outline" color="onAccent" />
+        </Tile>
+        <Column gap={0} fill>
+          <Text variant="button" color="onHero">
+            {t('staff.customers.requests')}
+          </Text>
+          <Text variant="caption" color="onHeroMuted">
+            {t('staff.customers.requestsHint')}
+          </Text>
+        </Column>
+        <Icon name="chevron-right" color="onHeroMuted" />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,127 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import type { LocalFile } from '@/api/device/local-file';
+import { useServices } from '@/api/services';
+import { useInstallationEditor } from '@/api/staff/installations';
+import { SubmitButton, useFormSubmit } from '@/components/shared/form-submit';
+import { useRunAction } from '@/components/shared/use-run-action';
+import {
+  DOCUMENT_MAX_BYTES,
+  DOCUMENT_MIME_TYPES,
+  documentSchema,
+  suggestDocumentTitle,
+} from '@/core/staff/document-form';
+import { useShowToast } from '@/ui/feedback/toast';
+import { Field } from '@/ui/forms/field';
+import { FormTextField } from '@/ui/forms/form-fields';
+import { FormLeaveGuard } from '@/ui/forms/leave-guard';
+import { useLocalizer } from '@/ui/i18n/localizer';
+import { navigateBack, NavigationHeader } from '@/ui/layout/navigation-header';
+import { PageTitle } from '@/ui/layout/page-title';
+import { Screen } from '@/ui/layout/screen';
+import { Card } from '@/ui/primitives/card';
+import { ListRow } from '@/ui/primitives/list-row';
+import { IconTile } from '@/ui/primitives/tile';
+
+/** Each pick has its own ID, so that a retry adds the file once and another file is not a retry. */
+type PickedDocument = { id: string; file: LocalFile };
+
+export function NewDocumentScreen(): ReactElement {
+  const { t, formatFileSize } = useLocalizer();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { documentPicker } = useServices();
+  const { addDocument } = useInstallationEditor(id);
+  const runAction = useRunAction();
+  const showToast = useShowToast();
+  const [picked, setPicked] = useState<PickedDocument | null>(null);
+  const [percent, setPercent] = useState(0);
+  const form = useForm({ resolver: zodResolver(documentSchema), defaultValues: { title: '' } });
+  const formSubmit = useFormSubmit(form, saveDocument);
+
+  const isTooLarge = picked !== null && picked.file.sizeBytes > DOCUMENT_MAX_BYTES;
+
+  function getFileError(): string | undefined {
+    if (isTooLarge) return t('staff.documents.tooLarge');
+    return !picked && form.formState.isSubmitted ? t('staff.documents.fileRequired') : undefined;
+  }
+
+  async function pickFile(): Promise<void> {
+    const file = await documentPicker.pickDocument(DOCUMENT_MIME_TYPES);
+    if (file === null) return;
+
+    const title = form.getValues('title');
+    if (title === '' || title === suggestDocumentTitle(picked?.file.name ?? '')) {
+      form.setValue('title', suggestDocumentTitle(file.name), {
+        shouldDirty: true,
+        shouldValidate: true,
+      });
+    }
+
+    setPicked({ id: randomUUID(), file });
+  }
+
+  async function saveDocument({ title }: { title: string }): Promise<void> {
+    if (picked === null || isTooLarge) return;
+
+    setPercent(0);
+    await addDocument({
+      ...picked,
+      title,
+      onProgress: (fraction) => setPercent(Math.floor(fraction * 100)),
+    });
+    showToast({ message: t('staff.documents.saved') });
+    navigateBack();
+  }
+
+  const submitLabel = formSubmit.isSubmitting
+    ? t('staff.documents.uploading', { percent })
+    : t('staff.documents.add');
+
+  return (
+    <Screen
+      gap={16}
+      header={<NavigationHeader />}
+      footer={<SubmitButton label={submitLabel} formSubmit={formSubmit} />}
+    >
+      <PageTitle title={t('staff.documents.newTitle')} subtitle={t('staff.documents.subtitle')} />
+      <Field
+        label={t('staff.documents.file')}
+        isRequired
+        hint={t('staff.documents.fileHint')}
+        error={getFileError()}
+      >
+        <Card>
+          <ListRow
+            leading={
+              <IconTile
+                icon={picked ? 'file-document-outline' : 'tray-arrow-up'}
+                tone={isTooLarge ? 'danger' : 'success'}
+                shape="square"
+              />
+            }
+            title={picked?.file.name ?? t('staff.documents.chooseFile')}
+            subtitle={
+              picked
+                ? t('staff.documents.replaceFile', { size: formatFileSize(picked.file.sizeBytes) })
+                : undefined
+            }
+            onPress={formSubmit.isSubmitting ? undefined : () => runAction(pickFile)}
+          />
+        </Card>
+      </Field>
+      <FormTextField
+        control={form.control}
+        name="title"
+        label={t('staff.documents.name')}
+        isRequired
+        returnKeyType="done"
+        onSubmitEditing={formSubmit.submit}
+      />
+      <FormLeaveGuard control={form.control} />
+    </Screen>
+  );
+}

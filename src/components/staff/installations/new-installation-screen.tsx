@@ -1,0 +1,42 @@
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Customer } from '@/api/staff/customers';
+import { useInstallationEditor } from '@/api/staff/installations';
+import { getWarsawDate } from '@/core/calendar';
+import {
+  buildEmptyInstallationValues,
+  type InstallationFields,
+} from '@/core/staff/installation-form';
+import { useShowToast } from '@/ui/feedback/toast';
+import { navigateBack } from '@/ui/layout/navigation-header';
+
+import { CustomerGate } from '../customers/customer-gate';
+import { InstallationForm } from './installation-form';
+
+export function NewInstallationScreen(): ReactElement {
+  return <CustomerGate>{(customer) => <NewInstallation customer={customer} />}</CustomerGate>;
+}
+
+function NewInstallation({ customer }: { customer: Customer }): ReactElement {
+  const { t } = useTranslation();
+  const [id] = useState(() => randomUUID());
+  const { createInstallation } = useInstallationEditor(id);
+  const showToast = useShowToast();
+
+  async function saveInstallation(fields: InstallationFields): Promise<void> {
+    await createInstallation(fields, customer.id);
+    showToast({ message: t('staff.installation.saved') });
+    navigateBack();
+  }
+
+  return (
+    <InstallationForm
+      title={t('staff.installation.newTitle')}
+      customer={customer}
+      defaultValues={buildEmptyInstallationValues(getWarsawDate(new Date()))}
+      onSave={saveInstallation}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import type { QueueTicket } from '@/api/staff/queue';
+import { CATEGORY_VISUALS, TicketStatusBadge } from '@/components/tickets/ticket-visuals';
+import { isOpen } from '@/core/tickets/status';
+import { useLocalizer } from '@/ui/i18n/localizer';
+import { Card } from '@/ui/primitives/card';
+import { Icon } from '@/ui/primitives/icon';
+import { Column, Row } from '@/ui/primitives/stack';
+import { Text } from '@/ui/primitives/text';
+import { IconTile } from '@/ui/primitives/tile';
+
+export function QueueCard({ ticket }: { ticket: QueueTicket }): ReactElement {
+  const { t, formatAppointment, formatElapsed } = useLocalizer();
+  const { id, number, category, status, scheduled_at } = ticket;
+  const { icon, tone } = CATEGORY_VISUALS[category];
+  const customer = [ticket.customer_name ?? t('staff.ticket.deletedCustomer'), ticket.city];
+
+  return (
+    <Card gap={10} onPress={() => router.navigate(`/tickets/${id}`)}>
+      <Row>
+        <IconTile icon={icon} tone={isOpen(status) ? tone : 'neutral'} />
+        <Column gap={0} fill>
+          <Row gap={6} justify="space-between" align="flex-start">
+            <Text variant="bodyStrong">{`${t(`tickets.categories.${category}`)}\u00A0· ${number}`}</Text>
+            <TicketStatusBadge status={status} />
+          </Row>
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {customer.filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
+      </Row>
+      <Row gap={10}>
+        <Text variant="caption" numberOfLines={1} fill>
+          <PreviewAuthor ticket={ticket} />
+          {ticket.preview}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {formatElapsed(ticket.customer_activity_at)}
+        </Text>
+      </Row>
+      {status === 'scheduled' && scheduled_at !== null && (
+        <Row gap={6} style={{ marginTop: -4 }}>
+          <Icon name="calendar-clock" size={16} color="info" />
+          <Text variant="captionStrong" color="info">
+            {formatAppointment(scheduled_at)}
+          </Text>
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+function PreviewAuthor({ ticket }: { ticket: QueueTicket }): ReactElement | null {
+  const { t } = useLocalizer();
+
+  // A customer who reopens a ticket without a message leaves the staff's note as its preview.
+  if (ticket.has_customer_reply) {
+    const label = t(
+      ticket.is_preview_from_staff ? 'staff.queue.reopened' : 'staff.queue.customerReplied',
+    );
+
+    return <Text variant="captionStrong">{`${label} `}</Text>;
+  }
+
+  if (!ticket.is_preview_from_staff) return null;
+  return <Text variant="caption" color="textMuted">{`${t('staff.queue.staffReplied')} `}</Text>;
+}

@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NavigationHeader } from '@/ui/layout/navigation-header';
+import { PageTitle } from '@/ui/layout/page-title';
+import { ScreenFrame } from '@/ui/layout/screen';
+
+import { CustomerList } from '../customers/customer-list';
+
+/** The first step of a ticket on a caller's behalf. */
+export function CallerScreen(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <ScreenFrame header={<NavigationHeader title={t('staff.newTicket.title')} />}>
+      <CustomerList
+        header={<PageTitle title={t('staff.newTicket.chooseCaller')} />}
+        onSelect={({ id }) => router.replace(`/tickets/new?customerId=${id}`)}
+        onAdd={() => router.replace('/staff/customers/new?next=ticket')}
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormDateTimeField } from '@/components/shared/date-time-field';
+import { getWarsawDate } from '@/core/calendar';
+import {
+  listTargetStatuses,
+  needsTechnician,
+  type StatusFields,
+  type StatusValues,
+} from '@/core/staff/status-form';
+import type { TicketStatus } from '@/core/tickets/types';
+import { Banner } from '@/ui/feedback/banner';
+import { FormChips, FormTextField } from '@/ui/forms/form-fields';
+import { inputPresets } from '@/ui/forms/input-presets';
+
+type StatusFormFieldsProps = {
+  control: Control<StatusValues, unknown, StatusFields>;
+  currentStatus: TicketStatus;
+};
+
+export function StatusFormFields({ control, currentStatus }: StatusFormFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const status = useWatch({ control, name: 'status' });
+  const options = listTargetStatuses(currentStatus).map((value) => ({
+    value,
+    label:
+      value === currentStatus ? t('staff.status.newVisitTime') : t(`tickets.statuses.${value}`),
+  }));
+
+  return (
+    <>
+      {options.length > 0 && (
+        <FormChips
+          control={control}
+          name="status"
+          label={t('staff.status.label')}
+          isRequired
+          options={options}
+        />
+      )}
+      {status === 'resolved' && <Banner message={t('staff.status.resolvedHint')} />}
+      {status === 'closed' && <Banner tone="warning" message={t('staff.status.closedHint')} />}
+      {status === 'scheduled' && (
+        <>
+          <FormDateTimeField
+            control={control}
+            name="visit_date"
+            mode="date"
+            minDate={getWarsawDate(new Date())}
+            label={t('staff.status.visitDate')}
+            isRequired
+          />
+          <FormDateTimeField
+            control={control}
+            name="visit_time"
+            mode="time"
+            label={t('staff.status.visitTime')}
+            isRequired
+          />
+        </>
+      )}
+      {needsTechnician(status) && (
+        <FormTextField
+          {...inputPresets.name}
+          autoComplete="off"
+          control={control}
+          name="technician_name"
+          label={t('staff.status.technician')}
+          returnKeyType="done"
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('staff.status.note')}
+        hint={t('staff.status.noteHint')}
+        multiline
+      />
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+import { createRequiredTextField } from '@/core/input/fields';
+
+// The server enforces the same limits.
+const TITLE_MAX_LENGTH = 120;
+export const DOCUMENT_MAX_BYTES = 20 * 1024 * 1024;
+export const DOCUMENT_MIME_TYPES = ['application/pdf', 'image/jpeg', 'image/png'];
+
+export const documentSchema = z.object({
+  title: createRequiredTextField({ max: TITLE_MAX_LENGTH }),
+});
+
+export function suggestDocumentTitle(fileName: string): string {
+  return fileName.replace(/\.(pdf|jpe?g|png)$/i, '').replaceAll('_', ' ');
+}
