@@ -34,21 +34,22 @@ const equipmentSchema = z.object({
   serial_number: createNullableField(createRequiredTextField({ max: 100 })),
 });
 
+// A schema of their own, because an empty field in the same object would skip the comparison.
+const datesSchema = z
+  .object({ installed_on: z.iso.date(REQUIRED), warranty_until: z.iso.date(REQUIRED) })
+  .refine(({ installed_on, warranty_until }) => !warranty_until || warranty_until >= installed_on, {
+    path: ['warranty_until'],
+    error: encodeFieldError('endBeforeStart'),
+  });
+
 export const installationSchema = z
   .object({
     type: z.enum(QUOTE_TYPES, REQUIRED),
     address: createRequiredTextField({ max: 200 }),
     city: createRequiredTextField({ max: 100 }),
-    installed_on: z.iso.date(REQUIRED),
-    warranty_until: z.iso.date(REQUIRED),
     equipment: z.array(equipmentSchema).min(1, REQUIRED),
   })
-  .refine(({ installed_on, warranty_until }) => !warranty_until || warranty_until >= installed_on, {
-    path: ['warranty_until'],
-    error: encodeFieldError('endBeforeStart'),
-    // By default the check waits until every other field is valid.
-    when: () => true,
-  });
+  .and(datesSchema);
 
 export type InstallationValues = z.input<typeof installationSchema>;
 export type EquipmentValues = z.input<typeof equipmentSchema>;
