@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
 
+import { readData } from '../http/client';
 import { buildSaveChange } from '../outbox/resource';
 import type { components } from '../schema';
 import { useAccount } from '../session/account';
@@ -7,6 +8,7 @@ import { languageResource } from './outbox-resource';
 import { buildProfileQuery, type Profile, PROFILE_KEY } from './queries';
 
 export type PasswordChange = components['schemas']['PasswordChange'];
+type ProfileUpdate = components['schemas']['ProfileUpdate'];
 
 /** The signed-in user's profile. It is always available, offline too. */
 export function useProfile(): Profile {
@@ -20,6 +22,17 @@ export function useSaveLanguage(): (language: Profile['language']) => Promise<vo
 
   return (language) =>
     outbox.enqueue(buildSaveChange(languageResource, 'update', id, { language }));
+}
+
+export function useUpdateProfile(): UseMutationResult<Profile, Error, ProfileUpdate> {
+  const { client, queryClient } = useAccount();
+
+  return useMutation({
+    mutationFn: (body) => readData(client.PATCH('/me', { body })),
+    onSuccess: (profile) => queryClient.setQueryData(PROFILE_KEY, profile),
+    // Sends quick changes one at a time, so that the last answer is the current profile.
+    scope: { id: 'profile' },
+  });
 }
 
 export function useSetPassword(): (change: PasswordChange) => Promise<void> {

@@ -122,6 +122,13 @@ export function RegisterScreen(): ReactElement {
       />
       {role === 'customer' && <RegistrationCodeFields control={control} />}
       <Button
+        label={t('privacy.notice.open')}
+        icon="shield-check-outline"
+        variant="text"
+        size="small"
+        onPress={() => router.navigate('/privacy')}
+      />
+      <Button
         label={t('accounts.register.hasAccount')}
         variant="text"
         size="small"

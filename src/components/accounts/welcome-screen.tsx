@@ -27,7 +27,7 @@ export function WelcomeScreen(): ReactElement {
   const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
   const isFocused = useIsFocused();
   const session = useSession();
-  const hasExpired = session.status === 'signed_out' && session.reason === 'expired';
+  const signOutReason = session.status === 'signed_out' ? session.reason : null;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -44,7 +44,16 @@ export function WelcomeScreen(): ReactElement {
           </Text>
         </Row>
 
-        {hasExpired && <Banner tone="warning" message={t('accounts.welcome.expired')} />}
+        {signOutReason === 'expired' && (
+          <Banner tone="warning" message={t('accounts.welcome.expired')} />
+        )}
+        {signOutReason === 'deleted' && (
+          <Banner
+            tone="success"
+            title={t('privacy.deletion.doneTitle')}
+            message={t('privacy.deletion.doneMessage')}
+          />
+        )}
 
         <View style={styles.picture}>
           <View style={StyleSheet.absoluteFill}>

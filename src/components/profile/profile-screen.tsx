@@ -11,7 +11,9 @@ import { ListCard } from '@/ui/primitives/card';
 import { ListRow } from '@/ui/primitives/list-row';
 import { IconTile } from '@/ui/primitives/tile';
 
+import { NotificationsSection } from './notifications-section';
 import { PreferenceSections } from './preference-sections';
+import { PrivacySection } from './privacy-section';
 import { ProfileSummary } from './profile-summary';
 import { SignOutButton } from './sign-out-button';
 import { VerificationBanner } from './verification-banner';
@@ -24,9 +26,13 @@ export function ProfileScreen(): ReactElement {
     <Screen header={<NavigationHeader title={t('profile.title')} />}>
       <ProfileSummary profile={profile} />
       {!profile.is_email_verified && <VerificationBanner />}
-      <PreferenceSections />
       <Section title={t('profile.account')}>
         <ListCard>
+          <ListRow
+            leading={<IconTile icon="account-edit-outline" />}
+            title={t('profile.details.title')}
+            onPress={() => router.navigate('/profile/details')}
+          />
           <ListRow
             leading={<IconTile icon="lock-outline" />}
             title={t(profile.has_password ? 'profile.password.change' : 'profile.password.set')}
@@ -35,6 +41,9 @@ export function ProfileScreen(): ReactElement {
           <OutboxRow />
         </ListCard>
       </Section>
+      {profile.role === 'customer' && <NotificationsSection />}
+      <PreferenceSections />
+      <PrivacySection />
       <SignOutButton />
     </Screen>
   );

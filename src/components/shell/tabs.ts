@@ -15,6 +15,7 @@ const LEARN: TabDefinition = {
   icon: 'book-open-page-variant-outline',
 };
 const LEADS: TabDefinition = { name: 'leads', labelKey: 'leads', icon: 'account-multiple-outline' };
+const MANAGE: TabDefinition = { name: 'manage', labelKey: 'manage', icon: 'tune-variant' };
 const TICKETS: TabDefinition = { name: 'index', labelKey: 'tickets', icon: 'wrench-outline' };
 const CUSTOMERS: TabDefinition = {
   name: 'customers',
@@ -25,7 +26,7 @@ const CUSTOMERS: TabDefinition = {
 export const TABS_BY_ROLE: Record<Profile['role'], TabDefinition[]> = {
   customer: [HOME, QUOTES, SERVICE, REWARDS, LEARN],
   sales: [HOME, QUOTES, LEADS, LEARN],
-  staff: [TICKETS, CUSTOMERS, REWARDS],
+  staff: [TICKETS, CUSTOMERS, REWARDS, MANAGE],
 };
 
 export const TAB_ROUTE_NAMES = [

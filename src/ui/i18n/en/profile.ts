@@ -15,6 +15,19 @@ export const profile = {
   },
   appearance: { title: 'Appearance', system: 'Auto', light: 'Light', dark: 'Dark' },
   account: 'Account',
+  details: {
+    title: 'Personal details',
+    emailHint: 'You sign in with this address, so it cannot be changed.',
+    saved: 'Your details are saved.',
+  },
+  notifications: {
+    title: 'Notifications',
+    push: {
+      label: 'Push notifications',
+      description: 'Service requests, replies, points and orders',
+    },
+    email: { label: 'By email', description: 'Changes to your service requests' },
+  },
   password: {
     change: 'Change password',
     set: 'Set a password',

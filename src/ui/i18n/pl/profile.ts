@@ -15,6 +15,16 @@ export const profile = {
   },
   appearance: { title: 'Wygląd', system: 'Auto', light: 'Jasny', dark: 'Ciemny' },
   account: 'Konto',
+  details: {
+    title: 'Dane osobowe',
+    emailHint: 'Tym adresem się logujesz, dlatego nie można go zmienić.',
+    saved: 'Dane zostały zapisane.',
+  },
+  notifications: {
+    title: 'Powiadomienia',
+    push: { label: 'W telefonie', description: 'Zgłoszenia, odpowiedzi, punkty i zamówienia' },
+    email: { label: 'E-mailem', description: 'Zmiany w zgłoszeniach serwisowych' },
+  },
   password: {
     change: 'Zmień hasło',
     set: 'Ustaw hasło',

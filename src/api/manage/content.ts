@@ -1,0 +1,45 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { ContentFields } from '@/core/manage/content-form';
+
+import type { Content, ContentKind, ContentSummary } from '../content/hooks';
+import type { PagedList } from '../paged-list';
+import { useStaffList, useStaffRecord, useStaffWrite } from './staff-data';
+
+export function useStaffContentList(filter: {
+  kind: ContentKind | undefined;
+  search: string;
+}): PagedList<ContentSummary> {
+  return useStaffList(['content', filter], (client, cursor) =>
+    client.GET('/staff/content', { params: { query: { ...filter, cursor } } }),
+  );
+}
+
+export function useStaffContent(id: string): UseQueryResult<Content> {
+  return useStaffRecord(['content', id], (client) =>
+    client.GET('/content/{content_id}', { params: { path: { content_id: id } } }),
+  );
+}
+
+interface ContentActions {
+  createContent(id: string, fields: ContentFields): Promise<unknown>;
+  updateContent(id: string, fields: ContentFields): Promise<unknown>;
+  deleteContent(id: string): Promise<unknown>;
+}
+
+export function useContentActions(): ContentActions {
+  const write = useStaffWrite();
+
+  return {
+    createContent: (id, fields) =>
+      write((client) => client.POST('/staff/content', { body: { id, ...fields } })),
+    updateContent: (id, body) =>
+      write((client) =>
+        client.PUT('/staff/content/{content_id}', { params: { path: { content_id: id } }, body }),
+      ),
+    deleteContent: (id) =>
+      write((client) =>
+        client.DELETE('/staff/content/{content_id}', { params: { path: { content_id: id } } }),
+      ),
+  };
+}

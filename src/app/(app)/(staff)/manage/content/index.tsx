@@ -1,0 +1,1 @@
+export { ContentListScreen as default } from '@/components/manage/content/content-list-screen';

@@ -1,0 +1,1 @@
+export { CatalogEnergyPricesScreen as default } from '@/components/manage/energy-prices-screen';

@@ -1,0 +1,1 @@
+export { NewInviteScreen as default } from '@/components/manage/access/new-invite-screen';

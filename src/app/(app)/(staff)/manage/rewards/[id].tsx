@@ -1,0 +1,1 @@
+export { RewardScreen as default } from '@/components/manage/rewards/reward-screen';

@@ -1,0 +1,1 @@
+export { RewardStockScreen as default } from '@/components/manage/rewards/rewards-screen';

@@ -1,0 +1,1 @@
+export { NewRewardScreen as default } from '@/components/manage/rewards/reward-screen';

@@ -1,0 +1,1 @@
+export { PrivacyNoticeScreen as default } from '@/components/profile/privacy-notice-screen';

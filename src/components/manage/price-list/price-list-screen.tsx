@@ -1,0 +1,88 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  PRICE_LIST_MAX_MEGABYTES,
+  PRICE_LIST_MIME_TYPES,
+  usePriceListActions,
+} from '@/api/manage/price-list';
+import { useRunAction } from '@/components/shared/use-run-action';
+import { NavigationHeader } from '@/ui/layout/navigation-header';
+import { PageTitle } from '@/ui/layout/page-title';
+import { Screen } from '@/ui/layout/screen';
+import { Button } from '@/ui/primitives/button';
+import { Card } from '@/ui/primitives/card';
+import { Grid } from '@/ui/primitives/grid';
+import { ListRow } from '@/ui/primitives/list-row';
+import { IconTile } from '@/ui/primitives/tile';
+
+import { usePickDocument } from '../parts/use-pick-document';
+import { type Preview, PreviewScreen } from './preview-screen';
+
+const FORMATS = ['xlsx', 'csv'] as const;
+
+export function PriceListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { sharePriceList, previewPriceList } = usePriceListActions();
+  const pickDocument = usePickDocument();
+  const runAction = useRunAction();
+  const [preview, setPreview] = useState<Preview | null>(null);
+
+  function chooseFile(): Promise<void> {
+    return runAction(async () => {
+      const file = await pickDocument(PRICE_LIST_MIME_TYPES, PRICE_LIST_MAX_MEGABYTES);
+
+      if (file) setPreview({ file, report: await previewPriceList(file) });
+    });
+  }
+
+  if (preview) {
+    return (
+      <PreviewScreen preview={preview} onChooseFile={chooseFile} onBack={() => setPreview(null)} />
+    );
+  }
+
+  return (
+    <Screen
+      header={<NavigationHeader />}
+      footer={<Button label={t('priceList.choose')} icon="tray-arrow-up" onPress={chooseFile} />}
+    >
+      <PageTitle title={t('priceList.title')} subtitle={t('priceList.subtitle')} />
+      <Card>
+        <Step name="export" icon="numeric-1" />
+        <Grid gap={8}>
+          {FORMATS.map((format) => (
+            <Button
+              key={format}
+              label={t(`priceList.formats.${format}`)}
+              icon="tray-arrow-down"
+              variant="secondary"
+              size="small"
+              onPress={() => runAction(() => sharePriceList(format))}
+            />
+          ))}
+        </Grid>
+      </Card>
+      <Card>
+        <Step name="edit" icon="numeric-2" />
+      </Card>
+      <Card>
+        <Step name="import" icon="numeric-3" />
+      </Card>
+    </Screen>
+  );
+}
+
+type StepProps = { name: 'export' | 'edit' | 'import'; icon: `numeric-${1 | 2 | 3}` };
+
+function Step({ name, icon }: StepProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} tone="success" />}
+      title={t(`priceList.steps.${name}.title`)}
+      subtitle={t(`priceList.steps.${name}.message`)}
+    />
+  );
+}
