@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type QueueCounts, type QueueFilter, useQueue } from '@/api/staff/queue';
+import { SetupBanner } from '@/components/manage/setup-hero';
 import { OfflineBanner } from '@/components/outbox/offline-banner';
 import { ProfileButton } from '@/components/shared/profile-button';
 import { useDebouncedValue } from '@/components/shared/use-debounced-value';
@@ -62,6 +63,7 @@ export function QueueScreen(): ReactElement {
         />
       )}
       <OfflineBanner />
+      <SetupBanner />
     </Column>
   );
 
