@@ -1,9 +1,10 @@
+import { blockApi } from '../support/device';
 import { getButton } from '../support/locators';
 import { scene } from '../support/scene';
 
 scene('articles', async ({ createUser, openApp, capture, t }) => {
   const page = await openApp({ user: await createUser() });
-  const firstArticle = page.getByRole('button', { name: /net-billing/i });
+  const firstArticle = page.getByRole('button', { name: /Czyste Powietrze/ });
 
   await firstArticle.waitFor();
   await capture(page, 'home-points-and-articles', { fullHeight: true });
@@ -48,4 +49,15 @@ scene('search', async ({ createUser, openApp, capture, t }) => {
   await searchField.fill('zeppelin');
   await page.getByText(t('knowledge.noResults.title')).waitFor();
   await capture(page, 'learn-search-empty');
+});
+
+scene('library without a server', async ({ createUser, openApp, capture, t }) => {
+  const page = await openApp({ user: await createUser(), path: '/learn' });
+  const videosChip = page.getByRole('radio', { name: t('knowledge.kind.video') });
+
+  await videosChip.waitFor();
+  await blockApi(page);
+  await videosChip.click();
+  await getButton(page, t('common.retry')).waitFor();
+  await capture(page, 'learn-error');
 });

@@ -12,7 +12,7 @@ scene('rewards tab', async ({ openApp, capture, t }) => {
   await page.locator('img').first().waitFor();
   for (const section of SECTIONS) {
     await page.getByRole('radio', { name: t(`rewards.section.${section}`) }).click();
-    await capture(page, `rewards-${section}`);
+    await capture(page, `rewards-${section}`, { fullHeight: true });
   }
 });
 

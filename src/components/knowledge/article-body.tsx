@@ -14,6 +14,15 @@ const renderHeading: RenderRules[string] = (node, children, _parents, styles) =>
   </View>
 );
 
+const renderCell: RenderRules[string] = (node, children, [row], styles) => (
+  <View
+    key={node.key}
+    style={[styles.cell, row?.children[0]?.key === node.key && styles.firstCell]}
+  >
+    {children}
+  </View>
+);
+
 function isLastChild(node: ASTNode, parent: ASTNode | undefined): boolean {
   return parent?.children.at(-1)?.key === node.key;
 }
@@ -39,6 +48,8 @@ const RULES: RenderRules = {
       {children}
     </View>
   ),
+  th: renderCell,
+  td: renderCell,
   // A line break typed inside a paragraph is a space, as in standard Markdown.
   softbreak: (node) => <Text key={node.key}> </Text>,
 };
@@ -55,7 +66,7 @@ export function ArticleBody({ markdown }: { markdown: string }): ReactElement {
 
 const useStyles = createStyles((colors) => {
   const code = { borderWidth: 0, backgroundColor: colors.surfaceMuted };
-  const cell = { paddingHorizontal: 4, paddingVertical: 10, fontSize: 14, lineHeight: 20 };
+  const cellText = { fontSize: 14, lineHeight: 20 };
   const listMarker = { marginLeft: 0, marginRight: 0, minWidth: 24, color: colors.success };
 
   return {
@@ -94,8 +105,10 @@ const useStyles = createStyles((colors) => {
     },
     tr: { borderColor: colors.border },
     lastRow: { borderBottomWidth: 0 },
-    th: { ...cell, fontFamily: fontFamilies.bold },
-    td: cell,
+    cell: { flex: 1, paddingHorizontal: 4, paddingVertical: 10 },
+    firstCell: { flex: 1.4 },
+    th: { ...cellText, fontFamily: fontFamilies.bold },
+    td: cellText,
     hr: { marginVertical: spacing.gap, backgroundColor: colors.border },
     image: { width: '100%', aspectRatio: 16 / 9 },
     code_inline: code,

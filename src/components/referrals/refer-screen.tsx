@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 
 import { useCreateReferral } from '@/api/referrals/hooks';
@@ -31,6 +32,8 @@ const referralSchema = z.object({
   friend_phone: phoneField,
   consent: consentField,
 });
+
+const PROMISE_TEXT_WIDTH = 140;
 
 export function openReferralForm(): void {
   router.navigate('/refer');
@@ -63,17 +66,7 @@ export function ReferScreen(): ReactElement {
       header={<NavigationHeader title={t('referrals.refer')} />}
       footer={<SubmitButton label={t('referrals.form.send')} formSubmit={formSubmit} />}
     >
-      <Card color="pvTint" size="hero">
-        <Row gap={4}>
-          <Column gap={2} fill>
-            <Text variant="figure">{t('rewards.points', { count: REFERRAL_POINTS })}</Text>
-            <Text variant="caption">{t('referrals.form.promise')}</Text>
-          </Column>
-          <Column style={{ marginVertical: -16, marginRight: -8 }}>
-            <Illustration svg={neighboursSvg} width={116} />
-          </Column>
-        </Row>
-      </Card>
+      <ReferralPromise />
       <FormTextField
         {...inputPresets.name}
         {...focusNextField(form, 'friend_phone')}
@@ -103,5 +96,25 @@ export function ReferScreen(): ReactElement {
       </Section>
       <FormLeaveGuard control={control} />
     </Screen>
+  );
+}
+
+function ReferralPromise(): ReactElement {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <Card color="pvTint">
+      <Row gap={4} justify="center" wrap>
+        <Column
+          gap={2}
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: PROMISE_TEXT_WIDTH * fontScale }}
+        >
+          <Text variant="figure">{t('rewards.points', { count: REFERRAL_POINTS })}</Text>
+          <Text variant="caption">{t('referrals.form.promise')}</Text>
+        </Column>
+        <Illustration svg={neighboursSvg} width={100} height={88} />
+      </Row>
+    </Card>
   );
 }

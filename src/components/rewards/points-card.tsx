@@ -18,8 +18,8 @@ export function PointsCard(): ReactElement {
 
   return (
     <Card color="hero" size="hero">
-      <Row>
-        <Touchable onPress={() => router.navigate('/rewards')} style={{ flex: 1 }}>
+      <Row gap={8} justify="space-between" wrap>
+        <Touchable onPress={() => router.navigate('/rewards')} style={{ flexShrink: 1 }}>
           <Text variant="figure" color="onHero">
             {t('rewards.points', { count: pointsBalance })}
           </Text>

@@ -1,5 +1,5 @@
 export const referrals = {
-  refer: 'Poleć znajomym',
+  refer: 'Poleć nas',
   usedCode: 'Z Twojego kodu',
   deletedAccount: 'Usunięte konto',
   status: {
@@ -17,7 +17,7 @@ export const referrals = {
   code: {
     label: 'Twój kod',
     title: 'Albo wyślij swój kod',
-    explanation: 'Polecana osoba wpisze go, zakładając konto w aplikacji.',
+    explanation: 'Polecana osoba wpisze go, zakładając konto.',
     copy: 'Kopiuj kod',
     copied: 'Kod skopiowany',
     share: 'Udostępnij kod',
