@@ -6,6 +6,7 @@ from pathlib import Path
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.demo.uploads import store_demo_file
 from promyk.accounts.models import Profile, Role
 from promyk.catalog.schemas.enums import QuoteType
 from promyk.clock import get_business_date, get_now
@@ -13,7 +14,6 @@ from promyk.installations.models import DocumentRow, InstallationRow
 from promyk.media.models import MediaFileRow, MediaPurpose
 from promyk.media.schemas import UploadFields
 from promyk.media.service import attach_file
-from promyk.media.uploads import store_file
 from promyk.settings import Settings
 
 FILES_DIRECTORY = Path(__file__).parent / "service_files"
@@ -51,9 +51,8 @@ class DemoFiles:
     async def attach(
         self, file_name: str, purpose: MediaPurpose, name: str, customer: Profile
     ) -> MediaFileRow:
-        with (FILES_DIRECTORY / file_name).open("rb") as source:
-            fields = UploadFields(purpose=purpose, name=name)
-            media_file = store_file(self.settings, self.staff, fields, source)
+        fields = UploadFields(purpose=purpose, name=name)
+        media_file = store_demo_file(self.settings, self.staff, fields, FILES_DIRECTORY / file_name)
 
         self.session.add(media_file)
         await self.session.flush()

@@ -21,7 +21,7 @@ from promyk.multipart import MULTIPART_OVERHEAD_BYTES, Uploader, describe_form, 
 from promyk.rate_limits.limiter import Limiter, RateLimit
 from promyk.settings import AppSettings
 
-UPLOAD_LIMIT = RateLimit("upload", max_attempt_count=100, window=timedelta(hours=1))
+UPLOADS_PER_USER = RateLimit("upload_per_user", 100, timedelta(hours=1))
 
 UPLOAD_BODY_SCHEMA = {
     "type": "object",
@@ -57,7 +57,7 @@ async def upload_file(
     """Store a file to attach to a record. A repeated `upload_id` returns the stored file."""
     session_factory: SessionFactory = request.app.state.session_factory
     set_body_limit(request, get_max_upload_bytes(user.role) + MULTIPART_OVERHEAD_BYTES)
-    await limiter.count_attempt(UPLOAD_LIMIT, user.id)
+    await limiter.count_attempt(UPLOADS_PER_USER, user.id)
 
     async with request.form(max_files=1, max_fields=len(UploadFields.model_fields)) as form:
         file, fields = parse_upload_form(form)

@@ -11,6 +11,7 @@ from sqlalchemy import ColumnElement, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from promyk.accounts.models import Profile, Role
+from promyk.customers.access import can_access_customer_record
 from promyk.errors import (
     ConflictError,
     ErrorCode,
@@ -31,7 +32,7 @@ def can_read_file(user: Profile, media_file: MediaFileRow) -> bool:
         return media_file.uploader_id == user.id
     if POLICIES[media_file.purpose].is_shared:
         return True
-    return media_file.customer_id == user.id and user.is_email_verified
+    return can_access_customer_record(user, media_file.customer_id)
 
 
 async def fetch_readable_file(session: AsyncSession, user: Profile, file_key: str) -> MediaFileRow:

@@ -6,14 +6,17 @@ from sqlalchemy import or_, select
 from promyk.clock import get_now
 from promyk.database import open_session_factory
 from promyk.media.models import MediaFileRow, MediaState
-from promyk.media.storage import get_file_location
+from promyk.media.storage import delete_staged_files, get_file_location
 from promyk.settings import Settings
 
 UNATTACHED_FILE_LIFETIME = timedelta(days=30)
+STAGED_FILE_LIFETIME = timedelta(days=1)
 
 
 async def delete_unused_media(settings: Settings) -> None:
-    """Delete released files, and uploads that were never attached."""
+    """Delete released files, uploads that were never attached, and those that a crash cut short."""
+    await asyncio.to_thread(delete_staged_files, settings, get_now() - STAGED_FILE_LIFETIME)
+
     select_next_file = (
         select(MediaFileRow)
         .where(

@@ -7,18 +7,24 @@ import shutil
 from concurrent.futures import ThreadPoolExecutor
 from typing import BinaryIO
 
+import structlog
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
 from promyk.accounts.models import Profile
 from promyk.database import SessionFactory, is_unique_violation
-from promyk.errors import ForbiddenError, PayloadTooLargeError, UnsupportedMediaTypeError
+from promyk.errors import (
+    ForbiddenError,
+    PayloadTooLargeError,
+    ServiceUnavailableError,
+    UnsupportedMediaTypeError,
+)
 from promyk.media.file_types import FileType, build_file_name, detect_file_type
 from promyk.media.images import store_image
 from promyk.media.models import MediaFileRow, MediaKind
 from promyk.media.policies import POLICIES, MediaPolicy
 from promyk.media.schemas import UploadFields
-from promyk.media.storage import FileLocation, get_file_location
+from promyk.media.storage import FileLocation, get_staging_location, publish_staged_file
 from promyk.media.videos import store_video
 from promyk.settings import Settings
 
@@ -26,6 +32,8 @@ FILE_KEY_BYTES = 24
 
 # Bounds the memory and the processor time that decoding takes from other requests.
 PROCESSING_POOL = ThreadPoolExecutor(max_workers=2, thread_name_prefix="media")
+
+logger = structlog.get_logger()
 
 
 def check_file(source: BinaryIO, policy: MediaPolicy) -> FileType:
@@ -60,22 +68,22 @@ def store_content(
     return None
 
 
-def store_file(
+def stage_file(
     settings: Settings, uploader: Profile, fields: UploadFields, source: BinaryIO
 ) -> MediaFileRow:
-    """Write the file and return its row, which the caller adds to a session. Blocks."""
+    """Write the file to staging, and return the row to insert when it is published. Blocks."""
     policy = POLICIES[fields.purpose]
     if uploader.role not in policy.uploader_roles:
         raise ForbiddenError(f"role {uploader.role} may not upload with purpose {fields.purpose}")
 
     file_type = check_file(source, policy)
     file_key = secrets.token_hex(FILE_KEY_BYTES)
-    location = get_file_location(settings, file_key)
+    location = get_staging_location(settings, file_key)
 
     location.create_directory()
     try:
         duration_seconds = store_content(source, file_type.kind, policy, location)
-        location.flush_to_disk()
+        location.flush_files()
     except Exception:
         location.delete_directory()
         raise
@@ -94,7 +102,7 @@ def store_file(
 
 
 async def insert_unless_replayed(
-    session_factory: SessionFactory, media_file: MediaFileRow
+    session_factory: SessionFactory, settings: Settings, media_file: MediaFileRow
 ) -> MediaFileRow:
     """Return the row that holds the upload: `media_file`, or the one from an earlier attempt."""
     select_earlier = select(MediaFileRow).filter_by(
@@ -103,11 +111,17 @@ async def insert_unless_replayed(
     try:
         async with session_factory.begin() as session:
             session.add(media_file)
+            await session.flush()
+            # A published file is never deleted here: a commit that raises may have succeeded.
+            await asyncio.to_thread(publish_staged_file, settings, media_file.file_key)
     except IntegrityError as error:
         if not is_unique_violation(error, "uq_media_files_uploader_id_upload_id"):
             raise
         async with session_factory() as session:
             return (await session.scalars(select_earlier)).one()
+    finally:
+        staging_location = get_staging_location(settings, media_file.file_key)
+        await asyncio.to_thread(staging_location.delete_directory)
     return media_file
 
 
@@ -119,15 +133,11 @@ async def save_upload(
     source: BinaryIO,
 ) -> MediaFileRow:
     """Holds a database connection only for the final insert."""
-    new_file = await asyncio.get_running_loop().run_in_executor(
-        PROCESSING_POOL, store_file, settings, uploader, fields, source
-    )
-    location = get_file_location(settings, new_file.file_key)
-
-    stored_file = None
     try:
-        stored_file = await insert_unless_replayed(session_factory, new_file)
-    finally:
-        if stored_file is not new_file:
-            await asyncio.to_thread(location.delete_directory)
-    return stored_file
+        media_file = await asyncio.get_running_loop().run_in_executor(
+            PROCESSING_POOL, stage_file, settings, uploader, fields, source
+        )
+        return await insert_unless_replayed(session_factory, settings, media_file)
+    except OSError as error:
+        logger.error("media_storage_unavailable", exc_info=error)
+        raise ServiceUnavailableError("MEDIA_DIRECTORY cannot be written") from error

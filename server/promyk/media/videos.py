@@ -10,7 +10,7 @@ from promyk.media.images import check_pixel_count, save_thumbnail
 from promyk.media.storage import FileLocation
 
 
-def copy_picture_and_sound(source: BinaryIO, destination: Path) -> None:
+def copy_video_and_audio_streams(source: BinaryIO, destination: Path) -> None:
     """Location is held in container tags and in data tracks, and neither is copied."""
     # Without `format`, FFmpeg would also accept images and playlists.
     with (
@@ -34,7 +34,7 @@ def save_first_frame(location: FileLocation) -> int:
     """Write the thumbnail of the stored video and return the duration in whole seconds."""
     with av.open(location.content_path, "r", format="mov") as video:
         stream = video.streams.video[0]
-        check_pixel_count(stream.width, stream.height)
+        check_pixel_count(stream.cctx.width, stream.cctx.height)
 
         frame = next(video.decode(stream), None)
         if frame is None or video.duration is None:
@@ -49,7 +49,7 @@ def save_first_frame(location: FileLocation) -> int:
 def store_video(source: BinaryIO, location: FileLocation, max_duration_seconds: int | None) -> int:
     """Return the duration in seconds."""
     try:
-        copy_picture_and_sound(source, location.content_path)
+        copy_video_and_audio_streams(source, location.content_path)
         duration_seconds = save_first_frame(location)
     except OSError:
         # A storage failure, such as a full disk: the client must keep the file and retry.

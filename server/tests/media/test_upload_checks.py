@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.helpers import get_error
 from tests.media.files import PDF_CONTENT, build_image, build_video, post_file, upload_file
 
 MEBIBYTE = 1024 * 1024
@@ -14,16 +15,6 @@ def pad_video(size_bytes):
     return video + (free_box_bytes.to_bytes(4) + b"free").ljust(free_box_bytes, b"\0")
 
 
-def get_refusal(response):
-    return response.status_code, response.json()["code"]
-
-
-@pytest.fixture
-def list_stored_files(settings, monkeypatch, tmp_path):
-    monkeypatch.setattr(settings, "media_directory", tmp_path)
-    return lambda: list(tmp_path.rglob("content"))
-
-
 async def test_accepts_a_60_second_video(customer_client):
     response = await post_file(customer_client, build_video(60))
 
@@ -33,7 +24,7 @@ async def test_accepts_a_60_second_video(customer_client):
 async def test_refuses_a_61_second_ticket_video(customer_client):
     response = await post_file(customer_client, build_video(61))
 
-    assert get_refusal(response) == (422, "video_too_long")
+    assert get_error(response) == (422, "video_too_long")
 
 
 async def test_a_knowledge_video_has_no_duration_limit(staff_client):
@@ -51,25 +42,25 @@ async def test_accepts_a_video_of_exactly_50_mb(customer_client):
 async def test_refuses_a_video_one_byte_over_50_mb(customer_client):
     response = await post_file(customer_client, pad_video(50 * MEBIBYTE + 1))
 
-    assert get_refusal(response) == (413, "payload_too_large")
+    assert get_error(response) == (413, "payload_too_large")
 
 
 async def test_refuses_a_ticket_photo_over_2_mb(customer_client):
     response = await post_file(customer_client, build_image().ljust(2 * MEBIBYTE + 1))
 
-    assert get_refusal(response) == (413, "payload_too_large")
+    assert get_error(response) == (413, "payload_too_large")
 
 
 async def test_refuses_a_document_over_20_mb(staff_client):
     response = await post_file(staff_client, PDF_CONTENT.ljust(20 * MEBIBYTE + 1), "document")
 
-    assert get_refusal(response) == (413, "payload_too_large")
+    assert get_error(response) == (413, "payload_too_large")
 
 
 async def test_refuses_a_small_file_with_too_many_pixels(customer_client):
     response = await post_file(customer_client, build_image((8000, 7000), "PNG"))
 
-    assert get_refusal(response) == (413, "payload_too_large")
+    assert get_error(response) == (413, "payload_too_large")
 
 
 @pytest.mark.parametrize(
@@ -87,7 +78,7 @@ async def test_refuses_a_small_file_with_too_many_pixels(customer_client):
 async def test_refuses_unsupported_content(customer_client, content):
     response = await post_file(customer_client, content)
 
-    assert get_refusal(response) == (415, "unsupported_media_type")
+    assert get_error(response) == (415, "unsupported_media_type")
 
 
 async def test_a_refused_file_is_not_kept(customer_client, list_stored_files):
