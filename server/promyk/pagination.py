@@ -96,7 +96,8 @@ async def fetch_page(
 
     ordering = [key.desc() if descending else key.asc() for key in sort_keys]
     result = await session.scalars(statement.order_by(*ordering).limit(page_request.limit + 1))
-    rows = result.all()
+    # A joined collection repeats its entity in several rows.
+    rows = result.unique(id).all()
 
     page_rows = rows[: page_request.limit]
     has_next_page = len(rows) > page_request.limit

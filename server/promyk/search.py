@@ -9,12 +9,13 @@ import re
 from typing import Annotated
 
 from fastapi import Query
-from sqlalchemy import ColumnElement, Computed, Index, and_, func, true
+from sqlalchemy import ColumnElement, Computed, Index, and_, func, literal, or_, true
 from sqlalchemy.orm import MappedColumn, QueryableAttribute, mapped_column
 
 from promyk.schemas import PHONE_SEPARATORS, POLISH_PHONE, SingleLineText
 
 MAX_SEARCH_LENGTH = 100
+TRIGRAM_LENGTH = 3
 
 SearchQuery = Annotated[SingleLineText, Query(max_length=MAX_SEARCH_LENGTH)]
 
@@ -48,10 +49,21 @@ def split_search_terms(search: str) -> list[str]:
 def match_search(
     search_text: ColumnElement[str] | QueryableAttribute[str], search: str
 ) -> ColumnElement[bool]:
-    """Match the rows that contain every term. An empty search matches all rows."""
+    """Match the rows that contain every term. An empty search matches all rows.
+
+    If every term is shorter than a trigram, the terms must start words: the index cannot find
+    them elsewhere, and the search would scan the table.
+    """
+    terms = split_search_terms(search)
+    is_short = all(len(term) < TRIGRAM_LENGTH and term.isalnum() for term in terms)
+
     conditions = []
-    for term in split_search_terms(search):
+    for term in terms:
         # Escaped after normalising, which can itself produce a wildcard or a backslash.
         pattern = func.regexp_replace(func.normalize_search_text(term), r"[\\%_]", r"\\\&", "g")
-        conditions.append(search_text.contains(pattern))
+        if is_short:
+            is_later_word = search_text.contains(literal(" ").concat(pattern))
+            conditions.append(or_(search_text.startswith(pattern), is_later_word))
+        else:
+            conditions.append(search_text.contains(pattern))
     return and_(true(), *conditions)

@@ -39,7 +39,7 @@ def create_celery(settings: Settings) -> Celery:
 
 
 class TaskDispatcher:
-    """Publishes task messages in the background, merging the requests that pile up."""
+    """Publishes task messages in the background, coalescing requests for the same task."""
 
     def __init__(self, celery: Celery) -> None:
         self.celery = celery

@@ -45,11 +45,14 @@ async def get_current_user(auth_session: CurrentAuthSession) -> Profile:
 CurrentUser = Annotated[Profile, Depends(get_current_user)]
 
 
+def check_role(user: Profile, *allowed_roles: Role) -> None:
+    if user.role not in allowed_roles:
+        raise ForbiddenError(f"role must be {' or '.join(allowed_roles)}, not {user.role}")
+
+
 def require_role(*allowed_roles: Role) -> Callable[[AuthSession], Awaitable[Profile]]:
     async def get_user_with_role(auth_session: CurrentAuthSession) -> Profile:
-        role = auth_session.profile.role
-        if role not in allowed_roles:
-            raise ForbiddenError(f"role must be {' or '.join(allowed_roles)}, not {role}")
+        check_role(auth_session.profile, *allowed_roles)
         return auth_session.profile
 
     return get_user_with_role

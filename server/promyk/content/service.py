@@ -16,8 +16,8 @@ from promyk.tombstones.service import (
     add_tombstone,
     check_not_deleted,
     is_deleted,
+    lock_existing_row,
     lock_row,
-    raise_missing_row,
 )
 
 WORDS_PER_MINUTE = 180
@@ -41,9 +41,7 @@ async def create_content(session: AsyncSession, staff: Profile, body: ContentCre
 async def update_content(
     session: AsyncSession, staff: Profile, content_id: UUID, body: ContentUpdate
 ) -> None:
-    content = await lock_row(session, ContentRow, content_id)
-    if content is None:
-        await raise_missing_row(session, ContentRow, content_id)
+    content = await lock_existing_row(session, ContentRow, content_id)
     if body.kind is not content.kind:
         raise InvalidInputError(
             f"kind is {content.kind} and cannot change", fields={"kind": "Cannot change"}

@@ -1,8 +1,8 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import selectinload
+from sqlalchemy.orm import joinedload
 
 from promyk.accounts.models import Profile
 from promyk.customers.access import check_customer_record_access, match_customer_records
@@ -22,7 +22,8 @@ from promyk.tombstones.service import lock_row
 
 MAX_DOCUMENT_COUNT = 100
 
-_SELECT_INSTALLATIONS = select(InstallationRow).options(selectinload(InstallationRow.documents))
+_SELECT_INSTALLATIONS = select(InstallationRow).options(joinedload(InstallationRow.documents))
+_SELECT_INSTALLATION = _SELECT_INSTALLATIONS.where(InstallationRow.id == bindparam("id"))
 
 
 async def list_installations(
@@ -46,9 +47,8 @@ async def list_installations(
 async def fetch_installation(
     session: AsyncSession, user: Profile, installation_id: UUID
 ) -> InstallationRow:
-    installation = await session.scalar(
-        _SELECT_INSTALLATIONS.where(InstallationRow.id == installation_id)
-    )
+    installations = await session.scalars(_SELECT_INSTALLATION, {"id": installation_id})
+    installation = installations.unique().one_or_none()
     if installation is None:
         raise NotFoundError(f"Installation {installation_id} does not exist")
 

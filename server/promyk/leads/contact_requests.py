@@ -30,11 +30,11 @@ async def request_contact(
     customer: Profile,
     quote_id: UUID,
     body: ContactRequestCreate,
-) -> QuoteRow:
+) -> None:
     """Create the quote's unassigned lead and mail the company, once: a replay changes nothing."""
     quote = await lock_quote(session, customer, quote_id, "edit")
     if quote.contact_requested_at is not None:
-        return quote
+        return
 
     await limiter.count_attempt(CONTACT_REQUESTS_PER_USER, customer.id)
     lead = await add_contact_request(session, customer, quote, body)
@@ -44,7 +44,6 @@ async def request_contact(
         queue_mail(
             session, content, recipient=company.email, language=Language.PL, profile_id=customer.id
         )
-    return quote
 
 
 async def add_contact_request(

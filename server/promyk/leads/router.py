@@ -22,7 +22,7 @@ from promyk.leads.schemas import (
     Salesperson,
 )
 from promyk.pagination import Page, Pagination
-from promyk.quotes.queries import build_quote_response
+from promyk.quotes.queries import fetch_quote
 from promyk.quotes.schemas.quote import Quote
 from promyk.rate_limits.limiter import Limiter
 from promyk.search import SearchQuery
@@ -77,8 +77,8 @@ async def request_contact(
     limiter: Limiter,
     user: CurrentCustomer,
 ) -> Quote:
-    quote = await contact_requests.request_contact(session, limiter, user, quote_id, body)
-    return await build_quote_response(session, user, quote)
+    await contact_requests.request_contact(session, limiter, user, quote_id, body)
+    return await fetch_quote(session, user, quote_id)
 
 
 @router.put("/staff/leads/{lead_id}/assignment")

@@ -10,7 +10,7 @@ from promyk.leads.models import LeadRow
 from promyk.leads.queries import select_active_salespeople
 from promyk.leads.schemas import LeadCreate, LeadUpdate
 from promyk.quotes.models import QuoteRow
-from promyk.tombstones.service import add_tombstone, check_not_deleted, lock_row, raise_missing_row
+from promyk.tombstones.service import add_tombstone, check_not_deleted, lock_existing_row, lock_row
 
 
 async def create_lead(session: AsyncSession, salesperson: Profile, body: LeadCreate) -> None:
@@ -65,9 +65,7 @@ async def assign_lead(session: AsyncSession, staff: Profile, lead_id: UUID, sale
 
 
 async def _lock_lead(session: AsyncSession, user: Profile, lead_id: UUID) -> LeadRow:
-    lead = await lock_row(session, LeadRow, lead_id)
-    if lead is None:
-        return await raise_missing_row(session, LeadRow, lead_id)
+    lead = await lock_existing_row(session, LeadRow, lead_id)
 
     check_lead_access(user, lead)
     return lead

@@ -15,7 +15,7 @@ from promyk.leads.queries import fetch_lead
 from promyk.pagination import MAX_PAGE_SIZE, ItemT, Page, PageRequest
 from promyk.privacy.schemas import DataExport
 from promyk.quotes.models import QuoteRow
-from promyk.quotes.queries import build_quote_response
+from promyk.quotes.queries import fetch_quote
 from promyk.referrals.queries import list_own_referrals
 from promyk.rewards.queries import list_own_redemptions, list_points_entries
 from promyk.tickets.queries import fetch_ticket, list_tickets
@@ -23,8 +23,8 @@ from promyk.tickets.schemas import Ticket
 
 
 async def export_user_data(session: AsyncSession, user: Profile) -> DataExport:
-    quotes = await session.scalars(
-        select(QuoteRow).where(QuoteRow.owner_id == user.id).order_by(QuoteRow.created_at)
+    quote_ids = await session.scalars(
+        select(QuoteRow.id).where(QuoteRow.owner_id == user.id).order_by(QuoteRow.created_at)
     )
     lead_ids = await session.scalars(
         select(LeadRow.id)
@@ -36,7 +36,7 @@ async def export_user_data(session: AsyncSession, user: Profile) -> DataExport:
     return DataExport(
         exported_at=get_now(),
         profile=OwnProfile.model_validate(user),
-        quotes=[await build_quote_response(session, user, quote) for quote in quotes],
+        quotes=[await fetch_quote(session, user, quote_id) for quote_id in quote_ids],
         leads=[await fetch_lead(session, user, lead_id) for lead_id in lead_ids],
         installations=await _fetch_all_pages(partial(list_installations, session, user, user.id)),
         tickets=[

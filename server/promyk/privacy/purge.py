@@ -11,12 +11,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from promyk.accounts.models import Profile
 from promyk.installations.models import DocumentRow, InstallationRow
+from promyk.leads.models import LeadRow
 from promyk.media.models import MediaFileRow, MediaState
 from promyk.media.service import release_files
 from promyk.referrals.models import ReferralRow
 from promyk.rewards.models import RedemptionRow
 from promyk.rewards.redemptions import cancel_pending_redemptions
 from promyk.tickets.models import TicketAttachmentRow, TicketEventKind, TicketEventRow, TicketRow
+from promyk.tombstones.service import add_tombstone
 
 
 async def purge_account(session: AsyncSession, user_id: UUID) -> None:
@@ -25,15 +27,16 @@ async def purge_account(session: AsyncSession, user_id: UUID) -> None:
     if profile is None:
         return
 
-    await _anonymise_tickets(session, user_id)
-    await _anonymise_installations(session, user_id)
-    await _anonymise_redemptions(session, user_id)
-    await _anonymise_referrals(session, profile)
+    await _anonymize_tickets(session, user_id)
+    await _anonymize_installations(session, user_id)
+    await _anonymize_redemptions(session, user_id)
+    await _anonymize_referrals(session, profile)
     await _release_user_files(session, user_id)
+    await _add_lead_tombstones(session, user_id)
     await session.delete(profile)
 
 
-async def _anonymise_tickets(session: AsyncSession, user_id: UUID) -> None:
+async def _anonymize_tickets(session: AsyncSession, user_id: UUID) -> None:
     """Staff's messages and notes go too, because they can quote the customer."""
     is_own_ticket = TicketRow.customer_id == user_id
     ticket_ids = select(TicketRow.id).where(is_own_ticket)
@@ -59,7 +62,7 @@ async def _anonymise_tickets(session: AsyncSession, user_id: UUID) -> None:
     )
 
 
-async def _anonymise_installations(session: AsyncSession, user_id: UUID) -> None:
+async def _anonymize_installations(session: AsyncSession, user_id: UUID) -> None:
     """An installation stays only for the tickets that refer to it."""
     is_own = InstallationRow.customer_id == user_id
     has_ticket = exists().where(TicketRow.installation_id == InstallationRow.id)
@@ -76,7 +79,7 @@ async def _anonymise_installations(session: AsyncSession, user_id: UUID) -> None
         installation.equipment = [item | {"serial_number": None} for item in installation.equipment]
 
 
-async def _anonymise_redemptions(session: AsyncSession, user_id: UUID) -> None:
+async def _anonymize_redemptions(session: AsyncSession, user_id: UUID) -> None:
     # A redemption that was in flight at the deletion request can still be pending.
     await cancel_pending_redemptions(session, user_id)
     await session.execute(
@@ -84,7 +87,7 @@ async def _anonymise_redemptions(session: AsyncSession, user_id: UUID) -> None:
     )
 
 
-async def _anonymise_referrals(session: AsyncSession, profile: Profile) -> None:
+async def _anonymize_referrals(session: AsyncSession, profile: Profile) -> None:
     is_by_or_of_user = or_(
         ReferralRow.referrer_id == profile.id,
         ReferralRow.friend_id == profile.id,
@@ -101,3 +104,9 @@ async def _release_user_files(session: AsyncSession, user_id: UUID) -> None:
         MediaFileRow.uploader_id == user_id, MediaFileRow.state == MediaState.UPLOADED
     )
     await release_files(session, or_(MediaFileRow.customer_id == user_id, is_unattached_upload))
+
+
+async def _add_lead_tombstones(session: AsyncSession, user_id: UUID) -> None:
+    """A salesperson's outbox can hold a quote for a contact request that the cascade deletes."""
+    for lead_id in await session.scalars(select(LeadRow.id).where(LeadRow.owner_id == user_id)):
+        await add_tombstone(session, LeadRow, lead_id)

@@ -2,7 +2,7 @@ from datetime import datetime, time
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, null, select
+from sqlalchemy import ColumnElement, Select, bindparam, func, null, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
@@ -52,6 +52,11 @@ _SELECT_WITHOUT_LEAD = _select_summaries(null(), null())
 _SELECT_WITH_LEAD = _select_summaries(
     LeadRow.name.expression, LeadRow.city.expression
 ).outerjoin_from(QuoteRow, LeadRow)
+_SELECT_QUOTE = (
+    select(QuoteRow, LeadRow)
+    .outerjoin_from(QuoteRow, LeadRow)
+    .where(QuoteRow.id == bindparam("quote_id"))
+)
 
 
 async def list_quotes(
@@ -76,21 +81,16 @@ async def list_quotes(
 
 
 async def fetch_quote(session: AsyncSession, user: Profile, quote_id: UUID) -> Quote:
-    quote = await session.get(QuoteRow, quote_id)
-    if quote is None:
+    row = (await session.execute(_SELECT_QUOTE, {"quote_id": quote_id})).one_or_none()
+    if row is None:
         return await raise_missing_row(session, QuoteRow, quote_id)
 
+    quote, lead = row
     check_quote_access(user, quote, "read")
-    return await build_quote_response(session, user, quote)
+    return _build_quote(quote, None if user.role is Role.CUSTOMER else lead)
 
 
-async def build_quote_response(session: AsyncSession, user: Profile, quote: QuoteRow) -> Quote:
-    await session.flush()
-
-    lead = None
-    if quote.lead_id is not None and user.role is not Role.CUSTOMER:
-        lead = await session.get(LeadRow, quote.lead_id)
-
+def _build_quote(quote: QuoteRow, lead: LeadRow | None) -> Quote:
     return Quote.model_validate(
         {
             **{column.key: getattr(quote, column.key) for column in _BASE_COLUMNS},

@@ -21,8 +21,8 @@ router = APIRouter(tags=["quotes"])
 @router.post("/quotes", status_code=201)
 async def create_quote(body: QuoteCreate, session: DatabaseSession, user: CurrentUser) -> Quote:
     """A replay returns the stored quote, or 410 if the quote has been deleted."""
-    quote = await service.create_quote(session, user, body)
-    return await queries.build_quote_response(session, user, quote)
+    await service.create_quote(session, user, body)
+    return await queries.fetch_quote(session, user, body.id)
 
 
 @router.get("/quotes")
@@ -42,16 +42,16 @@ async def get_quote(quote_id: UUID, session: DatabaseSession, user: CurrentUser)
 async def update_quote(
     quote_id: UUID, body: QuoteUpdate, session: DatabaseSession, user: CurrentUser
 ) -> Quote:
-    quote = await service.update_quote(session, user, quote_id, body)
-    return await queries.build_quote_response(session, user, quote)
+    await service.update_quote(session, user, quote_id, body)
+    return await queries.fetch_quote(session, user, quote_id)
 
 
 @router.put("/quotes/{quote_id}/status")
 async def set_quote_status(
     quote_id: UUID, body: QuoteStatusUpdate, session: DatabaseSession, user: CurrentUser
 ) -> Quote:
-    quote = await service.set_quote_status(session, user, quote_id, body.status)
-    return await queries.build_quote_response(session, user, quote)
+    await service.set_quote_status(session, user, quote_id, body.status)
+    return await queries.fetch_quote(session, user, quote_id)
 
 
 @router.delete("/quotes/{quote_id}", status_code=204)

@@ -16,8 +16,8 @@ from promyk.tombstones.service import (
     add_tombstone,
     check_not_deleted,
     is_deleted,
+    lock_existing_row,
     lock_row,
-    raise_missing_row,
 )
 
 
@@ -39,19 +39,17 @@ async def create_quote(session: AsyncSession, user: Profile, body: QuoteCreate) 
 
 async def update_quote(
     session: AsyncSession, user: Profile, quote_id: UUID, body: QuoteUpdate
-) -> QuoteRow:
+) -> None:
     quote = await lock_quote(session, user, quote_id, "edit")
     await session.execute(delete(QuoteSubsidy).where(QuoteSubsidy.quote_id == quote.id))
     await _write_quote(session, user, quote, body)
-    return quote
 
 
 async def set_quote_status(
     session: AsyncSession, user: Profile, quote_id: UUID, status: QuoteStatus
-) -> QuoteRow:
+) -> None:
     quote = await lock_quote(session, user, quote_id, "set_status")
     _change_status(quote, status)
-    return quote
 
 
 async def delete_quote(session: AsyncSession, user: Profile, quote_id: UUID) -> None:
@@ -65,9 +63,7 @@ async def delete_quote(session: AsyncSession, user: Profile, quote_id: UUID) -> 
 async def lock_quote(
     session: AsyncSession, user: Profile, quote_id: UUID, action: QuoteAction
 ) -> QuoteRow:
-    quote = await lock_row(session, QuoteRow, quote_id)
-    if quote is None:
-        return await raise_missing_row(session, QuoteRow, quote_id)
+    quote = await lock_existing_row(session, QuoteRow, quote_id)
 
     check_quote_access(user, quote, action)
     return quote

@@ -23,7 +23,7 @@ from promyk.tickets.schemas import (
 )
 
 # An urgent ticket mails the company.
-TICKETS_PER_USER = RateLimit("ticket", max_attempt_count=60, window=timedelta(hours=1))
+TICKETS_PER_USER = RateLimit("ticket_per_user", 60, timedelta(hours=1))
 
 router = APIRouter(tags=["tickets"])
 

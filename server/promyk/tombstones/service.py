@@ -34,6 +34,10 @@ async def raise_missing_row(session: AsyncSession, model: type[Base], row_id: UU
     raise NotFoundError(f"{model.__name__} {row_id} does not exist")
 
 
+async def lock_existing_row(session: AsyncSession, model: type[RowT], row_id: UUID) -> RowT:
+    return await lock_row(session, model, row_id) or await raise_missing_row(session, model, row_id)
+
+
 async def add_tombstone(session: AsyncSession, model: type[Base], row_id: UUID) -> None:
     tombstone = insert(Tombstone).values(table_name=model.__tablename__, row_id=row_id)
     await session.execute(tombstone.on_conflict_do_nothing())

@@ -54,6 +54,9 @@ async def test_an_edited_lead_is_found_by_its_new_city(salesperson_client):
         "lodz",
         "ŁÓDŹ",
         "zolk",
+        "żó",
+        "e",
+        "ewa ka",
         "Z\u0307ółkiewska",
         " lodz,  ewa ",
         "601 234",
@@ -76,6 +79,15 @@ async def test_search_has_no_wildcards_and_needs_every_term(salesperson_client, 
     await create_lead(salesperson_client)
 
     assert await list_leads(salesperson_client, search=search) == []
+
+
+async def test_two_letters_alone_match_only_the_start_of_a_word(salesperson_client):
+    await create_lead(salesperson_client, name="Ewa Kania")
+    await create_lead(salesperson_client, name="Ewa Żółkiewska")
+
+    leads = await list_leads(salesperson_client, search="ka")
+
+    assert [lead["name"] for lead in leads] == ["Ewa Kania"]
 
 
 async def test_search_refuses_a_nul_character(salesperson_client):

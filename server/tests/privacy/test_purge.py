@@ -180,6 +180,16 @@ async def test_the_address_can_register_again_after_the_purge(
     assert (await register(anonymous_client, email=EMAIL)).status_code == 201
 
 
+async def test_a_quote_for_a_purged_contact_request_is_saved_without_it(
+    contact_request, customer_client, salesperson_client, delete_and_purge
+):
+    await delete_and_purge(customer_client)
+
+    quote = await create_quote(salesperson_client, lead_id=contact_request["id"])
+
+    assert quote["lead_id"] is None
+
+
 async def test_the_purge_of_a_salesperson_erases_them_and_their_leads(
     contact_request, salesperson, salesperson_client, delete_and_purge, session_factory
 ):

@@ -53,9 +53,9 @@ def format_cell(cell: object) -> str:
 def parse_cell(column: str, cell: object) -> object:
     text = format_cell(cell)
     if column == "category":
-        return _look_up(_CATEGORIES, column, text, PriceListIssueCode.UNKNOWN_CATEGORY)
+        return _look_up_value(_CATEGORIES, column, text, PriceListIssueCode.UNKNOWN_CATEGORY)
     if column in _BOOLEAN_COLUMNS:
-        return _look_up(_BOOLEANS, column, text, PriceListIssueCode.INVALID_BOOLEAN)
+        return _look_up_value(_BOOLEANS, column, text, PriceListIssueCode.INVALID_BOOLEAN)
     if column in _ENUM_COLUMNS:
         return normalize_identifier(text)
     if column in _TEXT_COLUMNS:
@@ -66,7 +66,7 @@ def parse_cell(column: str, cell: object) -> object:
     return _parse_number(column, text)
 
 
-def _look_up(
+def _look_up_value(
     values: Mapping[str, object], column: str, text: str, error_code: PriceListIssueCode
 ) -> object:
     identifier = normalize_identifier(text)

@@ -2,14 +2,13 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query, Request, Response
 
-from promyk.accounts.dependencies import CurrentStaff
+from promyk.accounts.dependencies import CurrentStaff, check_role
 from promyk.accounts.models import Role
 from promyk.body_limit import set_body_limit
 from promyk.catalog.price_list import service
 from promyk.catalog.price_list.schemas import PriceListFormat, PriceListReport
 from promyk.clock import get_business_date
 from promyk.database import DatabaseSession
-from promyk.errors import ForbiddenError
 from promyk.multipart import MULTIPART_OVERHEAD_BYTES, Uploader, describe_form, get_file_part
 
 MAX_FILE_BYTES = 5 * 1024 * 1024
@@ -31,8 +30,7 @@ router = APIRouter(prefix="/staff/price-list", tags=["catalog"])
 
 
 async def read_staff_upload(request: Request, user: Uploader) -> bytes:
-    if user.role is not Role.STAFF:
-        raise ForbiddenError(f"role must be staff, not {user.role}")
+    check_role(user, Role.STAFF)
 
     set_body_limit(request, MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES)
     async with request.form(max_files=1) as form:
