@@ -2,7 +2,6 @@
 
 import asyncio
 import json
-import os
 import socket
 import subprocess
 import sys
@@ -14,6 +13,7 @@ from sqlalchemy import text
 from websockets.asyncio.client import connect
 from websockets.exceptions import ConnectionClosed
 
+from dev.environment import build_environment
 from promyk.accounts.sessions import revoke_sessions
 from promyk.tickets.live.frames import CloseCode
 from promyk.tickets.live.hub import LISTENER_APPLICATION_NAME, Subscription
@@ -24,14 +24,7 @@ TIMEOUT_SECONDS = 60
 
 @pytest.fixture(scope="module")
 def live_url(settings):
-    names = ["database_url", "redis_url", "redis_key_prefix", "public_base_url", "media_directory"]
-    environment = {
-        **os.environ,
-        **{name.upper(): str(getattr(settings, name)) for name in names},
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
-        "SMTP_HOST": settings.smtp_host,
-        "MAIL_SENDER": str(settings.mail_sender),
-    }
+    environment = build_environment(settings)
 
     with socket.create_server(("127.0.0.1", 0)) as listener:
         descriptor = listener.fileno()
