@@ -20,7 +20,8 @@ from promyk.database import Base
 from promyk.main import create_app
 from promyk.migration import upgrade_database
 from promyk.notifications.tasks import send_pending_mail
-from tests.push.gateway_stub import GatewayStub, serve_gateway
+from tests.helpers import serve_application
+from tests.push.gateway_stub import GatewayStub
 
 
 @pytest.fixture(scope="session")
@@ -132,7 +133,7 @@ async def deliver_mail(settings, session_factory, monkeypatch):
 async def push_gateway(settings, session_factory, monkeypatch):
     """`await push_gateway.deliver_pushes()` runs the push task against a recording gateway."""
     gateway = GatewayStub(settings)
-    async with serve_gateway(gateway) as url:
+    async with serve_application(gateway) as url:
         monkeypatch.setattr(settings, "push_gateway_url", url)
         yield gateway
 

@@ -1,7 +1,9 @@
 import asyncio
+from contextlib import asynccontextmanager
 from datetime import timedelta
 
 import time_machine
+import uvicorn
 from sqlalchemy import func, select
 
 from promyk.clock import get_now
@@ -30,3 +32,18 @@ async def wait_until(predicate):
             if result := await predicate():
                 return result
             await asyncio.sleep(0.05)
+
+
+@asynccontextmanager
+async def serve_application(application):
+    """Serve an ASGI application on a free loopback port, and yield its URL."""
+    config = uvicorn.Config(application, port=0, lifespan="off", log_config=None)
+    config.load()
+    server = uvicorn.Server(config)
+    server.lifespan = config.lifespan_class(config)
+
+    await server.startup()
+    try:
+        yield f"http://127.0.0.1:{server.servers[0].sockets[0].getsockname()[1]}"
+    finally:
+        await server.shutdown()

@@ -1,23 +1,12 @@
-from uuid import uuid4
-
 import pytest
+
+from tests.content.builders import build_content
 
 
 @pytest.fixture
 def post_content(staff_client):
     async def post(**overrides):
-        body = {
-            "id": str(uuid4()),
-            "kind": "article",
-            "language": "pl",
-            "title": "Artykuł",
-            "summary": "",
-            "body": "Treść.",
-            "cover": "heat_pump",
-            "tags": [],
-            "is_published": True,
-        }
-        return await staff_client.post("/staff/content", json=body | overrides)
+        return await staff_client.post("/staff/content", json=build_content(**overrides))
 
     return post
 

@@ -1,7 +1,5 @@
-from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 
-import uvicorn
 from starlette.requests import Request
 from starlette.responses import JSONResponse
 
@@ -30,21 +28,6 @@ class GatewayStub:
         """Run the push task. Returns all notifications so far."""
         await send_pending_pushes(self.settings)
         return [notification for batch in self.batches for notification in batch]
-
-
-@asynccontextmanager
-async def serve_gateway(gateway):
-    """Yield the gateway's URL."""
-    config = uvicorn.Config(gateway, port=0, lifespan="off", log_config=None)
-    config.load()
-    server = uvicorn.Server(config)
-    server.lifespan = config.lifespan_class(config)
-
-    await server.startup()
-    try:
-        yield f"http://127.0.0.1:{server.servers[0].sockets[0].getsockname()[1]}"
-    finally:
-        await server.shutdown()
 
 
 async def register_token(client, token="device-a", platform="ios"):
