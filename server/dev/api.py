@@ -31,6 +31,7 @@ def serve_api(reload: bool = False) -> None:
         port=API_PORT,
         reload=reload,
         reload_dirs=[str(SERVER_DIRECTORY / "promyk")] if reload else None,
+        ws_per_message_deflate=False,
         timeout_graceful_shutdown=2,
     )
 

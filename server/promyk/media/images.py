@@ -1,10 +1,11 @@
 """Stores images upright and without metadata."""
 
+import struct
 from pathlib import Path
 from typing import Any, BinaryIO
 
 from PIL import Image, ImageOps
-from PIL.JpegImagePlugin import JpegImageFile, get_sampling
+from PIL.JpegImagePlugin import JpegImageFile
 
 from promyk.errors import PayloadTooLargeError, UnsupportedMediaTypeError
 from promyk.media.storage import FileLocation
@@ -31,7 +32,8 @@ def decode_image(source: BinaryIO) -> Image.Image:
         ImageOps.exif_transpose(image, in_place=True)
     except Image.DecompressionBombError as error:
         raise PayloadTooLargeError(f"The image exceeds {MAX_PIXEL_COUNT} pixels") from error
-    except (OSError, SyntaxError, ValueError) as error:
+    # Pillow reports malformed pixel data and malformed EXIF with all of these.
+    except (OSError, SyntaxError, ValueError, IndexError, TypeError, struct.error) as error:
         raise UnsupportedMediaTypeError("file is a damaged image") from error
     return image
 
@@ -40,11 +42,10 @@ def get_encoder_options(image: Image.Image) -> dict[str, Any]:
     if not isinstance(image, JpegImageFile):
         return {"format": "PNG"}
 
-    # The source's own settings keep both its quality and its size.
+    # The source's own tables keep both its quality and its size.
     return {
         "format": "JPEG",
         "qtables": image.quantization,
-        "subsampling": get_sampling(image),
         "icc_profile": image.info.get("icc_profile"),
     }
 

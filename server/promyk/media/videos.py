@@ -1,13 +1,18 @@
 """Stores videos as streamable MP4 without metadata. Nothing is re-encoded."""
 
+import errno
 from pathlib import Path
 from typing import BinaryIO
 
 import av
+from av.stream import Stream
 
 from promyk.errors import ErrorCode, InvalidInputError, UnsupportedMediaTypeError
 from promyk.media.images import check_pixel_count, save_thumbnail
 from promyk.media.storage import FileLocation
+
+# The server's fault and not the file's, so the client must get a 5xx and retry.
+STORAGE_ERRNOS = {errno.EACCES, errno.EDQUOT, errno.EIO, errno.EMFILE, errno.ENOSPC, errno.EROFS}
 
 
 def copy_video_and_audio_streams(source: BinaryIO, destination: Path) -> None:
@@ -20,10 +25,17 @@ def copy_video_and_audio_streams(source: BinaryIO, destination: Path) -> None:
         if not original.streams.video:
             raise UnsupportedMediaTypeError("file has no video track")
 
-        streams = [original.streams.video[0], *original.streams.audio[:1]]
-        copied_streams = {stream.index: copy.add_stream_from_template(stream) for stream in streams}
+        picture = original.streams.video[0]
+        copied_picture = copy.add_stream_from_template(picture)
+        if picture.codec_context.name == "hevc":
+            # FFmpeg would write the tag hev1, which iOS does not play.
+            copied_picture.codec_context.codec_tag = "hvc1"
 
-        for packet in original.demux(*streams):
+        copied_streams: dict[int, Stream] = {picture.index: copied_picture}
+        for sound in original.streams.audio[:1]:
+            copied_streams[sound.index] = copy.add_stream_from_template(sound)
+
+        for packet in original.demux(picture, *original.streams.audio[:1]):
             # The demuxer ends each stream with an empty packet.
             if packet.dts is not None:
                 packet.stream = copied_streams[packet.stream_index]
@@ -33,6 +45,10 @@ def copy_video_and_audio_streams(source: BinaryIO, destination: Path) -> None:
 def save_first_frame(location: FileLocation) -> int:
     """Write the thumbnail of the stored video and return the duration in whole seconds."""
     with av.open(location.content_path, "r", format="mov") as video:
+        # A track without a single readable packet is not written.
+        if not video.streams.video:
+            raise UnsupportedMediaTypeError("file has an empty video track")
+
         stream = video.streams.video[0]
         check_pixel_count(stream.cctx.width, stream.cctx.height)
 
@@ -51,10 +67,9 @@ def store_video(source: BinaryIO, location: FileLocation, max_duration_seconds: 
     try:
         copy_video_and_audio_streams(source, location.content_path)
         duration_seconds = save_first_frame(location)
-    except OSError:
-        # A storage failure, such as a full disk: the client must keep the file and retry.
-        raise
-    except (av.FFmpegError, ValueError) as error:
+    except (av.FFmpegError, OSError, ValueError) as error:
+        if isinstance(error, OSError) and error.errno in STORAGE_ERRNOS:
+            raise
         raise UnsupportedMediaTypeError("file is a damaged or unsupported video") from error
 
     if max_duration_seconds is not None and duration_seconds > max_duration_seconds:

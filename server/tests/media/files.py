@@ -22,11 +22,11 @@ def build_sideways_exif_with_gps():
     return exif
 
 
-def build_video(duration_seconds=2, container_format="mp4", rotation_degrees=0):
+def build_video(duration_seconds=2, container_format="mp4", rotation_degrees=0, codec="libx264"):
     buffer = BytesIO()
     with av.open(buffer, "w", format=container_format) as container:
         container.metadata["location"] = VIDEO_LOCATION
-        stream = container.add_stream("libx264", rate=1, width=64, height=32)
+        stream = container.add_stream(codec, rate=1, width=64, height=32)
         stream.set_display_rotation(rotation_degrees)
 
         for _ in range(duration_seconds):

@@ -67,6 +67,14 @@ async def test_a_stored_video_keeps_its_rotation(customer_client):
     assert next(av.open(stored).decode(video=0)).rotation == 90
 
 
+async def test_an_iphone_video_keeps_the_codec_tag_that_ios_plays(customer_client):
+    video = build_video(container_format="mov", codec="libx265")
+
+    stored = await download_stored_copy(customer_client, video)
+
+    assert av.open(stored).streams.video[0].codec_context.codec_tag == "hvc1"
+
+
 async def test_a_video_thumbnail_is_upright(customer_client):
     video = build_video(rotation_degrees=90)
 

@@ -71,6 +71,7 @@ async def test_refuses_a_small_file_with_too_many_pixels(customer_client):
         pytest.param(build_image((800, 800))[:2000], id="truncated JPEG"),
         pytest.param(build_image((800, 800), "PNG")[:200], id="truncated PNG"),
         pytest.param(build_video()[:200], id="truncated video"),
+        pytest.param(build_video().replace(b"stco", b"free"), id="video without samples"),
         pytest.param(build_image(image_format="GIF"), id="GIF"),
         pytest.param(PDF_CONTENT, id="PDF as a ticket attachment"),
     ],
