@@ -1,5 +1,6 @@
 import {
   skipToken,
+  type StaleTime,
   useQueries,
   useQuery,
   type UseQueryOptions,
@@ -12,6 +13,11 @@ import type { LocalFile } from '../device/local-file';
 import { type Account, useAccount } from '../session/account';
 import { downloadMedia, downloadThumbnail, openStream, type StreamSource } from './download';
 import type { MediaSource } from './types';
+
+/** A file never changes, so not even a refresh of every query reloads an open viewer. */
+function getStaleTime({ state }: { state: { data: unknown } }): StaleTime {
+  return state.data === undefined ? 0 : 'static';
+}
 
 function getSourceKey({ origin, file }: MediaSource): string {
   switch (origin) {
@@ -54,7 +60,7 @@ function buildContentQuery(account: Account, source: MediaSource): UseQueryOptio
   return {
     queryKey: ['media', 'content', getSourceKey(source)],
     queryFn: () => openSource(account, source),
-    staleTime: Infinity,
+    staleTime: getStaleTime,
   };
 }
 
@@ -62,7 +68,7 @@ function buildThumbnailQuery(account: Account, fileKey: string): UseQueryOptions
   return {
     queryKey: ['media', 'thumbnail', fileKey],
     queryFn: () => downloadThumbnail(account, fileKey),
-    staleTime: Infinity,
+    staleTime: getStaleTime,
   };
 }
 
@@ -100,7 +106,7 @@ export function useVideoSource(source: MediaSource): UseQueryResult<StreamSource
       source.origin === 'server'
         ? openStream(account, source.file.file_key)
         : { uri: (await openSource(account, source)).uri, headers: {} },
-    staleTime: Infinity,
+    staleTime: getStaleTime,
     // The headers hold an access token that soon expires.
     gcTime: 0,
   });

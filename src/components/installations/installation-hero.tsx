@@ -59,7 +59,7 @@ export function InstallationHero({ installation, eyebrow }: InstallationHeroProp
       <Text variant="caption" color="onHeroMuted">
         {eyebrow}
       </Text>
-      <Text variant="heading" color="onHero">
+      <Text variant="heading" color="onHero" style={{ paddingRight: 8 }}>
         {getInstallationTitle(installation, t)}
       </Text>
       <Text variant="caption" color="onHeroMuted">

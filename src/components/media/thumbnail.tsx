@@ -10,7 +10,9 @@ type Fit = 'cover' | 'contain';
 function FillingImage({ uri, fit }: { uri: string | undefined; fit?: Fit }): ReactElement | null {
   if (uri === undefined) return null;
 
-  return <Image source={uri} alt="" contentFit={fit} style={StyleSheet.absoluteFill} />;
+  return (
+    <Image source={uri} accessibilityLabel="" contentFit={fit} style={StyleSheet.absoluteFill} />
+  );
 }
 
 /** Fills its parent with the thumbnail of a file on the server, once that has loaded. */

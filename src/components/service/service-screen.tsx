@@ -47,6 +47,7 @@ type ServiceContentProps = { installation: Installation; otherInstallations: Ins
 function ServiceContent({ installation, otherInstallations }: ServiceContentProps): ReactElement {
   const { t } = useTranslation();
   const hasOthers = otherInstallations.length > 0;
+  const hasDocuments = installation.documents.length > 0;
   const openDetails = (): void => openInstallation(installation.id);
 
   return (
@@ -63,7 +64,7 @@ function ServiceContent({ installation, otherInstallations }: ServiceContentProp
       <RecentTicketsSection />
       <Section
         title={t('service.documents.title')}
-        action={{ label: t('common.seeAll'), onPress: openDetails }}
+        action={hasDocuments ? { label: t('common.seeAll'), onPress: openDetails } : undefined}
       >
         <DocumentsCard
           installationId={installation.id}

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { encodeFieldError } from '@/core/input/field-error';
 import { createRequiredTextField } from '@/core/input/fields';
 
 import type { TicketCategory } from './types';
@@ -21,9 +22,11 @@ export const TICKET_CATEGORIES: readonly TicketCategory[] = [
   'other',
 ];
 
+const CHOICE_REQUIRED = { error: encodeFieldError('required') };
+
 export const reportSchema = z.object({
-  installation_id: z.uuid(),
-  category: z.enum(TICKET_CATEGORIES),
+  installation_id: z.uuid(CHOICE_REQUIRED),
+  category: z.enum(TICKET_CATEGORIES, CHOICE_REQUIRED),
   description: createRequiredTextField({
     min: DESCRIPTION_MIN_LENGTH,
     max: TICKET_TEXT_MAX_LENGTH,

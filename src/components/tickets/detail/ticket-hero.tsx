@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
 import type { TicketView } from '@/api/tickets/merge';
+import { translateErrorCode } from '@/components/shared/error-message';
 import { type Localizer, useLocalizer } from '@/ui/i18n/localizer';
 import { Card } from '@/ui/primitives/card';
 import { Row } from '@/ui/primitives/stack';
@@ -31,10 +32,14 @@ function describeProgress(
   { number, sync, status, scheduled_at, technician_name }: TicketView,
   { t, formatAppointment }: Localizer,
 ): { title: string; message: string } {
-  if (number === null) {
-    const key = sync.status === 'failed' ? 'failed' : 'pending';
+  if (number === null && sync.status === 'failed') {
+    const reason = translateErrorCode(t, sync.reason.code);
 
-    return { title: t(`outbox.${key}`), message: t(`tickets.progress.${key}`) };
+    return { title: t('outbox.failed'), message: t('tickets.progress.failed', { reason }) };
+  }
+
+  if (number === null) {
+    return { title: t('outbox.pending'), message: t('tickets.progress.pending') };
   }
 
   const isBooked = status === 'scheduled' && scheduled_at !== null;

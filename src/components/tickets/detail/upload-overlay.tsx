@@ -7,6 +7,7 @@ import { useUploadPercent } from '@/api/tickets/outbox-resources';
 import { Icon } from '@/ui/primitives/icon';
 import { Column } from '@/ui/primitives/stack';
 import { Text } from '@/ui/primitives/text';
+import { Tile } from '@/ui/primitives/tile';
 import { radii } from '@/ui/theme/tokens';
 
 type UploadOverlayProps = { attachment: AttachmentView; label: string };
@@ -31,16 +32,18 @@ export function UploadOverlay({ attachment, label }: UploadOverlayProps): ReactE
       justify="center"
       style={styles.overlay}
     >
-      {percent === null ? (
-        <Icon
-          name={status === 'failed' ? 'alert-circle-outline' : 'clock-outline'}
-          color="onHero"
-        />
-      ) : (
-        <Text variant="bodyStrong" color="onHero" isTabular maxFontSizeMultiplier={1.4}>
-          {`${percent}%`}
-        </Text>
-      )}
+      <Tile color="hero" size={36}>
+        {percent === null ? (
+          <Icon
+            name={status === 'failed' ? 'alert-circle-outline' : 'clock-outline'}
+            color="onHero"
+          />
+        ) : (
+          <Text variant="badge" color="onHero" isTabular maxFontSizeMultiplier={1}>
+            {`${percent}%`}
+          </Text>
+        )}
+      </Tile>
     </Column>
   );
 }
@@ -49,7 +52,7 @@ const styles = StyleSheet.create({
   overlay: {
     ...StyleSheet.absoluteFill,
     borderRadius: radii.input,
-    backgroundColor: 'rgba(11, 22, 19, 0.55)',
+    backgroundColor: 'rgba(11, 22, 19, 0.3)',
     pointerEvents: 'none',
   },
 });

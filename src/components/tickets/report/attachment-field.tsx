@@ -24,7 +24,7 @@ import { sizes } from '@/ui/theme/tokens';
 
 import { PickerButtons } from './picker-buttons';
 
-const TILE_SIZE = 88;
+const TILE_SIZE = 83;
 const LIMITS = {
   maxCount: ATTACHMENT_MAX_COUNT,
   maxSeconds: VIDEO_MAX_SECONDS,

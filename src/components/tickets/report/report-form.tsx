@@ -21,11 +21,10 @@ import {
   reportSchema,
   TICKET_CATEGORIES,
 } from '@/core/tickets/report';
-import { FormChoiceCards, FormTextField } from '@/ui/forms/form-fields';
+import { FormChips, FormChoiceCards, FormTextField } from '@/ui/forms/form-fields';
 import { LeaveGuard } from '@/ui/forms/leave-guard';
 import { Screen } from '@/ui/layout/screen';
 
-import { CATEGORY_VISUALS } from '../ticket-visuals';
 import { AttachmentField } from './attachment-field';
 
 const FIELD_GAP = 20;
@@ -91,7 +90,7 @@ export function ReportForm({
           description: getInstallationAddress(installation),
         }))}
       />
-      <FormChoiceCards
+      <FormChips
         control={control}
         name="category"
         label={t('tickets.report.category')}
@@ -99,7 +98,6 @@ export function ReportForm({
         options={TICKET_CATEGORIES.map((value) => ({
           value,
           label: t(`tickets.categories.${value}`),
-          icon: CATEGORY_VISUALS[value].icon,
         }))}
       />
       {isCustomer && isUrgent(category) && <EmergencyBanner />}

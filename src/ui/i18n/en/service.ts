@@ -2,8 +2,7 @@ export const service = {
   call: 'Call {{phone}}',
   empty: {
     title: 'No installation here yet',
-    message:
-      'Once we have fitted your system, its warranty, documents and service will be here. Already have one from us? Call and we will add it.',
+    message: 'Its warranty, documents and service will be here. Already fitted? Call us to add it.',
     refresh: 'Check again',
   },
   unverified: {

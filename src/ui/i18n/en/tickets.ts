@@ -4,8 +4,8 @@ export const tickets = {
   number: 'no.\u00A0{{number}}',
   fileCount_one: '{{count}}\u00A0file',
   fileCount_other: '{{count}}\u00A0files',
-  filesFollow_one: 'We have your report. {{count}} file will follow by itself.',
-  filesFollow_other: 'We have your report. {{count}} files will follow by themselves.',
+  filesFollow_one: '{{count}} file will follow automatically.',
+  filesFollow_other: '{{count}} files will follow automatically.',
   categories: {
     no_heat: 'No heat',
     leak: 'Leak',
@@ -30,7 +30,7 @@ export const tickets = {
   live: { live: 'Live', connecting: 'Connecting', offline: 'Offline' },
   progress: {
     pending: 'Your report is saved on this phone. It goes out as soon as there is a connection.',
-    failed: 'We could not accept this report. It is still saved on this phone.',
+    failed: '{{reason}} Your report is still saved on this phone.',
     technician: 'Your technician is {{name}}.',
     new: { title: 'We have your report', message: 'We will let you know who is taking it on.' },
     assigned: { title: 'We are on it', message: 'We will be in touch about the next step.' },

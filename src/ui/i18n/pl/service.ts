@@ -2,8 +2,7 @@ export const service = {
   call: 'Zadzwoń: {{phone}}',
   empty: {
     title: 'Nie ma tu jeszcze instalacji',
-    message:
-      'Po montażu znajdziesz tu gwarancję, dokumenty i serwis. Masz już instalację od nas? Zadzwoń, a dodamy ją do konta.',
+    message: 'Tu pojawią się gwarancja, dokumenty i serwis. Już po montażu? Zadzwoń, a ją dodamy.',
     refresh: 'Sprawdź ponownie',
   },
   unverified: {
@@ -53,7 +52,7 @@ export const service = {
     title: 'Dokumenty',
     pdf: 'PDF',
     image: 'Obraz',
-    downloaded: 'zapisany w telefonie',
+    downloaded: 'dostępny offline',
     emptyTitle: 'Nie ma jeszcze dokumentów',
     emptyMessage: 'Pojawią się tu karta gwarancyjna i protokół odbioru.',
   },

@@ -6,10 +6,10 @@ export const tickets = {
   fileCount_few: '{{count}}\u00A0pliki',
   fileCount_many: '{{count}}\u00A0plików',
   fileCount_other: '{{count}}\u00A0pliku',
-  filesFollow_one: 'Mamy Twoje zgłoszenie. {{count}} plik wyśle się automatycznie.',
-  filesFollow_few: 'Mamy Twoje zgłoszenie. {{count}} pliki wyślą się automatycznie.',
-  filesFollow_many: 'Mamy Twoje zgłoszenie. {{count}} plików wyśle się automatycznie.',
-  filesFollow_other: 'Mamy Twoje zgłoszenie. {{count}} pliku wyśle się automatycznie.',
+  filesFollow_one: '{{count}} plik wyśle się automatycznie.',
+  filesFollow_few: '{{count}} pliki wyślą się automatycznie.',
+  filesFollow_many: '{{count}} plików wyśle się automatycznie.',
+  filesFollow_other: '{{count}} pliku wyśle się automatycznie.',
   categories: {
     no_heat: 'Brak ciepła',
     leak: 'Wyciek',
@@ -34,7 +34,7 @@ export const tickets = {
   live: { live: 'Na żywo', connecting: 'Łączenie', offline: 'Offline' },
   progress: {
     pending: 'Zgłoszenie jest zapisane w telefonie. Wyślemy je, gdy tylko będzie połączenie.',
-    failed: 'Nie udało się przyjąć tego zgłoszenia. Nadal jest zapisane w telefonie.',
+    failed: '{{reason}} Zgłoszenie nadal jest zapisane w telefonie.',
     technician: 'Twój serwisant to {{name}}.',
     new: { title: 'Mamy zgłoszenie', message: 'Damy znać, kto się nim zajmie.' },
     assigned: { title: 'Już działamy', message: 'Odezwiemy się w sprawie dalszych kroków.' },
