@@ -115,7 +115,7 @@ const REQUESTS: [string, QuoteRequest, string][] = [
 ];
 
 for (const [kind, request, expectedText] of REQUESTS) {
-  test(`the PDF of a ${kind} quote is in the user's language`, async ({ createUser, openApp }) => {
+  test(`the ${kind} PDF is in the language of the app`, async ({ createUser, openApp }) => {
     const user = await createUser({ language: 'pl' });
     const quote = await createQuote(user, { request });
     const page = await openApp({ user, language: 'pl', path: `/quotes/${quote.id}` });

@@ -20,6 +20,7 @@ const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; 
 function renderPricedSections(snapshot: QuoteSnapshot, localizer: Localizer): Markup {
   const pvDetails = snapshot.type === 'pv' ? snapshot.details : null;
 
+  // A subsidy that applies is good news for the first page; the reasons for none come last.
   const sections = [
     renderKeyFigures(snapshot, localizer),
     listWarnings(snapshot, localizer).map(

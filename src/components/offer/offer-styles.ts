@@ -10,7 +10,7 @@ export type OfferFont = { family: string; base64: string };
 const RULES = `
 @page { size: A4; margin: ${PAGE_MARGIN_POINTS}pt; }
 * { box-sizing: border-box; margin: 0; padding: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body { font: 12px/1.45 ${fontFamilies.medium}, sans-serif; color: ${colors.text}; background: ${colors.surface}; overflow-wrap: anywhere; -webkit-text-size-adjust: 100%; }
+body { font: 12px/1.45 ${fontFamilies.medium}, sans-serif; color: ${colors.text}; background: ${colors.surface}; word-spacing: 0.08em; overflow-wrap: anywhere; -webkit-text-size-adjust: 100%; }
 h1, h2, b, th, .figure, .value { font-family: ${fontFamilies.bold}, sans-serif; font-weight: normal; }
 h2 { font-size: 15px; padding-bottom: 6px; break-after: avoid; page-break-after: avoid; }
 svg { display: block; width: 100%; }
@@ -19,7 +19,7 @@ tr, .unbroken { break-inside: avoid; page-break-inside: avoid; }
 
 .row { display: flex; gap: 12px; justify-content: space-between; }
 .columns > * { flex: 1; min-width: 0; }
-.caption { font-size: 10.5px; }
+.caption { font-family: ${fontFamilies.medium}, sans-serif; font-size: 11px; }
 .caption, .textMuted { color: ${colors.textMuted}; }
 .success { color: ${colors.success}; }
 .danger { color: ${colors.danger}; }
@@ -35,7 +35,7 @@ header { align-items: center; }
 
 .hero { align-items: center; margin-top: 16px; padding: 20px 14px 20px 28px; border-radius: 22px; color: ${colors.onHero}; background: ${colors.hero}; }
 .hero .text { flex: 1; min-width: 0; }
-.hero .house { flex: none; width: 38%; }
+.hero .house { flex: none; width: 35%; }
 .hero h1 { font-size: 26px; line-height: 1.2; letter-spacing: -0.5px; }
 .hero .muted { color: ${colors.onHeroMuted}; }
 .hero .accent { color: ${colors.accent}; }
@@ -52,7 +52,7 @@ header { align-items: center; }
 .legend { display: inline-block; width: 9px; height: 9px; margin: 0 5px 0 12px; border-radius: 5px; }
 
 table { width: 100%; border-collapse: collapse; }
-th { padding: 4px 0; font-size: 10.5px; text-align: left; color: ${colors.textMuted}; border-bottom: 1.5px solid ${colors.text}; }
+th { padding: 4px 0; font-size: 11px; text-align: left; color: ${colors.textMuted}; border-bottom: 1.5px solid ${colors.text}; }
 td { padding: 6px 0; vertical-align: top; border-bottom: 1px solid ${colors.border}; }
 .number { padding-left: 20px; text-align: right; white-space: nowrap; overflow-wrap: normal; }
 .index { width: 26px; }

@@ -104,7 +104,7 @@ export function renderRooms(snapshot: QuoteSnapshot, localizer: Localizer): Mark
   return null;
 }
 
-export function renderSubsidies(snapshot: QuoteSnapshot, localizer: Localizer): Markup {
+export function renderSubsidies(snapshot: QuoteSnapshot, localizer: Localizer): Markup | null {
   const { t, language, formatMoney } = localizer;
 
   const rows: ValueText[] = [
@@ -125,9 +125,11 @@ export function renderSubsidies(snapshot: QuoteSnapshot, localizer: Localizer): 
     })),
   ];
 
+  if (rows.length === 0) return null;
+
   return html`<section class="unbroken">
     <h2>${t('result.subsidies.title')}</h2>
-    ${rows.length > 0 ? renderTable(rows) : html`<p class="textMuted">${t('result.subsidies.none')}</p>`}
+    ${renderTable(rows)}
   </section>`;
 }
 

@@ -47,11 +47,13 @@ export function QuoteRow({ quote, onPress }: QuoteRowProps): ReactElement {
           <Text variant="caption" color="textMuted">
             {details.filter(Boolean).join(' · ')}
           </Text>
-          {!isCustomer && <QuoteStatusBadge status={quote.status} />}
-          {isCustomer && quote.contact_requested_at && (
-            <Badge tone="success" label={t('sales.request.sent')} />
-          )}
-          <SyncBadge sync={quote.sync} />
+          <Row gap={4} wrap style={{ flexShrink: 1 }}>
+            {!isCustomer && <QuoteStatusBadge status={quote.status} />}
+            {isCustomer && quote.contact_requested_at && (
+              <Badge tone="success" label={t('sales.request.sent')} />
+            )}
+            <SyncBadge sync={quote.sync} />
+          </Row>
         </WrappingLine>
       </Column>
     </Row>

@@ -24,7 +24,13 @@ export function CalculatorShortcuts(): ReactElement {
           <View style={[styles.tile, { backgroundColor: colors[QUOTE_TYPE_VISUALS[type].color] }]}>
             <Illustration svg={QUOTE_TYPE_VISUALS[type].svg} width="88%" />
           </View>
-          <Text variant="badge" align="center">
+          <Text
+            variant="tab"
+            align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.label}
+          >
             {t(`sales.home.calculator.${type}`)}
           </Text>
         </Touchable>
@@ -35,6 +41,8 @@ export function CalculatorShortcuts(): ReactElement {
 
 const styles = StyleSheet.create({
   shortcut: { gap: 6 },
+  // The Polish names need the gaps between the tiles on a 320-point screen.
+  label: { marginHorizontal: -6 },
   tile: {
     aspectRatio: 1,
     alignItems: 'center',

@@ -12,9 +12,10 @@ import { buildDiscountSchema, type DiscountFormValues } from '@/core/quotes/disc
 import type { QuoteContext } from '@/core/quotes/types';
 import { Banner } from '@/ui/feedback/banner';
 import { useShowToast } from '@/ui/feedback/toast';
-import { FormSegments, FormTextField } from '@/ui/forms/form-fields';
+import { FormTextField } from '@/ui/forms/form-fields';
 import { inputPresets } from '@/ui/forms/input-presets';
 import { FormLeaveGuard } from '@/ui/forms/leave-guard';
+import { SegmentedControl } from '@/ui/forms/segmented-control';
 import { useLocalizer } from '@/ui/i18n/localizer';
 import { navigateBack, NavigationHeader } from '@/ui/layout/navigation-header';
 import { Screen } from '@/ui/layout/screen';
@@ -59,6 +60,11 @@ function DiscountForm({ quote, context }: DiscountFormProps): ReactElement {
     showToast({ message: t('result.updated') });
   });
 
+  // An amount makes no sense as a percentage, so the value starts again.
+  function changeUnit(unit: DiscountFormValues['unit']): void {
+    if (unit !== values.unit) form.reset({ unit, value: '' }, { keepDefaultValues: true });
+  }
+
   return (
     <Screen
       gap={16}
@@ -68,9 +74,9 @@ function DiscountForm({ quote, context }: DiscountFormProps): ReactElement {
       {haveTotalsChanged(snapshot, recalculateQuote(snapshot, context)) && (
         <Banner tone="warning" icon="update" message={t('result.pricesChanged.alsoUpdated')} />
       )}
-      <FormSegments
-        control={form.control}
-        name="unit"
+      <SegmentedControl
+        value={values.unit ?? defaultValues.unit}
+        onChange={changeUnit}
         accessibilityLabel={t('sales.discount.kind')}
         options={[
           { value: 'pln', label: t('sales.discount.amount') },

@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useProfile } from '@/api/profile/hooks';
 import type { OpenQuote } from '@/api/quotes/open-quote';
-import { SyncBadge } from '@/components/outbox/sync-badge';
 import { ListRow } from '@/ui/primitives/list-row';
 import { Column, Row } from '@/ui/primitives/stack';
-import { Text } from '@/ui/primitives/text';
 import { createStyles } from '@/ui/theme/theme';
 import { radii, spacing } from '@/ui/theme/tokens';
 
@@ -23,31 +21,24 @@ export function QuoteLeadBar({ quote }: { quote: OpenQuote }): ReactElement | nu
   if (!leadId && (!saved || role === 'staff')) return null;
 
   const leadPath = role === 'staff' ? `/requests/${leadId}` : `/leads/${leadId}`;
-  const source = saved?.contact_requested_at && t('sales.customersQuote');
+  const details = [
+    saved?.contact_requested_at ? t('sales.customersQuote') : leadCity,
+    saved && saved.sync.status !== 'synced' && t(`outbox.${saved.sync.status}`),
+  ];
 
   return (
-    <Column gap={0} style={styles.bar}>
-      <Row gap={8}>
-        <Column fill>
-          {leadName ? (
-            <ListRow
-              title={leadName}
-              subtitle={source || leadCity || undefined}
-              trailing={false}
-              onPress={() => router.navigate(leadPath)}
-            />
-          ) : (
-            <Text color="textMuted">{t('sales.noLead')}</Text>
-          )}
-        </Column>
-        {saved && <QuoteStatusButton quote={quote} />}
-      </Row>
-      {saved && saved.sync.status !== 'synced' && (
-        <Row style={styles.syncRow}>
-          <SyncBadge sync={saved.sync} />
-        </Row>
-      )}
-    </Column>
+    <Row gap={8} style={styles.bar}>
+      <Column fill>
+        <ListRow
+          title={leadName ?? t('sales.noLead')}
+          titleColor={leadName ? 'text' : 'textMuted'}
+          subtitle={details.filter(Boolean).join(' · ')}
+          trailing={false}
+          onPress={leadId ? () => router.navigate(leadPath) : undefined}
+        />
+      </Column>
+      {saved && <QuoteStatusButton quote={quote} />}
+    </Row>
   );
 }
 
@@ -59,5 +50,4 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  syncRow: { paddingVertical: 4 },
 }));

@@ -16,7 +16,7 @@ export const leads = {
     email: 'Email',
     city: 'City',
     notes: 'Notes',
-    notesHint: 'Only you and the office see them.',
+    notesHint: 'They do not appear in an offer.',
   },
   empty: {
     title: 'No leads yet',

@@ -16,7 +16,7 @@ export const leads = {
     email: 'E-mail',
     city: 'Miejscowość',
     notes: 'Notatki',
-    notesHint: 'Widzisz je tylko Ty i biuro.',
+    notesHint: 'Nie trafiają do oferty.',
   },
   empty: {
     title: 'Nie masz jeszcze kontaktów',

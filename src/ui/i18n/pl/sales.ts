@@ -15,7 +15,12 @@ export const sales = {
     accepted_few: 'przyjęte w tym miesiącu',
     accepted_many: 'przyjętych w tym miesiącu',
     accepted_other: 'przyjętej w tym miesiącu',
-    calculator: { heat_pump: 'Pompa', pv: 'Panele', ac: 'Klima', heating: 'Grzanie' },
+    calculator: {
+      heat_pump: 'Pompa',
+      pv: 'Fotowoltaika',
+      ac: 'Klimatyzacja',
+      heating: 'Ogrzewanie',
+    },
   },
   status: {
     title: 'Status wyceny',
