@@ -13,7 +13,7 @@ import { Card, ListCard } from '@/ui/primitives/card';
 import { ListRow } from '@/ui/primitives/list-row';
 import { Column, Row } from '@/ui/primitives/stack';
 import { Text } from '@/ui/primitives/text';
-import { Avatar, IconTile } from '@/ui/primitives/tile';
+import { IconTile } from '@/ui/primitives/tile';
 
 import { describeRequest } from './lead-row';
 
@@ -34,20 +34,17 @@ export function LeadOverview({ lead }: { lead: WithSync<Lead> }): ReactElement {
     <>
       <OfflineBanner />
       <Card color="hero" size="hero">
-        <Row gap={14}>
-          <Avatar name={lead.name} size={60} />
-          <Column gap={2} fill>
-            <Text role="heading" variant="figure" color="onHero">
-              {lead.name}
-            </Text>
-            {lead.city ? <Text color="onHero">{lead.city}</Text> : null}
-            <Text variant="caption" color={lead.is_contact_request ? 'accent' : 'onHeroMuted'}>
-              {lead.is_contact_request
-                ? describeRequest(lead, localizer)
-                : t('leads.addedOn', { date: formatDate(lead.created_at) })}
-            </Text>
-          </Column>
-        </Row>
+        <Column gap={2}>
+          <Text role="heading" variant="figure" color="onHero">
+            {lead.name}
+          </Text>
+          {lead.city ? <Text color="onHero">{lead.city}</Text> : null}
+          <Text variant="caption" color={lead.is_contact_request ? 'accent' : 'onHeroMuted'}>
+            {lead.is_contact_request
+              ? describeRequest(lead, localizer)
+              : t('leads.addedOn', { date: formatDate(lead.created_at) })}
+          </Text>
+        </Column>
         {sync.status !== 'synced' && (
           <Row gap={8} wrap>
             <SyncBadge sync={sync} />
@@ -62,15 +59,15 @@ export function LeadOverview({ lead }: { lead: WithSync<Lead> }): ReactElement {
       <ListCard>
         <ListRow
           leading={<IconTile icon="phone-outline" tone="success" />}
-          title={formatPhone(phone)}
-          subtitle={t('leads.call')}
+          title={t('leads.call')}
+          subtitle={formatPhone(phone)}
           onPress={() => callPhone(phone)}
         />
         {email && (
           <ListRow
             leading={<IconTile icon="email-outline" tone="info" />}
-            title={email}
-            subtitle={t('leads.writeMail')}
+            title={t('leads.writeMail')}
+            subtitle={email}
             onPress={() => runAction(() => openMailApp(email))}
           />
         )}

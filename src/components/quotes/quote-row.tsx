@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { WithSync } from '@/api/outbox/pending-entities';
 import { useProfile } from '@/api/profile/hooks';
@@ -30,31 +31,31 @@ export function QuoteRow({ quote, onPress }: QuoteRowProps): ReactElement {
     <Row>
       <QuoteTypePicture type={quote.type} />
       <Column gap={2} fill>
-        <WrappingLine>
+        <Row gap={8} wrap style={styles.line}>
           <Text
             variant="bodyStrong"
             accessibilityLabel={quote.lead_name ? `${quote.lead_name}, ${typeName}` : undefined}
           >
             {quote.lead_name ?? typeName}
           </Text>
-          <Text variant="bodyStrong">
+          <Text variant="bodyStrong" style={styles.lineEnd}>
             {quote.needs_individual_design
               ? t('quotes.unpriced')
               : formatRoundedMoney(quote.net_pln)}
           </Text>
-        </WrappingLine>
-        <WrappingLine>
+        </Row>
+        <Row gap={8} wrap style={styles.line}>
           <Text variant="caption" color="textMuted">
             {details.filter(Boolean).join(' · ')}
           </Text>
-          <Row gap={4} wrap style={{ flexShrink: 1 }}>
+          <Row gap={4} justify="flex-end" wrap style={styles.lineEnd}>
             {!isCustomer && <QuoteStatusBadge status={quote.status} />}
             {isCustomer && quote.contact_requested_at && (
               <Badge tone="success" label={t('sales.request.sent')} />
             )}
             <SyncBadge sync={quote.sync} />
           </Row>
-        </WrappingLine>
+        </Row>
       </Column>
     </Row>
   );
@@ -62,11 +63,8 @@ export function QuoteRow({ quote, onPress }: QuoteRowProps): ReactElement {
   return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
 }
 
-/** Its items stand at both ends, and move to the next line instead of breaking a word. */
-function WrappingLine({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Row justify="space-between" gap={8} wrap style={{ rowGap: 2 }}>
-      {children}
-    </Row>
-  );
-}
+// On a narrow screen the end of a line moves down whole, so that no word breaks.
+const styles = StyleSheet.create({
+  line: { rowGap: 2 },
+  lineEnd: { flexShrink: 1, marginLeft: 'auto' },
+});

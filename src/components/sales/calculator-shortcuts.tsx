@@ -24,15 +24,11 @@ export function CalculatorShortcuts(): ReactElement {
           <View style={[styles.tile, { backgroundColor: colors[QUOTE_TYPE_VISUALS[type].color] }]}>
             <Illustration svg={QUOTE_TYPE_VISUALS[type].svg} width="88%" />
           </View>
-          <Text
-            variant="tab"
-            align="center"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.label}
-          >
-            {t(`sales.home.calculator.${type}`)}
-          </Text>
+          <View style={styles.label}>
+            <Text variant="tab" align="center" numberOfLines={1} adjustsFontSizeToFit>
+              {t(`sales.home.calculator.${type}`)}
+            </Text>
+          </View>
         </Touchable>
       ))}
     </Grid>

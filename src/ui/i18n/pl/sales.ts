@@ -48,7 +48,7 @@ export const sales = {
   },
   request: {
     name: 'Prośba o kontakt',
-    action: 'Poproś o kontakt',
+    action: 'Poproś o\u00A0kontakt',
     explanation: 'Doradca obejrzy tę wycenę i zadzwoni do Ciebie. Bezpłatnie i bez zobowiązań.',
     cityHint: 'Opcjonalnie. Wybierzemy doradcę z Twojej okolicy.',
     message: 'Wiadomość',
