@@ -1,0 +1,181 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import { saveHeatPump } from './support/catalog';
+import { buildCsvFile, overrideCatalog, restartLater } from './support/manage';
+import { pickFiles, takeSharedItem } from './support/stand-ins';
+import { expect, test } from './support/test';
+import { expectData, type TestUser } from './support/users';
+import {
+  answerHeatPumpSteps,
+  fillField,
+  getVisibleText,
+  pressSeeQuote,
+  waitForStoredCatalog,
+} from './support/wizard';
+
+async function findProducts(staff: TestUser, search: string): Promise<unknown[]> {
+  const request = staff.api.GET('/staff/products', { params: { query: { search } } });
+
+  return (await expectData(request)).items;
+}
+
+async function saveForm(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByRole('status')).toContainText('Saved');
+}
+
+// Only the 131 kW unit of this spec covers a house of this size.
+async function calculateLargeHouse(page: Page): Promise<void> {
+  await answerHeatPumpSteps(page, { area: '1080', standard: 'old', fuel: 'natural_gas' });
+  await pressSeeQuote(page);
+}
+
+test("a changed price reaches another phone's calculator and leaves its saved quote as it was", async ({
+  createUser,
+  openApp,
+}) => {
+  const id = '00000000-0000-4000-8000-000000000131';
+  const [staff, customer] = await Promise.all([createUser({ role: 'staff' }), createUser()]);
+  await saveHeatPump(staff, { id, powerKw: 131, pricePln: 111_000 });
+  const customerPhone = await openApp({ user: customer });
+  await calculateLargeHouse(customerPhone);
+  await customerPhone.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect.poll(async () => (await customer.api.GET('/quotes')).data?.items).toHaveLength(1);
+
+  const staffPhone = await openApp({ user: staff, path: '/manage/products' });
+  await staffPhone.getByRole('searchbox').fill('brand 131');
+  await staffPhone.getByRole('button', { name: 'Brand 131' }).click();
+  await fillField(staffPhone, 'Price', '122 000,50');
+  await saveForm(staffPhone);
+  await restartLater(customerPhone);
+
+  await expect(customerPhone.getByText('Prices have changed')).toBeVisible();
+  await expect(getVisibleText(customerPhone, '111,000 zł')).toBeVisible();
+  await customerPhone.goto('/');
+  await calculateLargeHouse(customerPhone);
+  await expect(getVisibleText(customerPhone, '122,000.50 zł')).toBeVisible();
+});
+
+test('a new product asks for the specs of its category and then is listed', async ({
+  createUser,
+  openApp,
+}) => {
+  const model = randomUUID();
+  const page = await openApp({ user: await createUser({ role: 'staff' }), path: '/manage' });
+  await page.getByRole('button', { name: 'Equipment, labour and prices' }).click();
+  await page.getByRole('searchbox').fill(model);
+  await page.getByRole('button', { name: 'Add a product' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'tank' }).click();
+  await fillField(page, 'Brand', 'Galmet');
+  await fillField(page, 'Model', model);
+  await fillField(page, 'Price', '99 000');
+
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByText('Fill in this field.')).toBeVisible();
+  await fillField(page, 'Volume', '4900');
+  await saveForm(page);
+
+  await expect(page.getByRole('button', { name: model })).toContainText('99,000');
+});
+
+test('a second product with the same brand and model is refused at its field', async ({
+  createUser,
+  openApp,
+}) => {
+  const user = await createUser({ role: 'staff' });
+  const page = await openApp({ user, path: '/manage/products/new/battery' });
+  await fillField(page, 'Brand', 'huawei');
+  await fillField(page, 'Model', 'LUNA2000-S1 5 kWh');
+  await fillField(page, 'Price', '1');
+  await fillField(page, 'Capacity', '5');
+
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+
+  await expect(page.getByText('This brand and model are already in this category.')).toBeVisible();
+});
+
+test('a programme is added with its rule and dates', async ({ createUser, openApp }) => {
+  const name = `A programme ${randomUUID()}`;
+  const page = await openApp({
+    user: await createUser({ role: 'staff' }),
+    path: '/manage/programs',
+  });
+  await page.getByRole('button', { name: 'Add a programme' }).click();
+
+  await fillField(page, 'Name', name);
+  await page.getByRole('checkbox', { name: 'Air conditioning' }).click();
+  for (const label of ['First day', 'Last day']) {
+    await page.getByRole('button', { name: label }).click();
+    await page.getByLabel(label, { exact: true }).fill('2040-05-01');
+  }
+  await page.getByRole('switch', { name: 'Turned on' }).click();
+  await fillField(page, 'Share of the cost', '12,5');
+  await fillField(page, 'Maximum amount', '3 000');
+  await saveForm(page);
+
+  await expect(page.getByRole('button', { name })).toContainText('12.5%, up to 3,000');
+});
+
+test('a price list changes nothing until its preview is applied', async ({
+  createUser,
+  openApp,
+}) => {
+  const model = randomUUID();
+  const staff = await createUser({ role: 'staff' });
+  const page = await openApp({ user: staff, path: '/manage/price-list' });
+  const file = buildCsvFile([`tank;Galmet;${model};98 765,40 zł;4800`]);
+
+  await pickFiles(page.getByRole('button', { name: 'Choose a file to import' }), file);
+  await expect(page.getByRole('heading', { name: '1 change' })).toBeVisible();
+  expect(await findProducts(staff, model)).toEqual([]);
+  await page.getByRole('button', { name: 'Apply the changes' }).click();
+
+  await expect(page.getByText('Price list updated')).toBeVisible();
+  expect(await findProducts(staff, model)).toMatchObject([{ price_pln: 98_765.4 }]);
+});
+
+test('a price list with an error names its row and cannot be applied', async ({
+  createUser,
+  openApp,
+}) => {
+  const user = await createUser({ role: 'staff' });
+  const page = await openApp({ user, path: '/manage/price-list' });
+  const file = buildCsvFile(['tank;Galmet;A;5000;4700', 'heat_pump;Daikin;EDLA08E3V3;34.900;']);
+
+  await pickFiles(page.getByRole('button', { name: 'Choose a file to import' }), file);
+
+  await expect(page.getByText('Row 3 · Price')).toBeVisible();
+  await expect(page.getByText('“34.900” could mean thousands or decimals.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Apply the changes' })).toBeHidden();
+});
+
+test('the price list is exported to the share sheet', async ({ createUser, openApp }) => {
+  const user = await createUser({ role: 'staff' });
+  const page = await openApp({ user, path: '/manage/price-list' });
+
+  await page.getByRole('button', { name: 'CSV' }).click();
+
+  expect(await takeSharedItem(page)).toMatchObject({ text: expect.stringContaining('EDLA08E3V3') });
+});
+
+test('a new installation is told to enter the company details first', async ({
+  createUser,
+  openApp,
+}) => {
+  const page = await openApp({ user: await createUser({ role: 'staff' }), path: '/manage' });
+  await waitForStoredCatalog(page);
+  await overrideCatalog(page, { company: null, products: [] });
+
+  await page.getByRole('button', { name: 'Enter company details' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Company name' })).toHaveValue('');
+});
+
+test('a customer cannot open the management screens', async ({ createUser, openApp }) => {
+  const page = await openApp({ user: await createUser(), path: '/manage/products' });
+
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Manage' })).toBeHidden();
+});
