@@ -41,7 +41,7 @@ test("a booked visit reaches the customer's open screen with its note", async ({
   await pickDateTime(page, 'Visit date', '2060-07-12');
   await pickDateTime(page, 'Visit time', '14:30');
   await getField(page, 'Technician').fill('Piotr Lis');
-  await getField(page, 'Note').fill('Please leave the unit on.');
+  await getField(page, 'Note for the customer').fill('Please leave the unit on.');
   await expect(page.getByText('The customer sees this note.')).toBeVisible();
   await getButton(page, SAVE_LABEL).click();
 
@@ -76,17 +76,18 @@ test('rescheduling moves the visit and keeps the technician', async ({ openApp }
 test('a status that a colleague has just changed is reported, and the note is kept', async ({
   openApp,
 }) => {
-  const page = await openApp({ user: staff });
+  const page = await openApp({ user: staff, path: `/staff/tickets/${ticketId}/status` });
+  await getButton(page, SAVE_LABEL).waitFor();
   // Without the live channel, only the server's refusal reveals the change.
-  await page.routeWebSocket(/ticket/, (socket) => socket.close());
-  await page.goto(`/staff/tickets/${ticketId}/status`);
-  await getField(page, 'Note').fill('We will call you today.');
+  await page.routeWebSocket(/\/live$/, (socket) => socket.close());
+  await page.reload();
+  await getField(page, 'Note for the customer').fill('We will call you today.');
   await changeStatus(staff, ticketId, { expected_status: 'new', status: 'in_progress' });
 
   await getButton(page, SAVE_LABEL).click();
 
   await expect(page.getByText('The status has just changed to “In progress”')).toBeVisible();
-  await expect(getField(page, 'Note')).toHaveValue('We will call you today.');
+  await expect(getField(page, 'Note for the customer')).toHaveValue('We will call you today.');
   await expect(page.getByRole('radio')).toHaveText(['Resolved', 'Closed']);
   expect((await fetchTicket(customer, ticketId)).status).toBe('in_progress');
 });
@@ -95,7 +96,7 @@ test('a status change that cannot be sent keeps its note and succeeds on retry',
   openApp,
 }) => {
   const page = await openApp({ user: staff, path: `/staff/tickets/${ticketId}/status` });
-  await getField(page, 'Note').fill('We will call you today.');
+  await getField(page, 'Note for the customer').fill('We will call you today.');
   const unblockApi = await blockApi(page);
   await getButton(page, SAVE_LABEL).click();
   await getButton(page, 'Try again').waitFor();

@@ -64,6 +64,7 @@ scene('staff status change', async ({ createUser, openApp, capture, t }) => {
   await getButton(page, t('staff.ticket.reschedule')).waitFor();
   await capture(page, 'staff-ticket-scheduled');
 
+  await page.getByText(t('staff.status.saved')).waitFor({ state: 'hidden' });
   await getButton(page, t('staff.ticket.reschedule')).click();
   await getField(page, t('staff.status.note')).waitFor();
   await changeStatus(staff, id, { expected_status: 'scheduled', status: 'in_progress' });
@@ -76,7 +77,10 @@ scene('staff status change', async ({ createUser, openApp, capture, t }) => {
 scene('staff customers', async ({ openApp, capture, t }) => {
   const { profile } = await getDemoUser('customer');
   const page = await openApp({ user: await getDemoUser('staff'), path: '/customers' });
-  await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+  await page
+    .getByRole('button', { name: /\d{3}\s\d{3}/ })
+    .first()
+    .waitFor();
   await capture(page, 'staff-customers');
 
   await page.goto(`/staff/customers/${profile.id}`);

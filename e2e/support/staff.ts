@@ -77,8 +77,10 @@ export async function insertTickets(
   count: number,
 ): Promise<void> {
   await queryDatabase(
-    `INSERT INTO tickets (id, installation_id, customer_id, category, description, status, has_customer_reply, customer_activity_at)
-     SELECT gen_random_uuid(), $1, $2, 'other', 'Report ' || n, 'in_progress', false, now() - n * interval '1 day'
+    `INSERT INTO tickets (id, installation_id, customer_id, category, description, status, has_customer_reply,
+       created_at, updated_at, customer_activity_at)
+     SELECT gen_random_uuid(), $1, $2, 'other', 'Report ' || n, 'in_progress', false,
+       now(), now(), now() - n * interval '1 day'
      FROM generate_series(1, $3::int) AS n`,
     [installation.id, installation.customer_id, count],
   );

@@ -23,6 +23,8 @@ export type DateFormatter = {
   formatDayTime: (value: DateValue, now?: Date) => string;
   /** Tomorrow, 09:00; Tuesday, 09:00 within a week; 14 May, 09:00 otherwise */
   formatAppointment: (value: DateValue, now?: Date) => string;
+  /** 25 min */
+  formatAge: (value: DateValue, now?: Date) => string;
   /** 25 min ago */
   formatElapsed: (value: DateValue, now?: Date) => string;
 };
@@ -73,7 +75,7 @@ export function createDateFormatter(language: Language): DateFormatter {
       : formatDay(value, now);
   }
 
-  function formatElapsed(value: DateValue, now = new Date()): string {
+  function formatAge(value: DateValue, now = new Date()): string {
     const elapsedMs = now.getTime() - new Date(value).getTime();
 
     if (elapsedMs < MINUTE_MS) return t('common.elapsed.now');
@@ -86,6 +88,12 @@ export function createDateFormatter(language: Language): DateFormatter {
     return t('common.elapsed.days', { count: Math.floor(elapsedMs / DAY_MS) });
   }
 
+  function formatElapsed(value: DateValue, now = new Date()): string {
+    const age = formatAge(value, now);
+
+    return age === t('common.elapsed.now') ? age : t('common.elapsed.ago', { age });
+  }
+
   return {
     formatDate,
     formatWeekdayDate: (value) => capitalize(formatWeekday(value)),
@@ -93,6 +101,7 @@ export function createDateFormatter(language: Language): DateFormatter {
     formatDay,
     formatDayTime: (value, now) => `${formatDay(value, now)}, ${formatTime(value)}`,
     formatAppointment: (value, now) => `${formatAppointmentDay(value, now)}, ${formatTime(value)}`,
+    formatAge,
     formatElapsed,
   };
 }

@@ -12,7 +12,7 @@ import { Text } from '@/ui/primitives/text';
 import { IconTile } from '@/ui/primitives/tile';
 
 export function QueueCard({ ticket }: { ticket: QueueTicket }): ReactElement {
-  const { t, formatAppointment, formatElapsed } = useLocalizer();
+  const { t, formatAppointment, formatAge } = useLocalizer();
   const { id, number, category, status, scheduled_at } = ticket;
   const { icon, tone } = CATEGORY_VISUALS[category];
   const customer = [ticket.customer_name ?? t('staff.ticket.deletedCustomer'), ticket.city];
@@ -22,8 +22,11 @@ export function QueueCard({ ticket }: { ticket: QueueTicket }): ReactElement {
       <Row>
         <IconTile icon={icon} tone={isOpen(status) ? tone : 'neutral'} />
         <Column gap={0} fill>
-          <Row gap={6} justify="space-between" align="flex-start">
-            <Text variant="bodyStrong">{`${t(`tickets.categories.${category}`)}\u00A0· ${number}`}</Text>
+          <Row gap={0} justify="space-between" wrap>
+            <Text
+              variant="bodyStrong"
+              style={{ paddingRight: 6 }}
+            >{`${t(`tickets.categories.${category}`)} · ${number}`}</Text>
             <TicketStatusBadge status={status} />
           </Row>
           <Text variant="caption" color="textMuted" numberOfLines={1}>
@@ -37,7 +40,7 @@ export function QueueCard({ ticket }: { ticket: QueueTicket }): ReactElement {
           {ticket.preview}
         </Text>
         <Text variant="caption" color="textMuted">
-          {formatElapsed(ticket.customer_activity_at)}
+          {formatAge(ticket.customer_activity_at)}
         </Text>
       </Row>
       {status === 'scheduled' && scheduled_at !== null && (

@@ -10,7 +10,7 @@ import { useLocalizer } from '@/ui/i18n/localizer';
 import { ChipGroup } from '@/ui/primitives/chip';
 import { IconButton } from '@/ui/primitives/icon-button';
 import { Row } from '@/ui/primitives/stack';
-import { spacing } from '@/ui/theme/tokens';
+import { sizes, spacing } from '@/ui/theme/tokens';
 
 const VIEWS: QueueView[] = [
   'open',
@@ -39,8 +39,10 @@ export function QueueFilters({ filter, counts, onChange }: QueueFiltersProps): R
   const { t } = useLocalizer();
   const [isChoosingCategory, setIsChoosingCategory] = useState(false);
 
-  function appendCount(label: string, count: number | undefined): string {
-    return counts && count !== undefined ? `${label} ${formatCount(count, counts)}` : label;
+  function appendCount(label: string, count: number | undefined, separator = ' '): string {
+    return counts && count !== undefined
+      ? `${label}${separator}${formatCount(count, counts)}`
+      : label;
   }
 
   function selectCategory(category: QueueFilter['category']): void {
@@ -52,7 +54,7 @@ export function QueueFilters({ filter, counts, onChange }: QueueFiltersProps): R
     { value: undefined, label: t('staff.queue.allCategories'), icon: 'format-list-bulleted' },
     ...TICKET_CATEGORIES.map((value) => ({
       value,
-      label: appendCount(t(`tickets.categories.${value}`), counts?.by_category[value]),
+      label: appendCount(t(`tickets.categories.${value}`), counts?.by_category[value], ': '),
       icon: CATEGORY_VISUALS[value].icon,
     })),
   ];
@@ -60,7 +62,7 @@ export function QueueFilters({ filter, counts, onChange }: QueueFiltersProps): R
   return (
     <Row gap={8}>
       <IconButton
-        icon={filter.category ? CATEGORY_VISUALS[filter.category].icon : 'filter-variant'}
+        icon="filter-variant"
         variant={filter.category ? 'primary' : 'surface'}
         accessibilityLabel={t('staff.queue.categoryFilter')}
         onPress={() => setIsChoosingCategory(true)}
@@ -98,6 +100,8 @@ const styles = StyleSheet.create({
   chips: {
     flex: 1,
     overflow: 'hidden',
+    borderTopLeftRadius: sizes.touchTarget / 2,
+    borderBottomLeftRadius: sizes.touchTarget / 2,
     marginRight: -spacing.gutter,
     paddingRight: spacing.gutter,
   },

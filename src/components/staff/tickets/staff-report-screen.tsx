@@ -21,9 +21,7 @@ export function StaffReportScreen(): ReactElement {
 function StaffReport({ customer }: { customer: Customer }): ReactElement {
   const { t } = useTranslation();
   const { items, isLoading, error, refresh } = useInstallations(customer.id);
-  const header = (
-    <NavigationHeader title={t('staff.newTicket.titleFor', { name: customer.full_name })} />
-  );
+  const header = <NavigationHeader title={customer.full_name} />;
 
   if (isLoading || error)
     return <PlaceholderScreen isLoading={isLoading} error={error} onRetry={refresh} />;

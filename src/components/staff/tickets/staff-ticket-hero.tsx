@@ -34,7 +34,7 @@ export function StaffTicketHero({ ticket, isLive }: StaffTicketHeroProps): React
       <Text role="heading" aria-live="polite" variant="title" color="onHero">
         {isBooked ? formatAppointment(scheduled_at) : statusName}
       </Text>
-      {details.length > 0 && <Text color="onHeroMuted">{details.join(' · ')}</Text>}
+      {details.length > 0 && <Text color="onHeroMuted">{details.join('\n')}</Text>}
       {!isClosed && (
         <Row gap={8} wrap style={{ paddingTop: 12 }}>
           <Column style={{ flexGrow: 1 }}>

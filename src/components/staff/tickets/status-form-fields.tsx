@@ -22,12 +22,14 @@ type StatusFormFieldsProps = {
 
 export function StatusFormFields({ control, currentStatus }: StatusFormFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const status = useWatch({ control, name: 'status' });
+  const selectedStatus = useWatch({ control, name: 'status' });
   const options = listTargetStatuses(currentStatus).map((value) => ({
     value,
     label:
       value === currentStatus ? t('staff.status.newVisitTime') : t(`tickets.statuses.${value}`),
   }));
+  // A change made elsewhere can take the selected status off the list.
+  const status = options.find(({ value }) => value === selectedStatus)?.value;
 
   return (
     <>
@@ -61,7 +63,7 @@ export function StatusFormFields({ control, currentStatus }: StatusFormFieldsPro
           />
         </>
       )}
-      {needsTechnician(status) && (
+      {status && needsTechnician(status) && (
         <FormTextField
           {...inputPresets.name}
           autoComplete="off"

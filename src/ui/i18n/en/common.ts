@@ -31,10 +31,11 @@ export const common = {
     cancel: 'Keep editing',
   },
   elapsed: {
+    ago: '{{age}} ago',
     now: 'just now',
-    minutes: '{{count}}\u00A0min ago',
-    hours: '{{count}}\u00A0h ago',
-    days_one: '{{count}}\u00A0day ago',
-    days_other: '{{count}}\u00A0days ago',
+    minutes: '{{count}}\u00A0min',
+    hours: '{{count}}\u00A0h',
+    days_one: '{{count}}\u00A0day',
+    days_other: '{{count}}\u00A0days',
   },
 };
