@@ -69,3 +69,9 @@ body {
   padding: 12px 16px;
   font: inherit;
 }
+
+/* A covered screen keeps its layout on a phone. Without one, a list loses its scroll position. */
+div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
