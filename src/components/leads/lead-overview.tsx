@@ -61,6 +61,7 @@ export function LeadOverview({ lead }: { lead: WithSync<Lead> }): ReactElement {
           leading={<IconTile icon="phone-outline" tone="success" />}
           title={t('leads.call')}
           subtitle={formatPhone(phone)}
+          trailing={false}
           onPress={() => callPhone(phone)}
         />
         {email && (
@@ -68,6 +69,7 @@ export function LeadOverview({ lead }: { lead: WithSync<Lead> }): ReactElement {
             leading={<IconTile icon="email-outline" tone="info" />}
             title={t('leads.writeMail')}
             subtitle={email}
+            trailing={false}
             onPress={() => runAction(() => openMailApp(email))}
           />
         )}
