@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { goOffline, goOnline } from './support/device';
-import { getButton, getField } from './support/locators';
+import { getButton } from './support/locators';
 import { refuseRequests } from './support/outbox';
 import { getUrl } from './support/stack';
+import { switchAccount } from './support/switch-account';
 import { expect, test } from './support/test';
 import { expectData, type TestUser } from './support/users';
 import { answerHeatPumpSteps, getVisibleText, pressSeeQuote } from './support/wizard';
@@ -88,15 +89,8 @@ test('a second account on the phone sees and sends nothing of the first', async 
   await calculateQuote(page);
   await goOffline(page);
   await saveQuote(page);
-  await page.goto('/profile');
-  await getButton(page, 'Sign out').click();
-  await getButton(page.getByRole('dialog'), 'Sign out').click();
-  await getButton(page, 'Sign in').click();
-  await goOnline(page);
 
-  await getField(page, 'Email').fill(second.email);
-  await getField(page, 'Password').fill(second.password);
-  await getButton(page, 'Sign in').click();
+  await switchAccount(page, second);
   await page.getByRole('tab', { name: 'Quotes' }).click();
 
   await expect(page.getByRole('heading', { name: 'No quotes yet' })).toBeVisible();

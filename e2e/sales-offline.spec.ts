@@ -4,6 +4,7 @@ import { goOffline, goOnline } from './support/device';
 import { getButton, getField } from './support/locators';
 import { assignLead, createLead, fillLeadForm, listLeads, listQuotes } from './support/sales';
 import { getUrl } from './support/stack';
+import { switchAccount } from './support/switch-account';
 import { expect, test } from './support/test';
 import {
   answerHeatPumpSteps,
@@ -162,15 +163,8 @@ test('a second salesperson on the phone sees and sends no lead of the first', as
   await goOffline(page);
   await getButton(page, 'New lead').click();
   await saveNewLead(page);
-  await page.goto('/profile');
-  await getButton(page, 'Sign out').click();
-  await getButton(page.getByRole('dialog'), 'Sign out').click();
-  await getButton(page, 'Sign in').click();
-  await goOnline(page);
 
-  await getField(page, 'Email').fill(second.email);
-  await getField(page, 'Password').fill(second.password);
-  await getButton(page, 'Sign in').click();
+  await switchAccount(page, second);
   await page.getByRole('tab', { name: 'Leads' }).click();
 
   await expect(page.getByRole('heading', { name: 'No leads yet' })).toBeVisible();
