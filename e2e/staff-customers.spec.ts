@@ -100,6 +100,32 @@ test("an installation is prefilled from the customer's quote", async ({ openApp 
   ]);
 });
 
+test('an installation edited after a lost answer is stored once, with the edit', async ({
+  openApp,
+}) => {
+  const page = await openApp({
+    user: staff,
+    path: `/staff/customers/${customer.profile.id}/new-installation`,
+  });
+  await getField(page, 'Street and number').fill('ul. Leśna 7');
+  await getField(page, 'City').fill('Płock');
+  await page.getByRole('radio', { name: /^5\syears/ }).click();
+  await getButton(page, 'Add device').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Heat pump' }).click();
+  await getField(page, 'Brand and model').fill('LG Therma V');
+  await page.route('**/staff/installations', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await getButton(page, 'Save installation').click();
+  await getButton(page, 'Try again').waitFor();
+
+  await getField(page, 'City').fill('Radom');
+  await getButton(page, 'Try again').click();
+
+  await expect(page.getByText('Installation saved')).toBeVisible();
+  expect(await fetchInstallations()).toMatchObject([{ city: 'Radom' }]);
+});
+
 test('an incomplete installation names what is missing', async ({ openApp }) => {
   const page = await openApp({
     user: staff,

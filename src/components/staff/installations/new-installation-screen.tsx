@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Customer } from '@/api/staff/customers';
@@ -22,11 +22,17 @@ export function NewInstallationScreen(): ReactElement {
 function NewInstallation({ customer }: { customer: Customer }): ReactElement {
   const { t } = useTranslation();
   const [id] = useState(() => randomUUID());
-  const { createInstallation } = useInstallationEditor(id);
+  const { createInstallation, updateInstallation } = useInstallationEditor(id);
   const showToast = useShowToast();
+  const attemptCountRef = useRef(0);
 
   async function saveInstallation(fields: InstallationFields): Promise<void> {
+    attemptCountRef.current += 1;
     await createInstallation(fields, customer.id);
+
+    // An earlier attempt may have arrived with its answer lost, and a replay ignores later edits.
+    if (attemptCountRef.current > 1) await updateInstallation(fields);
+
     showToast({ message: t('staff.installation.saved') });
     navigateBack();
   }
