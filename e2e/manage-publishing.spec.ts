@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
+import { queryDatabase } from './support/database';
 import { pickFiles } from './support/stand-ins';
 import { expect, test } from './support/test';
 import { expectData } from './support/users';
@@ -14,7 +15,7 @@ test('a reward is added with its picture and stock', async ({ createUser, openAp
   const page = await openApp({ user: staff, path: '/manage/rewards/new' });
 
   await pickFiles(
-    page.getByRole('button', { name: 'Add a picture' }),
+    page.getByRole('button', { name: 'Files' }),
     path.join(FILE_DIRECTORY, 'thermostat.png'),
   );
   await fillField(page, 'Name in Polish', name);
@@ -80,4 +81,32 @@ test('an edited article is deleted without a question about its changes', async 
 
   await expect(page.getByRole('searchbox')).toBeVisible();
   await expect(page.getByRole('button', { name: title })).toBeHidden();
+});
+
+test('renaming a reward keeps a stock that changed while the form was open', async ({
+  createUser,
+  openApp,
+}) => {
+  const id = randomUUID();
+  const staff = await createUser({ role: 'staff' });
+  const text = { pl: id, en: id };
+  const body = {
+    id,
+    name: text,
+    description: text,
+    image_key: null,
+    points_cost: 1,
+    active: false,
+  };
+  await expectData(staff.api.POST('/staff/rewards', { body: { ...body, stock: 5 } }));
+  const page = await openApp({ user: staff, path: `/manage/rewards/${id}` });
+  await fillField(page, 'Name in Polish', 'Kubek');
+  await queryDatabase('UPDATE rewards SET stock = 4 WHERE id = $1', [id]);
+
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('status')).toContainText('Saved');
+  expect(await queryDatabase('SELECT stock FROM rewards WHERE id = $1', [id])).toEqual([
+    { stock: 4 },
+  ]);
 });

@@ -108,7 +108,7 @@ scene('manage rewards', async ({ openApp, capture, t }) => {
 
   await reward.click();
   await denyMediaAccess(page);
-  await page.getByRole('button', { name: t('manage.rewards.changePicture') }).click();
+  await page.getByRole('button', { name: t('manage.rewards.fromPhotos') }).click();
   await capture(page, 'manage-reward', FULL_HEIGHT);
 });
 

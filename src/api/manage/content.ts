@@ -30,13 +30,19 @@ interface ContentActions {
 export function useContentActions(): ContentActions {
   const write = useStaffWrite();
 
+  function updateContent(id: string, body: ContentFields): Promise<unknown> {
+    return write((client) =>
+      client.PUT('/staff/content/{content_id}', { params: { path: { content_id: id } }, body }),
+    );
+  }
+
   return {
-    createContent: (id, fields) =>
-      write((client) => client.POST('/staff/content', { body: { id, ...fields } })),
-    updateContent: (id, body) =>
-      write((client) =>
-        client.PUT('/staff/content/{content_id}', { params: { path: { content_id: id } }, body }),
-      ),
+    async createContent(id, fields) {
+      await write((client) => client.POST('/staff/content', { body: { id, ...fields } }));
+      // A retry after a lost response stores nothing, and the form may have been edited since.
+      await updateContent(id, fields);
+    },
+    updateContent,
     deleteContent: (id) =>
       write((client) =>
         client.DELETE('/staff/content/{content_id}', { params: { path: { content_id: id } } }),

@@ -29,16 +29,20 @@ interface RewardActions {
 export function useRewardActions(): RewardActions {
   const write = useStaffWrite();
 
+  function putReward(id: string, body: components['schemas']['RewardUpdate']): Promise<unknown> {
+    return write((client) =>
+      client.PUT('/staff/rewards/{reward_id}', { params: { path: { reward_id: id } }, body }),
+    );
+  }
+
   return {
-    createReward: (id, fields) =>
-      write((client) => client.POST('/staff/rewards', { body: { id, ...fields } })),
-    updateReward: (reward, fields) =>
-      write((client) =>
-        client.PUT('/staff/rewards/{reward_id}', {
-          params: { path: { reward_id: reward.id } },
-          // Sending an unedited stock would undo the orders placed while the form was open.
-          body: { ...fields, stock: fields.stock === reward.stock ? null : fields.stock },
-        }),
-      ),
+    async createReward(id, fields) {
+      await write((client) => client.POST('/staff/rewards', { body: { id, ...fields } }));
+      // A retry after a lost response stores nothing, and the form may have been edited since.
+      await putReward(id, fields);
+    },
+    // Sending an unedited stock would undo the orders placed while the form was open.
+    updateReward: ({ id, stock }, fields) =>
+      putReward(id, { ...fields, stock: fields.stock === stock ? null : fields.stock }),
   };
 }

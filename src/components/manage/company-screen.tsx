@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useCatalogActions, useCurrentCatalog } from '@/api/manage/catalog';
 import type { Company } from '@/core/catalog/types';
@@ -9,6 +8,7 @@ import { companySchema, toCompanyValues } from '@/core/manage/settings-forms';
 import { FormTextField } from '@/ui/forms/form-fields';
 import { inputPresets } from '@/ui/forms/input-presets';
 import { focusNextField } from '@/ui/forms/return-key';
+import { useLocalizer } from '@/ui/i18n/localizer';
 import { Section } from '@/ui/layout/section';
 import { Text } from '@/ui/primitives/text';
 
@@ -32,11 +32,11 @@ export function CompanyScreen(): ReactElement {
 }
 
 function CompanyForm({ company }: { company: Company | null }): ReactElement {
-  const { t } = useTranslation();
+  const { t, formatPhone } = useLocalizer();
   const { saveCompany } = useCatalogActions();
   const form = useForm({
     resolver: zodResolver(companySchema),
-    defaultValues: toCompanyValues(company),
+    defaultValues: toCompanyValues(company, formatPhone),
     mode: 'onTouched',
   });
   const { control } = form;

@@ -26,16 +26,19 @@ const EMPTY_COMPANY = {
   name: '',
   address: '',
   tax_id: '',
-  phone: '',
-  emergency_phone: '',
   email: '',
   service_email: '',
 };
 
-export function toCompanyValues(company: Company | null): Company {
+export function toCompanyValues(
+  company: Company | null,
+  formatPhone: (phone: string) => string,
+): Company {
   return {
     ...EMPTY_COMPANY,
     ...company,
+    phone: formatPhone(company?.phone ?? ''),
+    emergency_phone: formatPhone(company?.emergency_phone ?? ''),
     privacy_notice: toLocalizedValues(company?.privacy_notice),
   };
 }

@@ -8,7 +8,6 @@ import { useLocalizer } from '@/ui/i18n/localizer';
 import { Card } from '@/ui/primitives/card';
 import { IconButton } from '@/ui/primitives/icon-button';
 import { ListRow } from '@/ui/primitives/list-row';
-import { IconTile } from '@/ui/primitives/tile';
 
 import { ListScreen } from '../parts/list-screen';
 
@@ -31,7 +30,6 @@ export function InvitesScreen(): ReactElement {
     return (
       <Card>
         <ListRow
-          leading={<IconTile icon="email-fast-outline" tone="info" />}
           title={name}
           subtitle={t('manage.invites.validUntil', { date: formatDate(invite.expires_at) })}
           trailing={

@@ -14,12 +14,14 @@ import { Button } from '@/ui/primitives/button';
 import { Card } from '@/ui/primitives/card';
 import { Grid } from '@/ui/primitives/grid';
 import { ListRow } from '@/ui/primitives/list-row';
-import { IconTile } from '@/ui/primitives/tile';
+import { Text } from '@/ui/primitives/text';
+import { Tile } from '@/ui/primitives/tile';
 
 import { usePickDocument } from '../parts/use-pick-document';
 import { type Preview, PreviewScreen } from './preview-screen';
 
 const FORMATS = ['xlsx', 'csv'] as const;
+const STEP_TILE_SIZE = 36;
 
 export function PriceListScreen(): ReactElement {
   const { t } = useTranslation();
@@ -49,7 +51,7 @@ export function PriceListScreen(): ReactElement {
     >
       <PageTitle title={t('priceList.title')} subtitle={t('priceList.subtitle')} />
       <Card>
-        <Step name="export" icon="numeric-1" />
+        <Step name="export" number={1} />
         <Grid gap={8}>
           {FORMATS.map((format) => (
             <Button
@@ -64,23 +66,29 @@ export function PriceListScreen(): ReactElement {
         </Grid>
       </Card>
       <Card>
-        <Step name="edit" icon="numeric-2" />
+        <Step name="edit" number={2} />
       </Card>
       <Card>
-        <Step name="import" icon="numeric-3" />
+        <Step name="import" number={3} />
       </Card>
     </Screen>
   );
 }
 
-type StepProps = { name: 'export' | 'edit' | 'import'; icon: `numeric-${1 | 2 | 3}` };
+type StepProps = { name: 'export' | 'edit' | 'import'; number: number };
 
-function Step({ name, icon }: StepProps): ReactElement {
+function Step({ name, number }: StepProps): ReactElement {
   const { t } = useTranslation();
 
   return (
     <ListRow
-      leading={<IconTile icon={icon} tone="success" />}
+      leading={
+        <Tile color="successTint" size={STEP_TILE_SIZE}>
+          <Text variant="bodyStrong" color="success" maxFontSizeMultiplier={1}>
+            {number}
+          </Text>
+        </Tile>
+      }
       title={t(`priceList.steps.${name}.title`)}
       subtitle={t(`priceList.steps.${name}.message`)}
     />

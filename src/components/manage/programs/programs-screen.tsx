@@ -45,13 +45,17 @@ function ProgramCard({ program }: { program: SubsidyProgram }): ReactElement {
   const { percent, cap_pln: capPln, income_tier: incomeTier } = program.rule;
   const status = getProgramStatus(program, getWarsawDate(new Date()));
   const [quoteType = 'heat_pump'] = program.applies_to;
+  const restrictions = [
+    incomeTier && t(`quotes.incomeTier.${incomeTier}`),
+    program.rule.building_standards?.map((name) => t(`quotes.standard.${name}.name`)).join(', '),
+  ].filter(Boolean);
   const period = `${formatDay(program.valid_from)} – ${formatDay(program.valid_to)}`;
 
   return (
     <RecordCard
       picture={<QuoteTypePicture type={quoteType} />}
       title={program.name}
-      caption={incomeTier ? `${t(`quotes.incomeTier.${incomeTier}`)}\n${period}` : period}
+      caption={[restrictions.join(' · '), period].filter(Boolean).join('\n')}
       figure={t('manage.programs.terms', {
         percent: formatNumber(percent, 2),
         cap: formatMoney(capPln),

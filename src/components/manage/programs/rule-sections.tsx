@@ -78,6 +78,7 @@ export function EligibilitySection({ control }: SectionProps): ReactElement {
         names={['income_limit.pl', 'income_limit.en']}
         label={t('manage.programs.incomeLimit')}
         hint={t('manage.programs.incomeLimitHint')}
+        multiline
       />
       <FormMultiChips
         control={control}

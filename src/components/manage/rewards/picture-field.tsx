@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, View } from 'react-native';
 
 import { useServices } from '@/api/services';
 import { RewardPicture } from '@/components/rewards/reward-picture';
@@ -10,10 +10,14 @@ import type { RewardFields, RewardValues } from '@/core/manage/reward-form';
 import { Banner } from '@/ui/feedback/banner';
 import { Button } from '@/ui/primitives/button';
 import { Card } from '@/ui/primitives/card';
+import { Grid } from '@/ui/primitives/grid';
 import { IconButton } from '@/ui/primitives/icon-button';
-import { Column, Row } from '@/ui/primitives/stack';
 
+import { usePickDocument } from '../parts/use-pick-document';
 import type { Upload } from '../parts/use-upload';
+
+const PICTURE_MIME_TYPES = ['image/png', 'image/jpeg'];
+const PICTURE_MAX_MEGABYTES = 5;
 
 type PictureFieldProps = {
   control: Control<RewardValues, unknown, RewardFields>;
@@ -24,11 +28,12 @@ type PictureFieldProps = {
 export function PictureField({ control, rewardId, upload }: PictureFieldProps): ReactElement {
   const { t } = useTranslation();
   const { mediaPicker } = useServices();
+  const pickDocument = usePickDocument();
   const runAction = useRunAction();
   const { field } = useController({ control, name: 'image_key' });
   const [failure, setFailure] = useState<'denied' | 'unreadable' | null>(null);
 
-  async function choosePicture(): Promise<void> {
+  async function choosePhoto(): Promise<void> {
     const result = await mediaPicker.pickFromLibrary({ includeVideos: false, maxCount: 1 });
 
     if (result.status !== 'picked') {
@@ -42,9 +47,28 @@ export function PictureField({ control, rewardId, upload }: PictureFieldProps): 
     if (photo) field.onChange((await upload.uploadFile(photo)).file_key);
   }
 
+  // A photo is converted to JPEG, while a file keeps a transparent background.
+  async function chooseFile(): Promise<void> {
+    const file = await pickDocument(PICTURE_MIME_TYPES, PICTURE_MAX_MEGABYTES);
+
+    setFailure(null);
+    if (file) field.onChange((await upload.uploadFile(file)).file_key);
+  }
+
   return (
     <Card>
-      <RewardPicture rewardId={rewardId} imageKey={field.value} height={140} />
+      <View>
+        <RewardPicture rewardId={rewardId} imageKey={field.value} height={140} />
+        {field.value !== null && (
+          <View style={{ position: 'absolute', top: 8, right: 8 }}>
+            <IconButton
+              icon="trash-can-outline"
+              accessibilityLabel={t('manage.rewards.removePicture')}
+              onPress={() => field.onChange(null)}
+            />
+          </View>
+        )}
+      </View>
       {failure === 'unreadable' && (
         <Banner tone="danger" message={t('errors.codes.unsupported_media_type')} />
       )}
@@ -58,25 +82,22 @@ export function PictureField({ control, rewardId, upload }: PictureFieldProps): 
           }}
         />
       )}
-      <Row gap={8}>
-        <Column fill>
-          <Button
-            label={t(field.value ? 'manage.rewards.changePicture' : 'manage.rewards.addPicture')}
-            icon="image-outline"
-            variant="secondary"
-            size="small"
-            onPress={() => runAction(choosePicture)}
-          />
-        </Column>
-        {field.value !== null && (
-          <IconButton
-            icon="trash-can-outline"
-            variant="muted"
-            accessibilityLabel={t('manage.rewards.removePicture')}
-            onPress={() => field.onChange(null)}
-          />
-        )}
-      </Row>
+      <Grid gap={8}>
+        <Button
+          label={t('manage.rewards.fromPhotos')}
+          icon="image-outline"
+          variant="secondary"
+          size="small"
+          onPress={() => runAction(choosePhoto)}
+        />
+        <Button
+          label={t('manage.rewards.fromFiles')}
+          icon="folder-outline"
+          variant="secondary"
+          size="small"
+          onPress={() => runAction(chooseFile)}
+        />
+      </Grid>
     </Card>
   );
 }

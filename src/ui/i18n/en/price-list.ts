@@ -53,7 +53,7 @@ export const priceList = {
     missing_value: 'Fill in the column “{{column}}”.',
     unknown_category: '“{{value}}” is not a category. Use the names from an export.',
     invalid_number: '“{{value}}” is not a number.',
-    ambiguous_number: '“{{value}}” could mean thousands or decimals. Write 34900 or 34.90.',
+    ambiguous_number: '“{{value}}” could mean thousands or decimals. Write it like 34900 or 34.90.',
     too_many_decimals: '“{{value}}” has too many decimals.',
     invalid_boolean: 'Write true or false instead of “{{value}}”.',
     out_of_range: '“{{value}}” is too small or too large.',

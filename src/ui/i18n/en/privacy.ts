@@ -7,7 +7,7 @@ export const privacy = {
     missingTitle: 'Not published yet',
     missingMessage: 'The company has not added its privacy notice yet.',
   },
-  export: { action: 'Export my data', hint: 'Everything in your account, in one file' },
+  export: { action: 'Export my data', hint: 'Your records, without attachments' },
   deletion: {
     action: 'Delete my account',
     title: 'Delete your account?',

@@ -19,7 +19,7 @@ export const manage = {
     uploading: 'Wysyłanie {{percent}}%',
     tooLarge: 'Ten plik ma więcej niż {{max}}\u00A0MB.',
   },
-  sections: { quoting: 'Wyceny', customers: 'Dla klientów', company: 'Firma' },
+  sections: { quoting: 'Wyceny', customers: 'Dla klientów', company: 'Firma i zespół' },
   hero: {
     updated: 'Ostatnia zmiana cen',
     productCount_one: '{{count}}\u00A0produkt',
@@ -203,10 +203,10 @@ export const manage = {
     stock: 'Na stanie',
     stockUnit: 'szt.',
     active: 'Widoczna w sklepie',
-    addPicture: 'Dodaj zdjęcie',
-    changePicture: 'Zmień zdjęcie',
+    fromPhotos: 'Zdjęcia',
+    fromFiles: 'Pliki',
     removePicture: 'Usuń zdjęcie',
-    photosDenied: 'Zezwól na dostęp do zdjęć, aby dodać zdjęcie.',
+    photosDenied: 'Aplikacja nie ma dostępu do zdjęć.',
     openSettings: 'Ustawienia',
   },
   content: {

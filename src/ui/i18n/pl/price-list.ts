@@ -58,7 +58,7 @@ export const priceList = {
     missing_value: 'Uzupełnij kolumnę „{{column}}”.',
     unknown_category: '„{{value}}” nie jest kategorią. Użyj nazw z\u00A0pobranego cennika.',
     invalid_number: '„{{value}}” nie jest liczbą.',
-    ambiguous_number: '„{{value}}” może oznaczać tysiące albo ułamek. Wpisz 34900 lub 34,90.',
+    ambiguous_number: '„{{value}}” może oznaczać tysiące albo ułamek. Wpisz np. 34900 lub 34,90.',
     too_many_decimals: '„{{value}}” ma za dużo cyfr po przecinku.',
     invalid_boolean: 'Wpisz tak lub nie zamiast „{{value}}”.',
     out_of_range: '„{{value}}” to za mało albo za dużo.',

@@ -7,7 +7,7 @@ export const privacy = {
     missingTitle: 'Jeszcze nieopublikowana',
     missingMessage: 'Firma nie dodała jeszcze polityki prywatności.',
   },
-  export: { action: 'Pobierz moje dane', hint: 'Zawartość konta w jednym pliku' },
+  export: { action: 'Pobierz moje dane', hint: 'Jeden plik, bez załączników' },
   deletion: {
     action: 'Usuń moje konto',
     title: 'Usunąć konto?',
