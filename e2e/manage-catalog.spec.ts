@@ -179,3 +179,33 @@ test('a customer cannot open the management screens', async ({ createUser, openA
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Manage' })).toBeHidden();
 });
+
+// Every spec reads these two records, so they are saved with the values that they already have.
+for (const [path, label, text, body] of [
+  ['company', 'Emergency phone', '+48 600-000-112', { emergency_phone: '600000112' }],
+  ['energy-prices', 'Coal', '1 600,00', { coal_pln_per_t: 1600 }],
+] as const) {
+  test(`the ${path} form saves a value as people type it`, async ({ createUser, openApp }) => {
+    const page = await openApp({
+      user: await createUser({ role: 'staff' }),
+      path: `/manage/${path}`,
+    });
+    await fillField(page, label, text);
+    const request = page.waitForRequest((candidate) => candidate.method() === 'PUT');
+
+    await saveForm(page);
+
+    expect((await request).postDataJSON()).toMatchObject(body);
+  });
+}
+
+test('a new installation is offered the starter catalog', async ({ createUser, openApp }) => {
+  const page = await openApp({ user: await createUser({ role: 'staff' }) });
+  await waitForStoredCatalog(page);
+  await overrideCatalog(page, { products: [] });
+  await page.getByRole('button', { name: 'Start', exact: true }).click();
+
+  await page.getByRole('button', { name: 'Add the starter catalog' }).click();
+
+  await expect(page.getByRole('status')).toContainText('Starter catalog added');
+});

@@ -19,7 +19,7 @@ export const COVER_NAMES: readonly Schemas['ContentCover'][] = [
 ];
 
 export const MAX_TAG_COUNT = 10;
-export const MAX_TAG_LENGTH = 40;
+const MAX_TAG_LENGTH = 40;
 
 function splitTags(text: string): string[] {
   const tags = text.split(/[,;]/).map((tag) => tag.trim());
