@@ -13,7 +13,7 @@ import { type QuotePayload, quoteResource } from './outbox-resource';
 import {
   buildQuoteListQuery,
   buildQuoteQuery,
-  isInList,
+  isQuoteInList,
   type Quote,
   type QuoteSummary,
   summarizeQuote,
@@ -61,7 +61,7 @@ export function useQuotes({ leadId }: { leadId?: string } = {}): PagedList<WithS
         summarizeQuote(buildLocalQuote(account.id, payload, entity, row)),
       )
         .map(applySalesChanges)
-        .filter((quote) => isInList(quote, leadId)),
+        .filter((quote) => isQuoteInList(quote, leadId)),
     [list.items, entities, account.id, leadId, applySalesChanges],
   );
 

@@ -16,6 +16,8 @@ export const quoteKeys = {
   list: (leadId?: string) => ['quotes', 'list', leadId ?? null],
   detail: (id: string) => ['quotes', 'detail', id],
   salesSummary: ['quotes', 'sales-summary'],
+  customerLists: ['quotes', 'customer-list'],
+  customerList: (customerId: string) => ['quotes', 'customer-list', customerId],
 };
 
 export function buildQuoteListQuery(
@@ -50,8 +52,13 @@ export function summarizeQuote({ snapshot, ...fields }: Quote): QuoteSummary {
 }
 
 /** Returns whether `quote` belongs in the list of `leadId`; without one, the list has every quote. */
-export function isInList(quote: Pick<Quote, 'lead_id'>, leadId: unknown): boolean {
+export function isQuoteInList(quote: Pick<Quote, 'lead_id'>, leadId: unknown): boolean {
   return !leadId || quote.lead_id === leadId;
+}
+
+function invalidateDerivedQueries(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: quoteKeys.salesSummary });
+  void queryClient.invalidateQueries({ queryKey: quoteKeys.customerLists });
 }
 
 /** Puts the server's answer to a write into the detail query and every list. */
@@ -63,14 +70,14 @@ export async function cacheQuote(
   setCachedData(queryClient, buildQuoteQuery(client, quote.id), quote);
 
   await updateCachedLists(queryClient, quoteKeys.lists, quote.id, ([, , leadId]) =>
-    isInList(quote, leadId) ? summarizeQuote(quote) : null,
+    isQuoteInList(quote, leadId) ? summarizeQuote(quote) : null,
   );
-  void queryClient.invalidateQueries({ queryKey: quoteKeys.salesSummary });
+  invalidateDerivedQueries(queryClient);
 }
 
 export async function removeCachedQuote(queryClient: QueryClient, id: string): Promise<void> {
   queryClient.removeQueries({ queryKey: quoteKeys.detail(id) });
 
   await updateCachedLists(queryClient, quoteKeys.lists, id, () => null);
-  void queryClient.invalidateQueries({ queryKey: quoteKeys.salesSummary });
+  invalidateDerivedQueries(queryClient);
 }

@@ -6,7 +6,7 @@ import { PERSISTED } from '../cache/persistence';
 import { setCachedData } from '../cache/set-cached-data';
 import { type ApiClient, readData } from '../http/client';
 import { buildPagedQuery, type PagedList, usePagedList } from '../paged-list';
-import { buildQuoteQuery, type Quote, type QuoteSummary } from '../quotes/queries';
+import { buildQuoteQuery, type Quote, quoteKeys, type QuoteSummary } from '../quotes/queries';
 import type { components } from '../schema';
 import { useAccount } from '../session/account';
 import { buildTicketListQuery } from '../tickets/queries';
@@ -19,7 +19,6 @@ export const customerKeys = {
   lists: ['staff', 'customers', 'list'],
   list: (search: string) => ['staff', 'customers', 'list', search],
   detail: (id: string) => ['staff', 'customers', 'detail', id],
-  quotes: (id: string) => ['staff', 'customers', 'quotes', id],
 };
 
 function buildCustomerQuery(client: ApiClient, id: string): UseQueryOptions<Customer> {
@@ -56,7 +55,7 @@ export function useCustomerQuotes(id: string): PagedList<QuoteSummary> {
   const { client } = useAccount();
 
   return usePagedList(
-    buildPagedQuery(customerKeys.quotes(id), (cursor) =>
+    buildPagedQuery(quoteKeys.customerList(id), (cursor) =>
       readData(
         client.GET('/staff/customers/{customer_id}/quotes', {
           params: { path: { customer_id: id }, query: { cursor } },
