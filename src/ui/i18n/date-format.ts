@@ -33,6 +33,11 @@ function capitalize(text: string): string {
   return text.replace(/^./, (char) => char.toUpperCase());
 }
 
+/** Counts Warsaw calendar days, which last 23 or 25 hours when daylight saving time changes. */
+function countDaysAhead(value: DateValue, now: Date): number {
+  return (Date.parse(getWarsawDate(new Date(value))) - Date.parse(getWarsawDate(now))) / DAY_MS;
+}
+
 /** Visits happen in Poland, so every time is shown in Warsaw's zone wherever the phone is. */
 export function createDateFormatter(language: Language): DateFormatter {
   const t = i18n.getFixedT(language);
@@ -58,16 +63,15 @@ export function createDateFormatter(language: Language): DateFormatter {
   const formatTime = createFormat({ hour: '2-digit', minute: '2-digit' });
 
   function formatDay(value: DateValue, now = new Date()): string {
-    const date = formatDate(value);
+    const daysAhead = countDaysAhead(value, now);
 
-    if (date === formatDate(now)) return t('common.today');
-    if (date === formatDate(new Date(now.getTime() - DAY_MS))) return t('common.yesterday');
+    if (daysAhead === 0) return t('common.today');
+    if (daysAhead === -1) return t('common.yesterday');
     return formatYear(value) === formatYear(now) ? formatDayMonth(value) : formatShortDate(value);
   }
 
   function formatAppointmentDay(value: DateValue, now = new Date()): string {
-    const daysAhead =
-      (Date.parse(getWarsawDate(new Date(value))) - Date.parse(getWarsawDate(now))) / DAY_MS;
+    const daysAhead = countDaysAhead(value, now);
 
     if (daysAhead === 1) return t('common.tomorrow');
     return daysAhead > 1 && daysAhead < 7

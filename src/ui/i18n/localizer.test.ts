@@ -35,6 +35,12 @@ test('counts days in Warsaw time', () => {
   expect(en.formatDayTime('2027-01-09T23:30:00Z', now)).toBe('Today, 00:30');
 });
 
+test('recognises yesterday just after a 23-hour day', () => {
+  const now = new Date('2027-03-29T00:30:00+02:00');
+
+  expect(en.formatDay('2027-03-28', now)).toBe('Yesterday');
+});
+
 test('names the year of a day in another year', () => {
   expect(en.formatDay('2026-05-14', new Date('2027-01-10T10:00:00Z'))).toBe('14 May 2026');
 });
