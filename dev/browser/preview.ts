@@ -35,6 +35,10 @@ export function createBrowserPreview(): Preview {
       documentPicker: expoDocumentPicker,
       pdfExporter: browserPdfExporter,
       shareSheet: browserShareSheet,
+      setNativeAppearance: (appearance) => {
+        document.documentElement.style.colorScheme =
+          appearance === 'system' ? 'light dark' : appearance;
+      },
     },
     views: {
       DateTimePicker: BrowserDateTimePicker,

@@ -4,6 +4,7 @@ import type { DocumentPicker } from './device/document-picker';
 import type { FileStore } from './device/file-store';
 import type { FileUploader } from './device/file-uploader';
 import type { MediaPicker } from './device/media-picker';
+import type { SetNativeAppearance } from './device/native-appearance';
 import type { PdfExporter } from './device/pdf-exporter';
 import type { PushService } from './device/push-service';
 import type { ShareSheet } from './device/share-sheet';
@@ -21,6 +22,7 @@ export interface ApiServices {
   pdfExporter: PdfExporter;
   shareSheet: ShareSheet;
   pushService: PushService;
+  setNativeAppearance: SetNativeAppearance;
 }
 
 export const ServicesContext = createContext<ApiServices | null>(null);

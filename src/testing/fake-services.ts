@@ -33,6 +33,7 @@ export function createFakeServices(overrides: Partial<ApiServices> = {}): ApiSer
       onNotification: jest.fn(() => jest.fn()),
       onNotificationTap: jest.fn(() => jest.fn()),
     },
+    setNativeAppearance: jest.fn(),
     ...overrides,
   };
 }

@@ -3,6 +3,7 @@ import { expoDocumentPicker } from './document-picker';
 import { openExpoFileStore } from './file-store';
 import { expoFileUploader } from './file-uploader';
 import { expoMediaPicker } from './media-picker';
+import { setNativeAppearance } from './native-appearance';
 import { expoPdfExporter } from './pdf-exporter';
 import { systemShareSheet } from './share-sheet';
 import { secureTokenStore } from './token-store';
@@ -18,4 +19,5 @@ export const expoServices: DeviceServices = {
   documentPicker: expoDocumentPicker,
   pdfExporter: expoPdfExporter,
   shareSheet: systemShareSheet,
+  setNativeAppearance,
 };

@@ -105,6 +105,18 @@ test('clearing downloads removes downloads, exports and cached images', async ()
   expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
 });
 
+test.each(['DocumentPicker', 'ImageManipulator', 'ImagePicker'])(
+  'clearing downloads removes the copies in %s',
+  async (directoryName) => {
+    const copy = new File(Paths.cache, directoryName, 'leak.jpg');
+    copy.create({ intermediates: true });
+
+    await store.clearDownloads();
+
+    expect(copy.exists).toBe(false);
+  },
+);
+
 test('clearing downloads keeps imported files', async () => {
   const stored = await store.importFile(createPickedFile());
 

@@ -33,11 +33,14 @@ export interface FileStore {
   downloadFile(request: DownloadRequest): Promise<LocalFile>;
   /** Writes a temporary file for sharing. */
   writeFile(name: string, mimeType: string, content: string | Uint8Array): Promise<LocalFile>;
-  /** Removes downloads, exports and cached images. Imported files stay for the outbox. */
+  /** Removes downloads, exports, picker copies and cached images. Imported files stay for the outbox. */
   clearDownloads(): Promise<void>;
   /** Removes imported files too. */
   clearAll(): Promise<void>;
 }
+
+// Expo's pickers and image manipulator leave their copies in these directories of the cache.
+const PICKER_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 
 function deleteIfExists(entry: Directory | File): void {
   if (entry.exists) {
@@ -71,6 +74,7 @@ export function openExpoFileStore(accountId: string): FileStore {
   async function clearDownloads(): Promise<void> {
     deleteIfExists(downloadDirectory);
     deleteIfExists(getExportDirectory());
+    PICKER_DIRECTORY_NAMES.forEach((name) => deleteIfExists(new Directory(Paths.cache, name)));
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   }
 

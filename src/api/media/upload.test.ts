@@ -1,3 +1,5 @@
+import { focusManager } from '@tanstack/react-query';
+
 import { buildErrorResponse, FakeApi } from '@/testing/fake-api';
 
 import type { UploadRequest } from '../device/file-uploader';
@@ -67,4 +69,15 @@ test('a slow upload goes on while it makes progress', async () => {
   await jest.advanceTimersByTimeAsync(80_000);
 
   expect(request.signal?.aborted).toBe(false);
+});
+
+test('time in the background is not a stall', async () => {
+  uploadFile.mockImplementation(waitForAbort);
+  void startUpload();
+
+  focusManager.setFocused(false);
+  await jest.advanceTimersByTimeAsync(600_000);
+  focusManager.setFocused(true);
+
+  expect(uploadFile.mock.lastCall[0].signal.aborted).toBe(false);
 });

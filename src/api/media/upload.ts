@@ -1,3 +1,5 @@
+import { focusManager } from '@tanstack/react-query';
+
 import type { UploadRequest } from '../device/file-uploader';
 import type { LocalFile } from '../device/local-file';
 import { ApiError, buildResponseError } from '../http/api-error';
@@ -16,15 +18,24 @@ interface MediaUpload extends Pick<UploadRequest, 'onProgress' | 'continuesInBac
 
 async function sendFile({ services }: SenderContext, request: UploadRequest): Promise<Response> {
   const controller = new AbortController();
-  const startTimer = (): ReturnType<typeof setTimeout> =>
-    setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
-  let timer = startTimer();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  // A suspended app gets no progress events, so time in the background is not a stall.
+  function restartTimer(): void {
+    clearTimeout(timer);
+
+    if (focusManager.isFocused()) {
+      timer = setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
+    }
+  }
 
   function handleProgress(fraction: number): void {
-    clearTimeout(timer);
-    timer = startTimer();
+    restartTimer();
     request.onProgress?.(fraction);
   }
+
+  const unsubscribeFromFocus = focusManager.subscribe(restartTimer);
+  restartTimer();
 
   try {
     return await services.fileUploader.uploadFile({
@@ -37,6 +48,7 @@ async function sendFile({ services }: SenderContext, request: UploadRequest): Pr
 
     throw new ApiError(kind, `POST ${request.url} got no response (${kind})`, { cause });
   } finally {
+    unsubscribeFromFocus();
     clearTimeout(timer);
   }
 }

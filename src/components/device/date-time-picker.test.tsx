@@ -40,3 +40,14 @@ test.each([
 
   expect(onClose).toHaveBeenCalledTimes(closeCount);
 });
+
+test.each([
+  ['ios', [['2027-03-01']]],
+  ['android', []],
+] as const)('on %s opening the picker reports %j', (platform, expectedCalls) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+
+  renderPicker('date', '2027-03-01');
+
+  expect(onChange.mock.calls).toEqual(expectedCalls);
+});

@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 type Mode = 'date' | 'time';
@@ -48,6 +48,13 @@ export function NativeDateTimePicker({
 }: DateTimePickerProps): ReactElement {
   const isDialog = Platform.OS === 'android';
   const inlineDisplay = mode === 'date' ? 'inline' : 'spinner';
+
+  // The inline picker opens with `value` selected, and reports no event for choosing that one.
+  const reportShownValue = useEffectEvent(() => onChange(value));
+
+  useEffect(() => {
+    if (!isDialog) reportShownValue();
+  }, [isDialog]);
 
   function handleValueChange(_event: unknown, date: Date): void {
     if (isDialog) {

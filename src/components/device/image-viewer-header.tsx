@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { StatusBar } from 'expo-status-bar';
 import type { ComponentProps, ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,6 +40,7 @@ export function ImageViewerHeader({
 
   return (
     <View style={[styles.header, { marginTop: insets.top }]}>
+      <StatusBar style="light" />
       <HeaderButton icon="close" {...closeAction} />
       {shareAction && <HeaderButton icon="share-variant-outline" {...shareAction} />}
     </View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Pdf from 'react-native-pdf';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export interface PdfViewerProps {
   /** A local file, as returned by the file store. */
@@ -12,13 +13,15 @@ const FIT_WIDTH = 0;
 
 /** Fills its parent with scrollable, zoomable pages. */
 export function NativePdfViewer({ uri, onError }: PdfViewerProps): ReactElement {
+  const insets = useSafeAreaInsets();
+
   return (
     <Pdf
       source={{ uri, cache: false }}
       trustAllCerts={false}
       fitPolicy={FIT_WIDTH}
       onError={onError}
-      style={styles.viewer}
+      style={[styles.viewer, { marginBottom: insets.bottom }]}
     />
   );
 }

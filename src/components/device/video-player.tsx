@@ -1,6 +1,7 @@
 import { useEventListener } from 'expo';
+import { useIsFocused } from 'expo-router';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 export interface VideoPlayerProps {
@@ -19,6 +20,12 @@ export function NativeVideoPlayer({
   onError,
 }: VideoPlayerProps): ReactElement {
   const player = useVideoPlayer({ uri, headers });
+  const isFocused = useIsFocused();
+
+  // A screen stays mounted under the next one, and its sound would go on.
+  useEffect(() => {
+    if (!isFocused) player.pause();
+  }, [isFocused, player]);
 
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') {

@@ -9,6 +9,7 @@ import { CalculatorTiles, openCalculator } from '@/components/quotes/calculator-
 import { RecentQuotesSection } from '@/components/quotes/recent-quotes-section';
 import { PointsCard } from '@/components/rewards/points-card';
 import { ActiveTickets } from '@/components/tickets/active-tickets';
+import { useNow } from '@/ui/i18n/now';
 import { Screen } from '@/ui/layout/screen';
 import { Section } from '@/ui/layout/section';
 
@@ -24,12 +25,13 @@ function getPartOfDay(hour: number): 'morning' | 'afternoon' | 'evening' {
 
 export function CustomerHomeScreen(): ReactElement {
   const { t } = useTranslation();
+  const now = useNow();
   const queryClient = useQueryClient();
   const { role } = useProfile();
 
   return (
     <Screen onRefresh={() => queryClient.invalidateQueries()}>
-      <HomeTitle eyebrow={t(`shell.greeting.${getPartOfDay(new Date().getHours())}`)} />
+      <HomeTitle eyebrow={t(`shell.greeting.${getPartOfDay(now.getHours())}`)} />
       <OfflineBanner />
       {role === 'customer' && <ActiveTickets />}
       <Section title={t('quotes.getQuote')}>

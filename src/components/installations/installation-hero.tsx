@@ -5,6 +5,7 @@ import type { InstallationSummary } from '@/api/installations/queries';
 import { getWarsawDate } from '@/core/calendar';
 import { getWarranty } from '@/core/warranty';
 import { useLocalizer } from '@/ui/i18n/localizer';
+import { useNow } from '@/ui/i18n/now';
 import { HouseHero } from '@/ui/layout/house-hero';
 import { Column, Row } from '@/ui/primitives/stack';
 import { Text } from '@/ui/primitives/text';
@@ -15,12 +16,13 @@ import { getInstallationTitle, hasEquipment } from './installation-texts';
 
 function WarrantyBar({ installation }: { installation: InstallationSummary }): ReactElement {
   const { t, formatDate } = useLocalizer();
+  const now = useNow();
   const styles = useStyles();
   const { installed_on, warranty_until } = installation;
   const { isActive, remainingShare } = getWarranty(
     installed_on,
     warranty_until,
-    getWarsawDate(new Date()),
+    getWarsawDate(now),
   );
 
   return (

@@ -5,6 +5,7 @@ import { getWarsawDate } from '@/core/calendar';
 import type { Catalog } from '@/core/catalog/types';
 import { getProgramStatus } from '@/core/manage/program-form';
 import { useLocalizer } from '@/ui/i18n/localizer';
+import { useNow } from '@/ui/i18n/now';
 import { Button } from '@/ui/primitives/button';
 import { Card } from '@/ui/primitives/card';
 import { Column } from '@/ui/primitives/stack';
@@ -12,7 +13,8 @@ import { Text } from '@/ui/primitives/text';
 
 export function CatalogHero({ catalog }: { catalog: Catalog }): ReactElement {
   const { t, formatDate } = useLocalizer();
-  const today = getWarsawDate(new Date());
+  const now = useNow();
+  const today = getWarsawDate(now);
   const currentPrograms = catalog.subsidy_programs.filter(
     (program) => getProgramStatus(program, today) === 'current',
   );

@@ -8,6 +8,7 @@ import { openNewLead } from '@/components/leads/leads-screen';
 import { CallButton } from '@/components/shared/call-button';
 import { selectFeaturedLeads } from '@/core/leads/featured-leads';
 import { SkeletonList } from '@/ui/feedback/skeleton';
+import { useNow } from '@/ui/i18n/now';
 import { Section } from '@/ui/layout/section';
 import { ListCard } from '@/ui/primitives/card';
 import { ListRow } from '@/ui/primitives/list-row';
@@ -17,6 +18,7 @@ import { Touchable } from '@/ui/primitives/touchable';
 
 export function FeaturedLeadsSection(): ReactElement {
   const { t } = useTranslation();
+  const now = useNow();
   const { items, isLoading } = useLeads();
 
   return (
@@ -28,7 +30,7 @@ export function FeaturedLeadsSection(): ReactElement {
         <SkeletonList heights={[76]} />
       ) : (
         <ListCard>
-          {selectFeaturedLeads(items, new Date()).map((lead) => (
+          {selectFeaturedLeads(items, now).map((lead) => (
             <Row key={lead.id} gap={8}>
               <Touchable onPress={() => router.navigate(`/leads/${lead.id}`)} style={{ flex: 1 }}>
                 <LeadRow lead={lead} />

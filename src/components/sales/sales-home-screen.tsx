@@ -6,6 +6,7 @@ import { LatestArticlesSection } from '@/components/knowledge/latest-articles-se
 import { OfflineBanner } from '@/components/outbox/offline-banner';
 import { RecentQuotesSection } from '@/components/quotes/recent-quotes-section';
 import { useLocalizer } from '@/ui/i18n/localizer';
+import { useNow } from '@/ui/i18n/now';
 import { Screen } from '@/ui/layout/screen';
 import { Section } from '@/ui/layout/section';
 
@@ -15,11 +16,12 @@ import { SalesSummaryHero } from './sales-summary-hero';
 
 export function SalesHomeScreen(): ReactElement {
   const { t, formatWeekdayDate } = useLocalizer();
+  const now = useNow();
   const queryClient = useQueryClient();
 
   return (
     <Screen onRefresh={() => queryClient.invalidateQueries()}>
-      <HomeTitle eyebrow={formatWeekdayDate(new Date())} />
+      <HomeTitle eyebrow={formatWeekdayDate(now)} />
       <OfflineBanner />
       <SalesSummaryHero />
       <Section title={t('quotes.list.new')}>

@@ -7,7 +7,9 @@ import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 
 import { usePreferences } from '@/api/preferences';
+import { useServices } from '@/api/services';
 import { i18n } from '@/ui/i18n/i18n';
+import { NowProvider } from '@/ui/i18n/now';
 import { iconFontAsset } from '@/ui/primitives/icon';
 import { fontAssets } from '@/ui/theme/fonts';
 import { ColorSchemeContext } from '@/ui/theme/theme';
@@ -24,6 +26,7 @@ const NAVIGATION_THEMES = {
 /** Applies the preferred language and colour scheme, once the fonts have loaded. */
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactElement | null {
   const { language, appearance } = usePreferences();
+  const { setNativeAppearance } = useServices();
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFontAsset });
 
@@ -33,6 +36,10 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);
   }, [language]);
+
+  useEffect(() => {
+    setNativeAppearance(appearance);
+  }, [setNativeAppearance, appearance]);
 
   useEffect(() => {
     void setBackgroundColorAsync(navigationTheme.colors.background);
@@ -45,7 +52,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
       <ColorSchemeContext value={scheme}>
         <ThemeProvider value={navigationTheme}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          {children}
+          <NowProvider>{children}</NowProvider>
         </ThemeProvider>
       </ColorSchemeContext>
     </I18nextProvider>

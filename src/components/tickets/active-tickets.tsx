@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useTickets } from '@/api/tickets/hooks';
 import { isActive } from '@/core/tickets/status';
+import { useNow } from '@/ui/i18n/now';
 import { Button } from '@/ui/primitives/button';
 
 import { TicketCard } from './ticket-card';
@@ -13,7 +14,8 @@ const MAX_CARD_COUNT = 3;
 /** The tickets that the customer still follows, for Home. Renders nothing without any. */
 export function ActiveTickets(): ReactElement {
   const { t } = useTranslation();
-  const tickets = useTickets().items.filter((ticket) => isActive(ticket, new Date()));
+  const now = useNow();
+  const tickets = useTickets().items.filter((ticket) => isActive(ticket, now));
 
   return (
     <>

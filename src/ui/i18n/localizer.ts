@@ -1,7 +1,9 @@
 import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
 
 import { createDateFormatter, type DateFormatter } from './date-format';
 import { i18n, type Language } from './i18n';
+import { useNow } from './now';
 import { createNumberFormatter, type NumberFormatter } from './number-format';
 import { useLanguage } from './use-language';
 
@@ -22,6 +24,21 @@ export const localizers: Record<Language, Localizer> = {
   en: createLocalizer('en'),
 };
 
+function bindToTime(localizer: Localizer, now: Date): Localizer {
+  return {
+    ...localizer,
+    formatDay: (value) => localizer.formatDay(value, now),
+    formatDayTime: (value) => localizer.formatDayTime(value, now),
+    formatAppointment: (value) => localizer.formatAppointment(value, now),
+    formatAge: (value) => localizer.formatAge(value, now),
+    formatElapsed: (value) => localizer.formatElapsed(value, now),
+  };
+}
+
+/** Its relative formats change each minute, so that "Today" and "25 min ago" stay true. */
 export function useLocalizer(): Localizer {
-  return localizers[useLanguage()];
+  const language = useLanguage();
+  const now = useNow();
+
+  return useMemo(() => bindToTime(localizers[language], now), [language, now]);
 }

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 
 import type { LocalFile } from '@/api/device/local-file';
 import { useServices } from '@/api/services';
@@ -40,13 +40,14 @@ export function NewDocumentScreen(): ReactElement {
   const [picked, setPicked] = useState<PickedDocument | null>(null);
   const [percent, setPercent] = useState(0);
   const form = useForm({ resolver: zodResolver(documentSchema), defaultValues: { title: '' } });
+  const { isSubmitted } = useFormState({ control: form.control });
   const formSubmit = useFormSubmit(form, saveDocument);
 
   const isTooLarge = picked !== null && picked.file.sizeBytes > DOCUMENT_MAX_BYTES;
 
   function getFileError(): string | undefined {
     if (isTooLarge) return t('staff.documents.tooLarge');
-    return !picked && form.formState.isSubmitted ? t('staff.documents.fileRequired') : undefined;
+    return !picked && isSubmitted ? t('staff.documents.fileRequired') : undefined;
   }
 
   async function pickFile(): Promise<void> {

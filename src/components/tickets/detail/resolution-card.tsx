@@ -6,6 +6,7 @@ import { useRunAction } from '@/components/shared/use-run-action';
 import { canReopen } from '@/core/tickets/status';
 import { ConfirmSheet } from '@/ui/feedback/confirm-sheet';
 import { useLocalizer } from '@/ui/i18n/localizer';
+import { useNow } from '@/ui/i18n/now';
 import { Button } from '@/ui/primitives/button';
 import { Card } from '@/ui/primitives/card';
 import { Column } from '@/ui/primitives/stack';
@@ -16,10 +17,11 @@ import { openReportForm } from '../report-button';
 /** Lets the customer close a resolved ticket, or reopen it in time. */
 export function ResolutionCard({ ticket }: { ticket: TicketView }): ReactElement {
   const { t, formatDate } = useLocalizer();
+  const now = useNow();
   const changeStatus = useChangeStatus(ticket.id);
   const runAction = useRunAction();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
-  const reopenUntil = canReopen(ticket, new Date()) ? ticket.reopen_until : null;
+  const reopenUntil = canReopen(ticket, now) ? ticket.reopen_until : null;
 
   function reopenTicket(): Promise<void> {
     return runAction(
