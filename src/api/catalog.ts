@@ -12,7 +12,7 @@ interface CachedCatalog {
   etag: string | null;
 }
 
-export const CATALOG_KEY = ['catalog'];
+const CATALOG_KEY = ['catalog'];
 
 const STALE_TIME_MS = 5 * 60_000;
 

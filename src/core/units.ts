@@ -2,6 +2,7 @@
 // which would add a sixteenth panel.
 
 export const WATTS_PER_KW = 1000;
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export function toWatts(powerKw: number): number {
   return Math.round(powerKw * WATTS_PER_KW);

@@ -76,8 +76,24 @@ export function buildResponseError(
   });
 }
 
+/** Builds the error for a request that failed, or that its timeout aborted through `signal`. */
+export function buildNoResponseError(
+  requestLine: string,
+  signal: AbortSignal,
+  cause: unknown,
+): ApiError {
+  const kind = signal.aborted ? 'timeout' : 'network';
+
+  return new ApiError(kind, `${requestLine} got no response (${kind})`, { cause });
+}
+
 export function isErrorKind(error: unknown, ...kinds: ApiErrorKind[]): error is ApiError {
   return error instanceof ApiError && kinds.includes(error.kind);
+}
+
+/** Whether the server may have applied the request although it failed. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  return isErrorKind(error, 'network', 'timeout', 'server');
 }
 
 export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {

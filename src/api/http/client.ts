@@ -1,7 +1,7 @@
 import createClient, { type Client } from 'openapi-fetch';
 
 import type { paths } from '../schema';
-import { ApiError, buildResponseError } from './api-error';
+import { ApiError, buildNoResponseError, buildResponseError } from './api-error';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -38,9 +38,7 @@ async function fetchText(
 
     return { status: response.status, headers: response.headers, text: await response.text() };
   } catch (cause) {
-    const kind = controller.signal.aborted ? 'timeout' : 'network';
-
-    throw new ApiError(kind, `${method} ${url} got no response (${kind})`, { cause });
+    throw buildNoResponseError(`${method} ${url}`, controller.signal, cause);
   } finally {
     clearTimeout(timer);
   }

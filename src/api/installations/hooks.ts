@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { isErrorKind } from '../http/api-error';
 import { type PagedList, usePagedList } from '../paged-list';
 import { useProfile } from '../profile/hooks';
+import type { RecordState } from '../record-state';
 import { useAccount } from '../session/account';
 import {
   buildInstallationListQuery,
@@ -11,12 +12,9 @@ import {
   type Installation,
 } from './queries';
 
-interface InstallationResult {
+type InstallationResult = RecordState & {
   installation: Installation | null;
-  isLoading: boolean;
-  error: Error | null;
-  refresh(): Promise<unknown>;
-}
+};
 
 /** The user's own installations or, for staff, one customer's. Newest first. */
 export function useInstallations(customerId?: string): PagedList<Installation> {

@@ -8,6 +8,7 @@ import { mergeRow, mergeRows, type PendingEntity, type WithSync } from '../outbo
 import { buildDeleteChange, buildSaveChange } from '../outbox/resource';
 import { type PagedList, usePagedList } from '../paged-list';
 import { useQuotes } from '../quotes/hooks';
+import type { RecordState } from '../record-state';
 import { useAccount } from '../session/account';
 import { type LeadPayload, leadResource } from './outbox-resources';
 import {
@@ -19,13 +20,10 @@ import {
   type LeadListParams,
 } from './queries';
 
-interface LeadResult {
+type LeadResult = RecordState & {
   /** Null while it loads, after an error, and once it is deleted. */
   lead: WithSync<Lead> | null;
-  isLoading: boolean;
-  error: Error | null;
-  refresh(): Promise<unknown>;
-}
+};
 
 function buildLocalLead(
   salesId: string,

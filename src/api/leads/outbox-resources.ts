@@ -1,7 +1,6 @@
-import { hasErrorCode } from '../http/api-error';
 import { readData } from '../http/client';
 import { getEntityKey } from '../outbox/item';
-import type { OutboxResource } from '../outbox/resource';
+import { ignoreDeletedError, type OutboxResource } from '../outbox/resource';
 import { cacheQuote, type Quote } from '../quotes/queries';
 import type { components } from '../schema';
 import { cacheLead, removeCachedLead } from './queries';
@@ -15,14 +14,10 @@ export const leadResource: OutboxResource<LeadPayload> = {
   async sendCreate(context, id, payload) {
     const body = { id, ...payload };
 
-    try {
-      await cacheLead(context, await readData(context.client.POST('/leads', { body })));
-    } catch (error) {
-      // The first attempt arrived, and the lead has been deleted since.
-      if (!hasErrorCode(error, 'deleted')) {
-        throw error;
-      }
-    }
+    await readData(context.client.POST('/leads', { body })).then(
+      (lead) => cacheLead(context, lead),
+      ignoreDeletedError,
+    );
   },
 
   async sendUpdate(context, id, body) {

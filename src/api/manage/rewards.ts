@@ -3,10 +3,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { RewardFields } from '@/core/manage/reward-form';
 
 import type { PagedList } from '../paged-list';
+import type { Reward } from '../rewards/queries';
 import type { components } from '../schema';
 import { useStaffList, useStaffRecord, useStaffWrite } from './staff-data';
-
-export type Reward = components['schemas']['Reward'];
 
 export function useStaffRewards(): PagedList<Reward> {
   return useStaffList(['rewards'], (client, cursor) =>

@@ -1,5 +1,5 @@
 import type { LocalFile } from '../device/local-file';
-import { ApiError, buildResponseError } from '../http/api-error';
+import { ApiError, buildNoResponseError, buildResponseError } from '../http/api-error';
 import type { SenderContext } from '../outbox/resource';
 import type { MediaFile } from './types';
 
@@ -16,9 +16,7 @@ async function fetchMedia(url: string, headers: Record<string, string>): Promise
   const timer = setTimeout(() => controller.abort(), RESPONSE_TIMEOUT_MS);
   const response = await fetch(url, { method: 'GET', headers, signal: controller.signal })
     .catch((cause: unknown) => {
-      const kind = controller.signal.aborted ? 'timeout' : 'network';
-
-      throw new ApiError(kind, `GET ${url} got no response (${kind})`, { cause });
+      throw buildNoResponseError(`GET ${url}`, controller.signal, cause);
     })
     .finally(() => clearTimeout(timer));
 

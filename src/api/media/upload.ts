@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 
 import type { UploadRequest } from '../device/file-uploader';
 import type { LocalFile } from '../device/local-file';
-import { ApiError, buildResponseError } from '../http/api-error';
+import { buildNoResponseError, buildResponseError } from '../http/api-error';
 import type { SenderContext } from '../outbox/resource';
 import type { MediaFile, MediaPurpose } from './types';
 
@@ -44,9 +44,7 @@ async function sendFile({ services }: SenderContext, request: UploadRequest): Pr
       signal: controller.signal,
     });
   } catch (cause) {
-    const kind = controller.signal.aborted ? 'timeout' : 'network';
-
-    throw new ApiError(kind, `POST ${request.url} got no response (${kind})`, { cause });
+    throw buildNoResponseError(`POST ${request.url}`, controller.signal, cause);
   } finally {
     unsubscribeFromFocus();
     clearTimeout(timer);

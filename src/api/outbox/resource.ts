@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { FileStore } from '../device/file-store';
+import { hasErrorCode } from '../http/api-error';
 import type { AccessTokenSource, ApiClient } from '../http/client';
 import type { ApiServices } from '../services';
 import type { OutboxChange, OutboxItem, OutboxPriority } from './item';
@@ -71,6 +72,13 @@ export function buildDeleteChange(resource: OutboxResource, entityId: string): O
     parentKey: null,
     priority: resource.priority ?? 'normal',
   };
+}
+
+/** Catches the answer to a replayed create whose row has been deleted since the first attempt. */
+export function ignoreDeletedError(error: unknown): void {
+  if (!hasErrorCode(error, 'deleted')) {
+    throw error;
+  }
 }
 
 /** Calls the sender that `resource` has for the item's action. */

@@ -8,6 +8,7 @@ import { usePendingEntities } from '../outbox/hooks';
 import { mergeRow, mergeRows, type PendingEntity, type WithSync } from '../outbox/pending-entities';
 import { buildDeleteChange, buildSaveChange } from '../outbox/resource';
 import { type PagedList, usePagedList } from '../paged-list';
+import type { RecordState } from '../record-state';
 import { useAccount } from '../session/account';
 import { type QuotePayload, quoteResource } from './outbox-resource';
 import {
@@ -24,13 +25,10 @@ export type QuoteInput =
   | (QuotePayload & { id: string })
   | (Partial<QuotePayload> & Pick<QuotePayload, 'snapshot'> & { id?: undefined; newId?: string });
 
-interface QuoteResult {
+type QuoteResult = RecordState & {
   /** Null while it loads, after an error, and once it is deleted. */
   quote: WithSync<Quote> | null;
-  isLoading: boolean;
-  error: Error | null;
-  refresh(): Promise<unknown>;
-}
+};
 
 function buildLocalQuote(
   ownerId: string,

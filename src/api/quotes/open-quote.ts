@@ -1,4 +1,5 @@
 import type { WithSync } from '../outbox/pending-entities';
+import type { RecordState } from '../record-state';
 import { useAccount } from '../session/account';
 import { useQuote, useSaveQuote } from './hooks';
 import type { QuotePayload } from './outbox-resource';
@@ -14,7 +15,7 @@ export type OpenQuote = UnsavedQuote & {
   isOwn: boolean;
 };
 
-type OpenQuoteResult = Omit<ReturnType<typeof useQuote>, 'quote'> & { quote: OpenQuote | null };
+type OpenQuoteResult = RecordState & { quote: OpenQuote | null };
 
 export function useOpenQuote(id: string): OpenQuoteResult {
   const account = useAccount();

@@ -1,7 +1,6 @@
-import { hasErrorCode } from '../http/api-error';
 import { readData } from '../http/client';
 import { getEntityKey } from '../outbox/item';
-import type { OutboxResource } from '../outbox/resource';
+import { ignoreDeletedError, type OutboxResource } from '../outbox/resource';
 import { cacheQuote, type Quote, removeCachedQuote } from './queries';
 
 /** The lead's name and city are not sent. They label the quote while it waits. */
@@ -19,14 +18,10 @@ export const quoteResource: OutboxResource<QuotePayload> = {
   async sendCreate(context, id, { lead_id, status, snapshot }) {
     const body = { id, lead_id, status, snapshot };
 
-    try {
-      await cacheQuote(context, await readData(context.client.POST('/quotes', { body })));
-    } catch (error) {
-      // The first attempt arrived, and the quote has been deleted since.
-      if (!hasErrorCode(error, 'deleted')) {
-        throw error;
-      }
-    }
+    await readData(context.client.POST('/quotes', { body })).then(
+      (quote) => cacheQuote(context, quote),
+      ignoreDeletedError,
+    );
   },
 
   async sendUpdate(context, id, { lead_id, status, snapshot }) {

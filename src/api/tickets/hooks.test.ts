@@ -8,8 +8,9 @@ import { buildTicket, INSTALLATION, PHOTO_FILE } from '@/testing/service-records
 
 import type { FileUploader } from '../device/file-uploader';
 import { TestDevice } from '../testing/test-device';
+import { useUploadPercent } from './attachment-upload';
 import { useSubmitReport, useTicket, useTickets } from './hooks';
-import { type AttachmentPayload, useUploadPercent } from './outbox-resources';
+import type { AttachmentPayload } from './outbox-resources';
 
 const device = new TestDevice();
 const uploadFile = device.services.fileUploader.uploadFile as jest.MockedFunction<

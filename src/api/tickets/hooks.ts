@@ -12,9 +12,10 @@ import { useAllPendingEntities } from '../outbox/hooks';
 import { buildSaveChange } from '../outbox/resource';
 import { type PagedList, usePagedList } from '../paged-list';
 import { useProfile } from '../profile/hooks';
+import type { RecordState } from '../record-state';
 import type { components } from '../schema';
 import { type Account, useAccount } from '../session/account';
-import { mergeTicket, mergeTicketList, type TicketListItem, type TicketView } from './merge';
+import { mergeTicket, mergeTicketList, type TicketListItem, type TicketView } from './ticket-view';
 import {
   type AttachmentPayload,
   attachmentResource,
@@ -25,12 +26,9 @@ import { buildTicketListQuery, buildTicketQuery, cacheTicket, ticketKeys } from 
 
 export type StatusChange = components['schemas']['TicketStatusChange'];
 
-interface TicketResult {
+type TicketResult = RecordState & {
   ticket: TicketView | null;
-  isLoading: boolean;
-  error: Error | null;
-  refresh(): Promise<unknown>;
-}
+};
 
 interface ReportInput extends Omit<Report, 'installation_id'> {
   installation: Installation;

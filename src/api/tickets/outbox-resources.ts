@@ -1,14 +1,11 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
-
 import type { Report } from '@/core/tickets/report';
 
 import type { StoredFile } from '../device/file-store';
-import type { LocalFile } from '../device/local-file';
 import { readData } from '../http/client';
 import type { InstallationSummary } from '../installations/queries';
-import { uploadMedia } from '../media/upload';
 import { getEntityKey } from '../outbox/item';
 import type { OutboxResource, SenderContext } from '../outbox/resource';
+import { uploadAttachment } from './attachment-upload';
 import { cacheTicket } from './queries';
 
 /** The installation is not sent. It labels the ticket while it waits. */
@@ -53,40 +50,6 @@ export const messageResource: OutboxResource<MessagePayload> = {
     await cacheTicket(context, await readData(request));
   },
 };
-
-function getProgressKey(attachmentId: string): string[] {
-  return ['upload-progress', attachmentId];
-}
-
-/** Null unless the attachment is being uploaded right now. */
-export function useUploadPercent(attachmentId: string): number | null {
-  const queryKey = getProgressKey(attachmentId);
-
-  return useQuery<number | null>({ queryKey, queryFn: skipToken }).data ?? null;
-}
-
-async function uploadAttachment(
-  context: SenderContext,
-  id: string,
-  file: LocalFile,
-): Promise<string> {
-  const setPercent = (percent: number | null): void =>
-    void context.queryClient.setQueryData(getProgressKey(id), percent);
-
-  try {
-    const { file_key } = await uploadMedia(context, {
-      file,
-      purpose: 'ticket_attachment',
-      uploadId: id,
-      continuesInBackground: true,
-      onProgress: (fraction) => setPercent(Math.floor(fraction * 100)),
-    });
-
-    return file_key;
-  } finally {
-    setPercent(null);
-  }
-}
 
 /** The local file is gone if the app stopped between removing it and leaving the outbox. */
 async function confirmAttached(

@@ -1,8 +1,7 @@
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useProfile } from '@/api/profile/hooks';
+import { useRefreshAll } from '@/api/use-refresh-all';
 import { LatestArticlesSection } from '@/components/knowledge/latest-articles-section';
 import { OfflineBanner } from '@/components/outbox/offline-banner';
 import { CalculatorTiles, openCalculator } from '@/components/quotes/calculator-tiles';
@@ -26,18 +25,17 @@ function getPartOfDay(hour: number): 'morning' | 'afternoon' | 'evening' {
 export function CustomerHomeScreen(): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const queryClient = useQueryClient();
-  const { role } = useProfile();
+  const refreshAll = useRefreshAll();
 
   return (
-    <Screen onRefresh={() => queryClient.invalidateQueries()}>
+    <Screen onRefresh={refreshAll}>
       <HomeTitle eyebrow={t(`shell.greeting.${getPartOfDay(now.getHours())}`)} />
       <OfflineBanner />
-      {role === 'customer' && <ActiveTickets />}
+      <ActiveTickets />
       <Section title={t('quotes.getQuote')}>
         <CalculatorTiles onSelect={openCalculator} />
       </Section>
-      {role === 'customer' && <PointsCard />}
+      <PointsCard />
       <RecentQuotesSection />
       <LatestArticlesSection />
     </Screen>

@@ -1,10 +1,10 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Lead } from '@/api/leads/queries';
 import type { WithSync } from '@/api/outbox/pending-entities';
+import { useRefreshAll } from '@/api/use-refresh-all';
 import { CalculatorSheet } from '@/components/quotes/calculator-sheet';
 import type { QuoteType } from '@/core/quotes/types';
 import { NavigationHeader } from '@/ui/layout/navigation-header';
@@ -23,7 +23,7 @@ export function LeadScreen(): ReactElement {
 
 function LeadDetail({ lead }: { lead: WithSync<Lead> }): ReactElement {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
+  const refreshAll = useRefreshAll();
   const [isChoosingCalculator, setIsChoosingCalculator] = useState(false);
 
   function openCalculatorForLead(type: QuoteType): void {
@@ -54,7 +54,7 @@ function LeadDetail({ lead }: { lead: WithSync<Lead> }): ReactElement {
           onPress={() => setIsChoosingCalculator(true)}
         />
       }
-      onRefresh={() => queryClient.invalidateQueries()}
+      onRefresh={refreshAll}
     >
       <LeadOverview lead={lead} />
       <LeadQuotesSection leadId={lead.id} />

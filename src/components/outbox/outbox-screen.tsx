@@ -19,7 +19,6 @@ const LOADED_LIST = {
   isLoading: false,
   error: null,
   isRefreshing: false,
-  hasNextPage: false,
   isFetchingNextPage: false,
   fetchNextPage: () => undefined,
 };

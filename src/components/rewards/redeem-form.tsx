@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { isErrorKind } from '@/api/http/api-error';
+import { isOutcomeUnknown } from '@/api/http/api-error';
 import { useProfile } from '@/api/profile/hooks';
 import { useRedemptionActions } from '@/api/rewards/hooks';
 import type { Reward } from '@/api/rewards/queries';
@@ -53,9 +53,8 @@ export function RedeemForm({ reward, lastAddress }: RedeemFormProps): ReactEleme
   });
 
   // An unanswered attempt may itself have taken the points or the last item.
-  const isOutcomeUnknown =
-    formSubmit.isSubmitting || isErrorKind(formSubmit.error, 'network', 'timeout', 'server');
-  const blocker = isOutcomeUnknown ? null : findRedeemBlocker(reward, pointsBalance);
+  const isUnanswered = formSubmit.isSubmitting || isOutcomeUnknown(formSubmit.error);
+  const blocker = isUnanswered ? null : findRedeemBlocker(reward, pointsBalance);
   const cost = t('rewards.points', { count: reward.points_cost });
 
   return (

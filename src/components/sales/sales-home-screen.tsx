@@ -1,6 +1,6 @@
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { useRefreshAll } from '@/api/use-refresh-all';
 import { HomeTitle } from '@/components/home/home-title';
 import { LatestArticlesSection } from '@/components/knowledge/latest-articles-section';
 import { OfflineBanner } from '@/components/outbox/offline-banner';
@@ -17,10 +17,10 @@ import { SalesSummaryHero } from './sales-summary-hero';
 export function SalesHomeScreen(): ReactElement {
   const { t, formatWeekdayDate } = useLocalizer();
   const now = useNow();
-  const queryClient = useQueryClient();
+  const refreshAll = useRefreshAll();
 
   return (
-    <Screen onRefresh={() => queryClient.invalidateQueries()}>
+    <Screen onRefresh={refreshAll}>
       <HomeTitle eyebrow={formatWeekdayDate(now)} />
       <OfflineBanner />
       <SalesSummaryHero />

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useInstallations } from '@/api/installations/hooks';
 import type { Installation } from '@/api/installations/queries';
-import { useAccount } from '@/api/session/account';
 import { useTickets } from '@/api/tickets/hooks';
+import { useRefreshAll } from '@/api/use-refresh-all';
 import { DocumentsCard } from '@/components/installations/documents-card';
 import { InstallationHero } from '@/components/installations/installation-hero';
 import { InstallationRow, openInstallation } from '@/components/installations/installation-row';
@@ -86,17 +86,12 @@ function ServiceContent({ installation, otherInstallations }: ServiceContentProp
 
 export function ServiceScreen(): ReactElement {
   const { t } = useTranslation();
-  const { queryClient, outbox } = useAccount();
+  const refreshAll = useRefreshAll();
   const installations = useInstallations();
   const [installation, ...otherInstallations] = installations.items;
 
-  function refreshScreen(): Promise<void> {
-    outbox.sendNow();
-    return queryClient.invalidateQueries();
-  }
-
   return (
-    <Screen onRefresh={refreshScreen}>
+    <Screen onRefresh={refreshAll}>
       <PageTitle title={t('shell.tabs.service')} />
       <OfflineBanner />
       {installation ? (

@@ -2,7 +2,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError, type ErrorCode, isErrorKind } from '@/api/http/api-error';
+import { ApiError, type ErrorCode, isOutcomeUnknown } from '@/api/http/api-error';
 import { Banner } from '@/ui/feedback/banner';
 import { TRANSLATED_ERROR_TYPE } from '@/ui/forms/use-field-error-text';
 import { Button } from '@/ui/primitives/button';
@@ -80,13 +80,12 @@ export function SubmitButton({ label, formSubmit }: SubmitButtonProps): ReactEle
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { submit, isSubmitting, error } = formSubmit;
-  const isRetry = isErrorKind(error, 'network', 'timeout', 'server');
 
   return (
     <>
       {error !== null && <Banner tone="danger" message={getErrorMessage(error)} />}
       <Button
-        label={isRetry ? t('common.retry') : label}
+        label={isOutcomeUnknown(error) ? t('common.retry') : label}
         onPress={submit}
         isLoading={isSubmitting}
       />

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import type { TicketListItem } from '@/api/tickets/merge';
+import type { TicketListItem } from '@/api/tickets/ticket-view';
 import { SyncBadge } from '@/components/outbox/sync-badge';
 import { isOpen, STATUS_ORDER } from '@/core/tickets/status';
 import { type Localizer, useLocalizer } from '@/ui/i18n/localizer';

@@ -3,7 +3,7 @@ import type { Range } from '@/core/limits';
 import type { QuoteContext, Tariff } from '@/core/quotes/types';
 
 /** The share of a heat pump's electricity that is assumed to fall in G12w's off-peak hours. */
-export const G12W_OFF_PEAK_SHARE = 0.6;
+const G12W_OFF_PEAK_SHARE = 0.6;
 
 const PRICE_PER_KWH: Range = { min: 0.01, max: 100 };
 

@@ -4,7 +4,7 @@ import { toGrosze, toPln } from '@/core/money';
 export const BALANCE_YEAR_COUNT = 20;
 
 /** The likely range assumes that the replaced energy is this much dearer or cheaper. */
-export const ENERGY_PRICE_UNCERTAINTY = 0.2;
+const ENERGY_PRICE_UNCERTAINTY = 0.2;
 
 /** Returns null when the savings are not positive. A net cost of 0 pays back in 0 years. */
 export function calculatePaybackYears(netPln: number, annualSavingsPln: number): number | null {

@@ -5,7 +5,7 @@ import { WATTS_PER_KW } from '@/core/units';
 // Source: PVGIS 5.3 (European Commission). The factors at 0° and 60° are modelled.
 
 /** South-facing at a tilt of 35°. */
-export const REFERENCE_YIELD_KWH_PER_KWP = 1060;
+const REFERENCE_YIELD_KWH_PER_KWP = 1060;
 
 const MONTHLY_SHARES = [3.1, 4.9, 8.6, 11.3, 12.3, 12.5, 12.4, 11.8, 9.8, 7.0, 3.5, 2.6];
 const TILTS_DEGREES = [0, 10, 20, 30, 35, 45, 60, 90];

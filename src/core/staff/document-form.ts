@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import { createRequiredTextField } from '@/core/input/fields';
+import { BYTES_PER_MEGABYTE } from '@/core/units';
 
 // The server enforces the same limits.
 const TITLE_MAX_LENGTH = 120;
-export const DOCUMENT_MAX_BYTES = 20 * 1024 * 1024;
+export const DOCUMENT_MAX_BYTES = 20 * BYTES_PER_MEGABYTE;
 export const DOCUMENT_MIME_TYPES = ['application/pdf', 'image/jpeg', 'image/png'];
 
 export const documentSchema = z.object({

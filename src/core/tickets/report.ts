@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { encodeFieldError } from '@/core/input/field-error';
 import { createRequiredTextField } from '@/core/input/fields';
+import { BYTES_PER_MEGABYTE } from '@/core/units';
 
 import type { TicketCategory } from './types';
 
@@ -12,7 +13,7 @@ export const ATTACHMENT_MAX_COUNT = 5;
 export const VIDEO_MAX_SECONDS = 60;
 export const VIDEO_MAX_MEGABYTES = 50;
 
-const VIDEO_MAX_BYTES = VIDEO_MAX_MEGABYTES * 1024 * 1024;
+const VIDEO_MAX_BYTES = VIDEO_MAX_MEGABYTES * BYTES_PER_MEGABYTE;
 
 export const TICKET_CATEGORIES: readonly TicketCategory[] = [
   'no_heat',

@@ -13,7 +13,6 @@ import { Checkbox } from './checkbox';
 import { ChoiceCards, type Choice } from './choice-cards';
 import { Field, type FieldProps } from './field';
 import { SegmentedControl } from './segmented-control';
-import { Stepper } from './stepper';
 import { SwitchRow } from './switch-row';
 import { TextField, type TextFieldProps } from './text-field';
 import { useFieldErrorText } from './use-field-error-text';
@@ -114,16 +113,6 @@ export function FormSegments<Values extends FieldValues, Output, Name extends Fi
   const { field } = useController({ control, name });
 
   return <SegmentedControl {...props} value={field.value} onChange={field.onChange} />;
-}
-
-export function FormStepper<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: Binding<Values, Output> & Unbound<ComponentProps<typeof Stepper>>): ReactElement {
-  const { field } = useController({ control, name });
-
-  return <Stepper {...props} value={field.value} onChange={field.onChange} />;
 }
 
 export function FormSwitch<Values extends FieldValues, Output>({

@@ -15,8 +15,8 @@ type PagedQuery<Item> = {
   error: unknown;
   isRefreshing: boolean;
   refresh: () => unknown;
-  hasNextPage: boolean;
   isFetchingNextPage: boolean;
+  /** Does nothing on the last page, or while a page is being fetched. */
   fetchNextPage: () => unknown;
 };
 
@@ -26,7 +26,6 @@ type PagedListProps<Item> = {
   /** Scrolls with the list: the title, search and filters. */
   header?: ReactNode;
   emptyState: ReactElement;
-  columnCount?: number;
 };
 
 const CELL_PADDING = spacing.gap / 2;
@@ -37,7 +36,6 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   header,
   emptyState,
-  columnCount = 1,
 }: PagedListProps<Item>): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -48,15 +46,10 @@ export function PagedList<Item extends { id: string }>({
     return emptyState;
   }
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
-  }
-
   return (
     <FlashList
       data={query.items}
       keyExtractor={(item) => item.id}
-      numColumns={columnCount}
       renderItem={({ item }) => (
         <View style={{ flexGrow: 1, padding: CELL_PADDING }}>{renderItem(item)}</View>
       )}
@@ -74,7 +67,7 @@ export function PagedList<Item extends { id: string }>({
           tintColor={colors.textMuted}
         />
       }
-      onEndReached={loadNextPage}
+      onEndReached={query.fetchNextPage}
       onEndReachedThreshold={1}
       // New rows arrive at the top, and anchoring would scroll them out of view.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -7,7 +7,7 @@ export type ColorScheme = 'light' | 'dark';
 
 export const ColorSchemeContext = createContext<ColorScheme>('light');
 
-export function useActiveColorScheme(): ColorScheme {
+function useActiveColorScheme(): ColorScheme {
   return use(ColorSchemeContext);
 }
 

@@ -1,8 +1,8 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRefreshAll } from '@/api/use-refresh-all';
 import { DeleteLeadCard } from '@/components/leads/delete-lead-card';
 import { LeadGate } from '@/components/leads/lead-gate';
 import { LeadOverview } from '@/components/leads/lead-overview';
@@ -17,7 +17,7 @@ import { IconTile } from '@/ui/primitives/tile';
 /** A contact request or a lead as staff see it. */
 export function RequestScreen(): ReactElement {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
+  const refreshAll = useRefreshAll();
 
   return (
     <LeadGate>
@@ -35,7 +35,7 @@ export function RequestScreen(): ReactElement {
               onPress={() => router.navigate(`/requests/${lead.id}/assign`)}
             />
           }
-          onRefresh={() => queryClient.invalidateQueries()}
+          onRefresh={refreshAll}
         >
           <LeadOverview lead={lead} />
           <Card>

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { LocalFile } from '@/api/device/local-file';
 import { useServices } from '@/api/services';
+import { BYTES_PER_MEGABYTE } from '@/core/units';
 import { useShowToast } from '@/ui/feedback/toast';
-
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 type PickDocument = (mimeTypes: string[], maxMegabytes: number) => Promise<LocalFile | null>;
 

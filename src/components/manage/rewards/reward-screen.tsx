@@ -5,7 +5,8 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { type Reward, useRewardActions, useStaffReward } from '@/api/manage/rewards';
+import { useRewardActions, useStaffReward } from '@/api/manage/rewards';
+import type { Reward } from '@/api/rewards/queries';
 import { type RewardFields, rewardSchema, toRewardValues } from '@/core/manage/reward-form';
 import { FormSwitch } from '@/ui/forms/form-fields';
 import { Card } from '@/ui/primitives/card';

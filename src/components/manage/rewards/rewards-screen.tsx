@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { type Reward, useStaffRewards } from '@/api/manage/rewards';
+import { useStaffRewards } from '@/api/manage/rewards';
+import type { Reward } from '@/api/rewards/queries';
 import { RewardPicture } from '@/components/rewards/reward-picture';
 import { useLocalizer } from '@/ui/i18n/localizer';
 

@@ -1,10 +1,10 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useInstallations } from '@/api/installations/hooks';
 import { SYNCED } from '@/api/outbox/item';
 import { type Customer, useCustomerQuotes, useCustomerTickets } from '@/api/staff/customers';
+import { useRefreshAll } from '@/api/use-refresh-all';
 import { InstallationRow } from '@/components/installations/installation-row';
 import { OfflineBanner } from '@/components/outbox/offline-banner';
 import { QuoteRow } from '@/components/quotes/quote-row';
@@ -26,7 +26,7 @@ export function CustomerScreen(): ReactElement {
 
 function CustomerRecords({ customer }: { customer: Customer }): ReactElement {
   const { t, formatDay } = useLocalizer();
-  const queryClient = useQueryClient();
+  const refreshAll = useRefreshAll();
   const { id } = customer;
   const installations = useInstallations(id);
   const tickets = useCustomerTickets(id);
@@ -45,10 +45,7 @@ function CustomerRecords({ customer }: { customer: Customer }): ReactElement {
   }
 
   return (
-    <Screen
-      header={<NavigationHeader title={t('staff.customer.title')} />}
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
-    >
+    <Screen header={<NavigationHeader title={t('staff.customer.title')} />} onRefresh={refreshAll}>
       <OfflineBanner />
       <CustomerSummary customer={customer} />
       <Section

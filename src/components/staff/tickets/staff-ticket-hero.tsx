@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import type { TicketView } from '@/api/tickets/merge';
+import type { TicketView } from '@/api/tickets/ticket-view';
 import { LiveBadge } from '@/components/tickets/detail/ticket-hero';
 import { useLocalizer } from '@/ui/i18n/localizer';
 import { Button } from '@/ui/primitives/button';

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useChangeStatus } from '@/api/tickets/hooks';
-import type { TicketView } from '@/api/tickets/merge';
+import type { TicketView } from '@/api/tickets/ticket-view';
 import { hasErrorCode } from '@/api/http/api-error';
 import { SubmitButton, useFormSubmit } from '@/components/shared/form-submit';
 import { TicketGate } from '@/components/tickets/detail/ticket-gate';

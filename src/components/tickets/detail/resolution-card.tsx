@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { useChangeStatus } from '@/api/tickets/hooks';
-import type { TicketView } from '@/api/tickets/merge';
+import type { TicketView } from '@/api/tickets/ticket-view';
 import { useRunAction } from '@/components/shared/use-run-action';
 import { canReopen } from '@/core/tickets/status';
 import { ConfirmSheet } from '@/ui/feedback/confirm-sheet';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { TicketView } from '@/api/tickets/merge';
+import type { TicketView } from '@/api/tickets/ticket-view';
 import { buildTimeline, type TimelineStep } from '@/core/tickets/status';
 import { useLocalizer } from '@/ui/i18n/localizer';
 import { Card } from '@/ui/primitives/card';

@@ -3,7 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 
 import { useTicket } from '@/api/tickets/hooks';
 import { useLiveTicket } from '@/api/tickets/live-channel';
-import type { TicketView } from '@/api/tickets/merge';
+import type { TicketView } from '@/api/tickets/ticket-view';
 import { PlaceholderScreen } from '@/components/shared/placeholder-screen';
 
 export interface LiveTicket {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
-import type { TicketView } from '@/api/tickets/merge';
+import type { TicketView } from '@/api/tickets/ticket-view';
 import { translateErrorCode } from '@/components/shared/error-message';
 import { type Localizer, useLocalizer } from '@/ui/i18n/localizer';
 import { Card } from '@/ui/primitives/card';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { WithSync } from '@/api/outbox/pending-entities';
 import { useProfile } from '@/api/profile/hooks';
-import type { TicketView } from '@/api/tickets/merge';
+import type { TicketView } from '@/api/tickets/ticket-view';
 import { Gallery } from '@/components/media/gallery';
 import { SyncBadge } from '@/components/outbox/sync-badge';
 import type { TicketEvent } from '@/core/tickets/types';

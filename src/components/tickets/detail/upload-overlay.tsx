@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { AttachmentView } from '@/api/tickets/merge';
-import { useUploadPercent } from '@/api/tickets/outbox-resources';
+import { useUploadPercent } from '@/api/tickets/attachment-upload';
+import type { AttachmentView } from '@/api/tickets/ticket-view';
 import { Icon } from '@/ui/primitives/icon';
 import { Column } from '@/ui/primitives/stack';
 import { Text } from '@/ui/primitives/text';
