@@ -5,10 +5,14 @@ import type { TFunction } from 'i18next';
 
 import { i18n } from '@/ui/i18n/i18n';
 
-import { test } from './test';
+import { findAccessibilityViolations } from './accessibility';
+import { expect, test } from './test';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const MAX_HEIGHT_PIXELS = 6000;
+
+// An axe run is slow, so it is limited to two variants that cover each theme, language and width.
+const AUDITED_VARIANTS = ['pl-light-390', 'en-dark-320'];
 
 // Spring animations and image fades run in JavaScript, where Playwright cannot stop them.
 const SETTLE_MS = 400;
@@ -21,7 +25,7 @@ interface CaptureOptions {
 interface SceneFixtures {
   /** The app's translations in the variant's language, for locators. */
   t: TFunction;
-  /** Writes screenshots/<variant>/<name>.png. */
+  /** Writes screenshots/<variant>/<name>.png. In AUDITED_VARIANTS, an axe violation fails the scene. */
   capture(page: Page, name: string, options?: CaptureOptions): Promise<void>;
 }
 
@@ -59,12 +63,16 @@ export const scene = test.extend<SceneFixtures>({
   },
 
   capture: async ({ language, theme, screenWidth }, provide) => {
-    const directory = path.join(OUTPUT_DIRECTORY, `${language}-${theme}-${screenWidth}`);
+    const variant = `${language}-${theme}-${screenWidth}`;
 
-    await provide((page, name, { fullHeight = process.env.FULL_HEIGHT === '1' } = {}) => {
+    await provide(async (page, name, { fullHeight = process.env.FULL_HEIGHT === '1' } = {}) => {
       const save = fullHeight ? saveFullHeightScreenshot : saveScreenshot;
 
-      return save(page, path.join(directory, `${name}.png`));
+      await save(page, path.join(OUTPUT_DIRECTORY, variant, `${name}.png`));
+
+      if (AUDITED_VARIANTS.includes(variant)) {
+        expect.soft(await findAccessibilityViolations(page), `axe on ${name}`).toEqual([]);
+      }
     });
   },
 });
