@@ -75,3 +75,7 @@ div[aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
 }
+/* A phone applies `thumbColor` in both states. react-native-web paints a checked thumb teal. */
+div:has(+ input[role='switch']:checked) {
+  background-color: white !important;
+}

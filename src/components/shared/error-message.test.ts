@@ -8,7 +8,7 @@ const { en, pl } = localizers;
 test('translates the code and not the technical message', () => {
   const error = new ApiError('refused', 'HTTP 409', { code: 'email_taken' });
 
-  expect(translateError(pl.t, error)).toBe('Ten e-mail ma już konto. Zaloguj się.');
+  expect(translateError(pl.t, error)).toBe('Konto z\u00A0tym adresem już istnieje. Zaloguj się.');
 });
 
 test('rounds the wait after a rate limit up to whole minutes', () => {

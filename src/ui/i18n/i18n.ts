@@ -1,11 +1,12 @@
 // Hermes has no Intl.PluralRules, and i18next reads it during initialisation.
 import 'intl-pluralrules';
 
-import { createInstance } from 'i18next';
+import { createInstance, type PostProcessorModule } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import * as en from './en';
 import * as pl from './pl';
+import { bindOneLetterWords } from './polish-typography';
 
 export type Language = 'pl' | 'en';
 
@@ -17,10 +18,21 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
-  lng: 'pl',
-  resources: { en: { translation: { ...en } }, pl: { translation: { ...pl } } },
-  initAsync: false,
-  // React renders values as text. HTML output escapes at its own boundary.
-  interpolation: { escapeValue: false },
-});
+const polishTypography: PostProcessorModule = {
+  type: 'postProcessor',
+  name: 'polishTypography',
+  process: (text, _key, { lng = i18n.language }) =>
+    lng === 'pl' ? bindOneLetterWords(text) : text,
+};
+
+void i18n
+  .use(initReactI18next)
+  .use(polishTypography)
+  .init({
+    lng: 'pl',
+    resources: { en: { translation: { ...en } }, pl: { translation: { ...pl } } },
+    initAsync: false,
+    postProcess: polishTypography.name,
+    // React renders values as text. HTML output escapes at its own boundary.
+    interpolation: { escapeValue: false },
+  });

@@ -4,13 +4,12 @@ export const accounts = {
   passwordHint: 'Co najmniej {{min}} znaków.',
   welcome: {
     title: 'Sprawdź, ile naprawdę kosztuje czysta energia',
-    message:
-      'Wycena z\u00A0dotacjami w\u00A0niecałą minutę. A\u00A0potem serwis i\u00A0dokumenty w\u00A0jednym miejscu.',
+    message: 'Wycena z dotacjami w niecałą minutę. A potem serwis i dokumenty w jednym miejscu.',
     expired: 'Sesja wygasła. Zaloguj się ponownie: niewysłane dane nadal są w tym telefonie.',
   },
   register: {
     action: 'Załóż konto',
-    title: 'Załóż swoje konto',
+    title: 'Nowe konto',
     subtitle: 'Wyceny, serwis i nagrody w jednym miejscu.',
     role: 'Rodzaj konta',
     customer: 'Klient',
@@ -38,7 +37,7 @@ export const accounts = {
   checkMail: {
     title: 'Sprawdź pocztę',
     message:
-      'Jeśli adres {{email}} ma u\u00A0nas konto, link jest już w\u00A0drodze. Otwórz go na tym telefonie w\u00A0ciągu 15\u00A0minut.',
+      'Jeśli mamy konto z adresem {{email}}, link jest już w drodze. Otwórz go na tym telefonie w ciągu 15\u00A0minut.',
     spamHint: 'Nic nie przyszło? Zajrzyj do spamu.',
     resend: 'Wyślij ponownie',
     resent: 'Wysłaliśmy nowy link.',
@@ -58,6 +57,6 @@ export const accounts = {
     invalidMessage: 'Link działa tylko raz i przez krótki czas. Poproś o nowy.',
     requestNew: 'Poproś o nowy link',
     failedTitle: 'Nie udało się sprawdzić linku',
-    leave: 'Przejdź na start',
+    leave: 'Wróć do aplikacji',
   },
 };

@@ -1,11 +1,11 @@
 export const manage = {
   saved: 'Zapisano',
-  checkFields: 'Popraw pola zaznaczone na czerwono.',
+  checkFields: 'Uzupełnij lub popraw oznaczone pola.',
   filter: 'Filtr',
   all: 'Wszystkie',
   inPolish: '{{label}} po polsku',
   inEnglish: '{{label}} po angielsku',
-  englishHint: 'Jeśli zostawisz puste, pokażemy tekst polski.',
+  englishHint: 'Jeśli zostawisz to pole puste, pokażemy tekst polski.',
   noResults: {
     title: 'Nic nie znaleźliśmy',
     message: 'Sprawdź pisownię albo wyczyść filtry.',
@@ -34,12 +34,12 @@ export const manage = {
   },
   setup: {
     title: 'Skonfiguruj firmę',
-    banner: 'Klienci potrzebują najpierw danych firmy i\u00A0katalogu.',
+    banner: 'Klienci potrzebują najpierw danych firmy i katalogu.',
     start: 'Zacznij',
     done: 'Gotowe',
     company: {
       title: 'Dane firmy',
-      message: 'Trafią na oferty i\u00A0wskażą, dokąd wysyłać pilne zgłoszenia.',
+      message: 'Trafią na oferty i wskażą, dokąd wysyłać pilne zgłoszenia.',
       action: 'Wpisz dane firmy',
     },
     catalog: {
@@ -54,7 +54,7 @@ export const manage = {
   company: {
     title: 'Dane firmy',
     summary: 'Kontakt i polityka prywatności',
-    explanation: 'Klienci widzą te dane na ofertach i\u00A0przy zgłaszaniu usterki.',
+    explanation: 'Klienci widzą te dane na ofertach i przy zgłaszaniu usterki.',
     name: 'Nazwa firmy',
     address: 'Adres',
     taxId: 'NIP',
@@ -62,19 +62,18 @@ export const manage = {
     phone: { label: 'Telefon do biura', hint: 'Do pytań o ofertę.' },
     emergency_phone: {
       label: 'Telefon alarmowy',
-      hint: 'Pokazujemy go przy wycieku i\u00A0braku ogrzewania.',
+      hint: 'Pokazujemy go przy wycieku i braku ogrzewania.',
     },
     email: { label: 'E-mail biura', hint: 'Tu trafiają prośby o kontakt.' },
     service_email: { label: 'E-mail serwisu', hint: 'Tu trafiają pilne zgłoszenia.' },
     notice: 'Treść',
-    noticeHint:
-      'Napisz, jakie dane przetwarzasz, po co, jak długo i\u00A0jakie prawa mają klienci.',
+    noticeHint: 'Napisz, jakie dane przetwarzasz, po co, jak długo i jakie prawa mają klienci.',
   },
   energyPrices: {
     title: 'Ceny energii',
     summary: 'Prąd i paliwa',
     explanation:
-      'Z\u00A0tych cen brutto liczymy oszczędności i\u00A0czas zwrotu. Zapisane wyceny się nie zmienią.',
+      'Z tych cen brutto liczymy oszczędności i czas zwrotu. Zapisane wyceny się nie zmienią.',
     electricity: 'Prąd',
     fuels: 'Paliwa i ciepło',
   },
@@ -85,15 +84,15 @@ export const manage = {
     add: 'Dodaj produkt',
     chooseCategory: 'Co dodajesz?',
     emptyTitle: 'Nie ma jeszcze produktów',
-    emptyMessage: 'Z\u00A0tej listy kalkulatory dobierają urządzenia i\u00A0montaż.',
+    emptyMessage: 'Z tej listy kalkulatory dobierają urządzenia i montaż.',
     inactive: 'Wycofany',
-    priceHint: 'Z\u00A08% VAT. Zapisane wyceny się nie zmienią.',
+    priceHint: 'Z 8% VAT. Zapisane wyceny się nie zmienią.',
     activeHint: 'Kalkulatory mogą go proponować.',
-    hybridHint: 'Współpracuje z\u00A0magazynem energii.',
+    hybridHint: 'Współpracuje z magazynem energii.',
     specs: 'Parametry',
-    efficiency: 'Sprawność wg EN 14825',
+    efficiency: 'Efektywność wg EN 14825',
     powerHint: {
-      heat_pump: 'Przy −10\u00A0°C na zewnątrz i\u00A0wodzie 35\u00A0°C.',
+      heat_pump: 'Przy −10\u00A0°C na zewnątrz i wodzie 35\u00A0°C.',
       radiator: 'Przy 75/65/20\u00A0°C.',
     },
     fields: {
@@ -163,9 +162,9 @@ export const manage = {
     validFrom: 'Pierwszy dzień',
     validTo: 'Ostatni dzień',
     active: 'Włączony',
-    activeHint: 'Wyceny uwzględniają go w\u00A0tym terminie.',
+    activeHint: 'Wyceny uwzględniają go w tym terminie.',
     amount: 'Kwota',
-    percent: 'Część kosztów',
+    percent: 'Udział w kosztach',
     cap: 'Maksymalna kwota',
     costBasis: 'Liczona od kosztów',
     including_vat: 'Brutto',
@@ -179,15 +178,15 @@ export const manage = {
     anyHint: 'Nic nie zaznaczaj, aby dopuścić wszystkie.',
     fuels: 'Wymieniane źródło ciepła',
     conditions: 'Inne warunki',
-    conditionsHint: 'Klient widzi je przy dotacji w\u00A0wycenie.',
+    conditionsHint: 'Klient widzi je przy dotacji w wycenie.',
     batteryHint: 'Wypełnij tylko dla programu, który finansuje magazyny.',
     cap_per_kwh_pln: 'Maksymalnie za kWh',
     min_battery_kwh: 'Minimalna pojemność',
     min_battery_kwh_per_kwp: 'Minimalna pojemność na kWp',
   },
   rewards: {
-    title: 'Nagrody i zapasy',
-    summary: 'Na co wymienić punkty',
+    title: 'Nagrody w sklepie',
+    summary: 'Ceny w punktach i stany',
     add: 'Dodaj nagrodę',
     formTitle: 'Nagroda',
     emptyTitle: 'Nie ma jeszcze nagród',
@@ -215,7 +214,7 @@ export const manage = {
     add: 'Dodaj materiał',
     chooseKind: 'Co dodajesz?',
     emptyTitle: 'Nie ma jeszcze materiałów',
-    emptyMessage: 'Opublikowane materiały pojawią się w\u00A0zakładce Wiedza.',
+    emptyMessage: 'Opublikowane materiały pojawią się w zakładce Wiedza.',
     draft: 'Szkic',
     kinds: {
       article: { name: 'Artykuł', description: 'Tekst pisany w aplikacji' },
@@ -223,12 +222,11 @@ export const manage = {
       guide: { name: 'Poradnik', description: 'PDF, do 20\u00A0MB' },
     },
     languages: { pl: 'Polski', en: 'Angielski' },
-    languageHint: 'Materiał zobaczą osoby używające aplikacji w\u00A0tym języku.',
+    languageHint: 'Materiał zobaczą osoby używające aplikacji w tym języku.',
     name: 'Tytuł',
     teaser: 'Krótki opis',
     body: 'Treść',
-    bodyHint:
-      'Zacznij wiersz od ## (nagłówek) lub - (lista). **Pogrubienie** ujmij w\u00A0gwiazdki.',
+    bodyHint: 'Zacznij wiersz od ## (nagłówek) lub - (lista). **Pogrubienie** ujmij w gwiazdki.',
     cover: 'Okładka',
     covers: {
       heat_pump: 'Pompa ciepła',
@@ -248,7 +246,7 @@ export const manage = {
     published: 'Opublikowany',
     publishedHint: 'Wyłącz, aby zachować jako szkic.',
     deleteTitle: 'Usunąć ten materiał?',
-    deleteMessage: '„{{title}}” nie da się później przywrócić.',
+    deleteMessage: 'Materiału „{{title}}” nie da się później przywrócić.',
     deleted: 'Materiał usunięty',
   },
   invites: {
@@ -287,7 +285,7 @@ export const manage = {
     disable: {
       action: 'Zablokuj konto',
       message:
-        'Blokada wyloguje konto {{email}} na wszystkich telefonach i\u00A0uniemożliwi logowanie. Dane zostaną, a\u00A0blokadę można cofnąć.',
+        'Blokada wyloguje konto {{email}} na wszystkich telefonach i uniemożliwi logowanie. Dane zostaną, a blokadę można cofnąć.',
       done: 'Konto zablokowane',
     },
     enable: {

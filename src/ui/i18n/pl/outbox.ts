@@ -7,7 +7,7 @@ export const outbox = {
   itemCount_few: '{{count}} pozycje',
   itemCount_many: '{{count}} pozycji',
   itemCount_other: '{{count}} pozycji',
-  offline: 'Jesteś offline',
+  offline: 'Brak internetu',
   offlineMessage: 'Kalkulatory i zapisane wyceny nadal działają.',
   pendingCount_one: 'Wyślemy {{count}} pozycję, gdy wróci połączenie.',
   pendingCount_few: 'Wyślemy {{count}} pozycje, gdy wróci połączenie.',
@@ -21,7 +21,7 @@ export const outbox = {
   sendNow: 'Wyślij teraz',
   empty: {
     title: 'Wszystko wysłane',
-    message: 'To, co zapiszesz bez internetu, czeka tutaj, aż do nas dotrze.',
+    message: 'To, co zapiszesz bez internetu, poczeka tutaj na połączenie.',
     action: 'Wróć',
   },
   discard: {

@@ -1,21 +1,21 @@
 export const priceList = {
   title: 'Cennik',
-  subtitle: 'Zmień wiele cen naraz w\u00A0arkuszu.',
+  subtitle: 'Zmień wiele cen naraz w arkuszu.',
   formats: { xlsx: 'Excel', csv: 'CSV' },
   steps: {
     export: {
       title: 'Pobierz obecny cennik',
-      message: 'Wszystkie produkty z\u00A0cenami i\u00A0parametrami.',
+      message: 'Wszystkie produkty z cenami i parametrami.',
     },
     edit: {
       title: 'Zmień ceny',
       message:
-        'Zostaw kategorię, markę i\u00A0model, bo po nich rozpoznajemy produkt. Pominięte produkty się nie zmienią.',
+        'Zostaw kategorię, markę i model, bo po nich rozpoznajemy produkt. Pominięte produkty się nie zmienią.',
     },
     import: {
       title: 'Zaimportuj plik',
       message:
-        'CSV lub .xlsx, do 5\u00A0MB i\u00A010\u00A0000 wierszy. Zmiany zobaczysz przed zapisaniem.',
+        'CSV lub .xlsx, do 5\u00A0MB i 10\u00A0000 wierszy. Zmiany zobaczysz przed zapisaniem.',
     },
   },
   choose: 'Wybierz plik do importu',
@@ -31,7 +31,7 @@ export const priceList = {
   issueCount_many: '{{count}}\u00A0błędów',
   issueCount_other: '{{count}}\u00A0błędów',
   counts: 'Zmienione:\u00A0{{updated}} · Nowe:\u00A0{{added}} · Bez\u00A0zmian:\u00A0{{unchanged}}',
-  blocked: 'Nic nie zmieniliśmy. Popraw plik i\u00A0wybierz go ponownie.',
+  blocked: 'Nic nie zmieniliśmy. Popraw plik i wybierz go ponownie.',
   firstIssues: 'Pokazujemy pierwsze {{shown}}.',
   ignoredColumns: 'Pominięte kolumny: {{columns}}',
   row: 'Wiersz\u00A0{{row}}',
@@ -43,20 +43,20 @@ export const priceList = {
   issues: {
     unreadable_file:
       'To nie jest plik CSV ani .xlsx albo jest uszkodzony. Zapisz go ponownie jako .xlsx.',
-    malformed_csv: 'Brakuje zamykającego cudzysłowu. Zapisz plik ponownie z\u00A0arkusza.',
-    workbook_too_large: 'Skoroszyt jest za duży. Zostaw tylko arkusz z\u00A0cenami.',
+    malformed_csv: 'Brakuje zamykającego cudzysłowu. Zapisz plik ponownie z arkusza.',
+    workbook_too_large: 'Skoroszyt jest za duży. Zostaw tylko arkusz z cenami.',
     too_many_rows: 'Ma ponad 10\u00A0000 wierszy. Podziel go.',
     no_rows: 'Pod nagłówkiem nie ma produktów.',
     multiple_sheets: 'Arkusz „{{value}}” zawiera drugi cennik. Zostaw jeden.',
-    header_not_found: 'Brakuje wiersza z\u00A0nagłówkami: kategoria, marka, model i\u00A0cena.',
+    header_not_found: 'Brakuje wiersza z nagłówkami: kategoria, marka, model i cena.',
     missing_column: 'Brakuje kolumny „{{column}}”.',
     duplicate_column: 'Dwie kolumny oznaczają „{{column}}”. Zostaw jedną.',
     too_many_cells: 'Ma więcej komórek niż nagłówek. Być może przecinek rozdzielił cenę.',
     duplicate_product: '„{{value}}” jest już we wcześniejszym wierszu.',
     unknown_product:
-      '„{{value}}” nie ma w\u00A0katalogu. Sprawdź nazwę albo dopisz parametry, aby dodać produkt.',
+      'Produktu „{{value}}” nie ma w katalogu. Sprawdź nazwę albo dopisz parametry, aby dodać produkt.',
     missing_value: 'Uzupełnij kolumnę „{{column}}”.',
-    unknown_category: '„{{value}}” nie jest kategorią. Użyj nazw z\u00A0pobranego cennika.',
+    unknown_category: '„{{value}}” nie jest kategorią. Użyj nazw z pobranego cennika.',
     invalid_number: '„{{value}}” nie jest liczbą.',
     ambiguous_number: '„{{value}}” może oznaczać tysiące albo ułamek. Wpisz np. 34900 lub 34,90.',
     too_many_decimals: '„{{value}}” ma za dużo cyfr po przecinku.',

@@ -11,11 +11,11 @@ export const privacy = {
   deletion: {
     action: 'Usuń moje konto',
     title: 'Usunąć konto?',
-    subtitle: 'Zamkniemy je od razu, a\u00A0dane usuniemy w\u00A0ciągu 7\u00A0dni.',
+    subtitle: 'Zamkniemy je od razu, a dane usuniemy w ciągu 7\u00A0dni.',
     effects: {
       profile: {
         title: 'Profil i wyceny',
-        message: 'Usuniemy je razem z\u00A0tym, co czeka w\u00A0tym telefonie na wysłanie.',
+        message: 'Usuniemy je razem z tym, co czeka w tym telefonie na wysłanie.',
       },
       files: {
         title: 'Dokumenty i zdjęcia',
@@ -23,25 +23,25 @@ export const privacy = {
       },
       points: {
         title: 'Punkty i zamówienia',
-        message: 'Punkty przepadną, a\u00A0niewysłane zamówienia anulujemy.',
+        message: 'Punkty przepadną, a niewysłane zamówienia anulujemy.',
       },
       tickets: {
         title: 'Zgłoszenia serwisowe',
-        message: 'Zostaną tylko rodzaj, status i\u00A0daty, bez danych o\u00A0Tobie.',
+        message: 'Zostaną tylko rodzaj, status i daty, bez danych o Tobie.',
       },
       leads: {
         title: 'Kontakty',
-        message: 'Twoje usuniemy. Prośby klientów o\u00A0kontakt wrócą do biura.',
+        message: 'Twoje usuniemy. Prośby klientów o kontakt wrócą do biura.',
       },
       work: {
         title: 'Twoja praca dla firmy',
-        message: 'Odpowiedzi, dokumenty i\u00A0materiały zostaną, bez powiązania z\u00A0Tobą.',
+        message: 'Odpowiedzi, dokumenty i materiały zostaną, bez powiązania z Tobą.',
       },
     },
     confirmTitle: 'Tego nie da się cofnąć',
     confirmMessage: 'Konto {{email}} zostanie trwale usunięte.',
-    confirm: 'Usuń na zawsze',
+    confirm: 'Usuń bezpowrotnie',
     doneTitle: 'Konto zostało usunięte',
-    doneMessage: 'Dane usuniemy w\u00A0ciągu 7\u00A0dni.',
+    doneMessage: 'Dane usuniemy w ciągu 7\u00A0dni.',
   },
 };

@@ -31,7 +31,7 @@ export const profile = {
     title: 'Ustaw nowe hasło',
     subtitle: 'Pozostałe urządzenia zostaną wylogowane.',
     current: 'Obecne hasło',
-    currentHint: 'Nie pamiętasz? Wyloguj się i zaloguj linkiem z e-maila.',
+    currentHint: 'Nie pamiętasz? Wyloguj się i poproś o link do logowania.',
     new: 'Nowe hasło',
     save: 'Zapisz hasło',
     saved: 'Nowe hasło zostało ustawione.',
@@ -39,7 +39,7 @@ export const profile = {
   signOut: {
     action: 'Wyloguj się',
     title: 'Wylogować się?',
-    message: 'Twoje dane zostaną na koncie i znikną z tego telefonu.',
+    message: 'Twoje dane znikną z tego telefonu, ale zostaną na koncie.',
     waiting_one:
       '{{count}} pozycja czeka na wysłanie. Zostanie w tym telefonie i wyślemy ją, gdy znów się tu zalogujesz.',
     waiting_few:

@@ -1,5 +1,5 @@
 export const quotes = {
-  getQuote: 'Policz wycenę',
+  getQuote: 'Sprawdź koszt',
   unpriced: 'Na zapytanie',
   list: {
     title: 'Wyceny',
@@ -40,11 +40,11 @@ export const quotes = {
   standard: {
     passive: {
       name: 'Pasywny',
-      description: 'Prawie bez grzania',
+      description: 'Prawie bez strat',
     },
     new_build: {
       name: 'Nowy',
-      description: 'Według obecnych norm',
+      description: 'Wg obecnych norm',
     },
     modernised: {
       name: 'Ocieplony',
@@ -58,39 +58,39 @@ export const quotes = {
   fuel: {
     old_coal: {
       name: 'Stary kocioł na węgiel',
-      comparison: 'w porównaniu z\u00A0węglem',
+      comparison: 'w porównaniu z węglem',
     },
     modern_coal: {
       name: 'Nowy kocioł na węgiel',
-      comparison: 'w porównaniu z\u00A0węglem',
+      comparison: 'w porównaniu z węglem',
     },
     old_wood: {
       name: 'Stary kocioł na drewno',
-      comparison: 'w porównaniu z\u00A0drewnem',
+      comparison: 'w porównaniu z drewnem',
     },
     pellet: {
       name: 'Pellet',
-      comparison: 'w porównaniu z\u00A0pelletem',
+      comparison: 'w porównaniu z pelletem',
     },
     natural_gas: {
       name: 'Gaz ziemny',
-      comparison: 'w porównaniu z\u00A0gazem',
+      comparison: 'w porównaniu z gazem',
     },
     lpg: {
       name: 'Gaz płynny',
-      comparison: 'w porównaniu z\u00A0gazem płynnym',
+      comparison: 'w porównaniu z gazem płynnym',
     },
     heating_oil: {
       name: 'Olej opałowy',
-      comparison: 'w porównaniu z\u00A0olejem',
+      comparison: 'w porównaniu z olejem',
     },
     district_heat: {
-      name: 'Ciepło z sieci',
-      comparison: 'w porównaniu z\u00A0ciepłem z sieci',
+      name: 'Ciepło sieciowe',
+      comparison: 'w porównaniu z ciepłem sieciowym',
     },
     electric: {
       name: 'Prąd',
-      comparison: 'w porównaniu z\u00A0grzaniem prądem',
+      comparison: 'w porównaniu z ogrzewaniem elektrycznym',
     },
   },
   tradeUnit: {
@@ -223,7 +223,7 @@ export const quotes = {
       unit: 'zł/l',
     },
     district_heat_pln_per_gj: {
-      name: 'Ciepło z sieci',
+      name: 'Ciepło sieciowe',
       unit: 'zł/GJ',
     },
   },

@@ -27,19 +27,19 @@ export const referrals = {
   form: {
     promise: 'za każdą poleconą osobę, która podpisze z nami umowę',
     name: 'Imię i nazwisko tej osoby',
-    phone: 'Jej telefon',
+    phone: 'Telefon tej osoby',
     consent: 'Ta osoba zgodziła się na przekazanie danych firmie Promyk i na telefon od nas. *',
     send: 'Wyślij polecenie',
     sent: 'Dziękujemy! Wkrótce zadzwonimy do tej osoby.',
   },
   registration: {
     code: 'Kod polecający',
-    hint: 'Opcjonalnie, jeśli ktoś nas Tobie polecił.',
+    hint: 'Opcjonalnie, jeśli ktoś Ci nas polecił.',
     consent:
       'Promyk może zadzwonić do mnie z ofertą, a osoba polecająca zobaczy moje imię i nazwisko oraz to, czy podpiszę umowę. *',
   },
   staff: {
-    referredBy: 'Poleca: {{name}}',
+    referredBy: 'Z polecenia: {{name}}',
     filter: {
       submitted: 'Nowe',
       contacted: 'Po rozmowie',

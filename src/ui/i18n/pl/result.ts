@@ -3,12 +3,12 @@ export const result = {
   savedToast: 'Wycena zapisana',
   updated: 'Wycena zaktualizowana',
   editAnswers: 'Zmień odpowiedzi',
-  co2Avoided: 'Rocznie unikasz około {{mass}} emisji CO₂.',
+  co2Avoided: 'Emisja CO₂ spadnie o około {{mass}} rocznie.',
   hero: {
     cost: 'Twój koszt',
     costAfterSubsidy: 'Twój koszt po dotacji',
     solarPart: 'Koszt samej fotowoltaiki',
-    installed: 'z\u00A0montażem',
+    installed: 'z montażem',
     gross: 'Brutto {{amount}}',
     subsidy: 'Dotacja {{amount}}',
   },
@@ -20,7 +20,7 @@ export const result = {
       north_roof:
         'Dach od północy ma za mało słońca na standardową instalację. Może sprawdzić się inna połać albo montaż na gruncie.',
       pv_exceeds_50_kwp:
-        'Instalacja powyżej 50\u00A0kWp nie jest już mikroinstalacją, więc obowiązują ją inne zasady.',
+        'Instalacja powyżej 50\u00A0kWp nie jest już mikroinstalacją, więc podlega innym zasadom.',
       room_exceeds_catalog: 'Jedno z pomieszczeń jest za duże na standardowe urządzenia.',
       no_matching_outdoor_unit:
         'Żadna jednostka zewnętrzna nie obsłuży wszystkich tych pomieszczeń. Możesz też podzielić je na dwie wyceny.',
@@ -41,8 +41,8 @@ export const result = {
     years_few: '{{years}}\u00A0lata',
     years_many: '{{years}}\u00A0lat',
     years_other: '{{years}}\u00A0roku',
-    range: 'zapewne {{min}}–{{max}}',
-    openRange: 'zapewne {{min}} lub więcej',
+    range: 'szacunkowo {{min}}–{{max}}',
+    openRange: 'szacunkowo od {{min}}',
   },
   advice: {
     title: 'Co przyspieszy zwrot',
@@ -62,7 +62,7 @@ export const result = {
     title: 'Dotacje',
     none: 'Obecnie żaden program nie obejmuje takiej instalacji.',
     share: '{{percent}}% kosztów kwalifikowanych',
-    cappedShare: '{{percent}}%, do limitu',
+    cappedShare: '{{percent}}%, osiągnięty limit',
     ended: 'Zakończony {{date}}',
     notStarted: 'Rusza {{date}}',
     incomeTier: 'Twój dochód nie mieści się w progach programu',
@@ -95,8 +95,8 @@ export const result = {
       lower:
         'Twoje zużycie opału jest o {{percent}}% niższe od typowego dla takiego domu. Wpływa na oszczędności, ale nie na moc, więc warto sprawdzić ją na miejscu.',
     },
-    addSolar: 'Dodaj fotowoltaikę do tej pompy',
-    addSolarHint: 'Sprawdź wspólny koszt i oszczędności.',
+    addSolar: 'Dodaj fotowoltaikę',
+    addSolarHint: 'Sprawdź łączny koszt i oszczędności.',
   },
   pv: {
     title: 'Twoja energia w ciągu roku',
@@ -138,7 +138,7 @@ export const result = {
   assumptions: {
     title: 'Założenia',
     building: 'Budynek',
-    replacedHeating: 'Porównanie',
+    replacedHeating: 'Do porównania',
     annualHeat: 'Ciepło w ciągu roku',
     heatPumpElectricity: 'Prąd dla pompy',
     householdConsumption: 'Roczne zużycie domu',
@@ -160,7 +160,7 @@ export const result = {
     open: 'Wpisz własne ceny energii',
     title: 'Ceny energii',
     explanation:
-      'Wpisz, ile płacisz z VAT. Zmiana dotyczy tylko tej wyceny. Puste pole oznacza naszą cenę.',
+      'Wpisz, ile płacisz z VAT. Zmiana dotyczy tylko tej wyceny. Jeśli zostawisz pole puste, przyjmiemy cenę typową.',
     catalogPrice: 'Przyjmujemy {{price}}.',
     apply: 'Przelicz',
   },

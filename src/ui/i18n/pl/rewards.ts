@@ -9,13 +9,13 @@ export const rewards = {
   home: { earn: '{{points}} za udane polecenie', refer: 'Poleć' },
   section: { store: 'Sklep', referrals: 'Polecenia', orders: 'Zamówienia', history: 'Historia' },
   store: {
-    redeem: 'Odbierz',
+    redeem: 'Zamów',
     outOfStock: 'Chwilowo brak',
-    stock: 'Mamy {{count, number}}\u00A0szt.',
-    missing_one: 'Brakuje {{count, number}}\u00A0punktu',
-    missing_few: 'Brakuje {{count, number}}\u00A0punktów',
-    missing_many: 'Brakuje {{count, number}}\u00A0punktów',
-    missing_other: 'Brakuje {{count, number}}\u00A0punktu',
+    stock: 'Dostępne: {{count, number}}\u00A0szt.',
+    missing_one: 'Brakuje {{count, number}}\u00A0pkt',
+    missing_few: 'Brakuje {{count, number}}\u00A0pkt',
+    missing_many: 'Brakuje {{count, number}}\u00A0pkt',
+    missing_other: 'Brakuje {{count, number}}\u00A0pkt',
   },
   empty: {
     store: {
@@ -36,7 +36,7 @@ export const rewards = {
       action: 'Przejdź do sklepu',
     },
     history: {
-      title: 'Nie masz jeszcze punktów',
+      title: 'Historia jest jeszcze pusta',
       message: 'Zobaczysz tu każdy zdobyty i wydany punkt.',
     },
   },
@@ -52,7 +52,7 @@ export const rewards = {
     street: 'Ulica i numer',
     postalCode: 'Kod pocztowy',
     city: 'Miejscowość',
-    confirm: 'Odbierz za {{cost}}',
+    confirm: 'Zamów za {{cost}}',
     done: 'Nagroda zamówiona',
   },
   order: {
@@ -72,11 +72,11 @@ export const rewards = {
       action: 'Anuluj zamówienie',
       title: 'Anulować zamówienie?',
       message: 'Od razu zwrócimy {{points}} na konto.',
-      dismiss: 'Zostaw zamówienie',
+      dismiss: 'Nie anuluj',
       done: 'Zamówienie anulowane, punkty zwrócone',
     },
     ship: {
-      action: 'Wysłane',
+      action: 'Oznacz wysyłkę',
       title: 'Czy paczka została nadana?',
       message: 'Powiadomimy klienta. Zamówienia nie będzie już można anulować.',
       dismiss: 'Jeszcze nie',
@@ -88,7 +88,7 @@ export const rewards = {
     filter: { pending: 'Do wysłania', shipped: 'Wysłane', cancelled: 'Anulowane' },
     emptyTitle: 'Brak zamówień',
     emptyMessage: {
-      pending: 'Gdy klient odbierze nagrodę, pojawi się tutaj razem z adresem.',
+      pending: 'Gdy klient zamówi nagrodę, zobaczysz ją tutaj razem z adresem.',
       shipped: 'Tu trafią zamówienia oznaczone jako wysłane.',
       cancelled: 'Tu trafią zamówienia anulowane przez Ciebie lub klienta.',
     },

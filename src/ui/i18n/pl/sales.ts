@@ -1,5 +1,5 @@
 export const sales = {
-  noLead: 'Bez kontaktu',
+  noLead: 'Nieprzypisana',
   customersQuote: 'Własna wycena klienta',
   home: {
     sentOffers: 'Wysłane oferty',
@@ -48,11 +48,11 @@ export const sales = {
   },
   request: {
     name: 'Prośba o kontakt',
-    action: 'Poproś o\u00A0kontakt',
-    explanation: 'Doradca obejrzy tę wycenę i zadzwoni do Ciebie. Bezpłatnie i bez zobowiązań.',
+    action: 'Poproś o kontakt',
+    explanation: 'Doradca sprawdzi tę wycenę i zadzwoni do Ciebie. Bezpłatnie i bez zobowiązań.',
     cityHint: 'Opcjonalnie. Wybierzemy doradcę z Twojej okolicy.',
     message: 'Wiadomość',
-    messageHint: 'Opcjonalnie. Na przykład kiedy najlepiej zadzwonić.',
+    messageHint: 'Opcjonalnie. Napisz na przykład, kiedy najlepiej zadzwonić.',
     send: 'Wyślij prośbę',
     sent: 'Prośba wysłana',
     received: 'Mamy Twoją prośbę',

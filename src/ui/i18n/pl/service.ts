@@ -2,7 +2,8 @@ export const service = {
   call: 'Zadzwoń: {{phone}}',
   empty: {
     title: 'Nie ma tu jeszcze instalacji',
-    message: 'Tu pojawią się gwarancja, dokumenty i serwis. Już po montażu? Zadzwoń, a ją dodamy.',
+    message:
+      'Tu pojawią się gwarancja, dokumenty i serwis. Już po montażu? Zadzwoń, a dodamy instalację do konta.',
     refresh: 'Sprawdź ponownie',
   },
   unverified: {
@@ -28,8 +29,8 @@ export const service = {
       heat_pump: 'Pompa ciepła',
       pv: 'Fotowoltaika',
       ac: 'Klimatyzacja',
-      heating: 'Ogrzewanie i\u00A0ciepła woda',
-      combined: 'Pompa ciepła i\u00A0fotowoltaika',
+      heating: 'Ogrzewanie i ciepła woda',
+      combined: 'Pompa ciepła i fotowoltaika',
     },
   },
   equipment: {

@@ -30,7 +30,7 @@ export const staff = {
     reopened: 'Wznowione po:',
     emptyTitle: 'Brak otwartych zgłoszeń',
     emptyMessage:
-      'Nowe zgłoszenia pojawią się tu same. Możesz też przyjąć zgłoszenie przez telefon.',
+      'Nowe zgłoszenia pojawią się tu automatycznie. Możesz też przyjąć zgłoszenie przez telefon.',
     emptyFilterTitle: 'Brak takich zgłoszeń',
     emptyFilterMessage: 'Żadne zgłoszenie nie pasuje teraz do tego filtra.',
     showOpen: 'Pokaż otwarte',
@@ -54,9 +54,10 @@ export const staff = {
     visitDate: 'Dzień wizyty',
     visitTime: 'Godzina wizyty',
     note: 'Notatka dla klienta',
-    noteHint: 'Klient zobaczy tę notatkę.',
+    noteHint: 'Pojawi się w rozmowie z klientem.',
     resolvedHint: 'Klient może wznowić zgłoszenie przez 14\u00A0dni.',
-    closedHint: 'Zamknięcie jest ostateczne: zgłoszenia nie da się wznowić ani w nim pisać.',
+    closedHint:
+      'Zamknięcie jest ostateczne: zgłoszenia nie da się wznowić, a rozmowa się zakończy.',
     save: 'Zapisz i powiadom klienta',
     saved: 'Status zmieniony',
     rescheduled: 'Termin zmieniony',
@@ -72,8 +73,8 @@ export const staff = {
   },
   customers: {
     search: 'Nazwisko, telefon lub e-mail',
-    requests: 'Prośby o kontakt',
-    requestsHint: 'Nowe prośby i kontakty handlowców',
+    requests: 'Prośby i kontakty',
+    requestsHint: 'Przydziel je handlowcom',
     installationCount_one: '{{count}} instalacja',
     installationCount_few: '{{count}} instalacje',
     installationCount_many: '{{count}} instalacji',
@@ -96,7 +97,7 @@ export const staff = {
       pl: 'Polski',
       en: 'Angielski',
     },
-    emailTaken: 'Ten e-mail ma już konto. Wyszukaj go na liście klientów.',
+    emailTaken: 'Konto z tym adresem już istnieje. Wyszukaj je na liście klientów.',
     saved: 'Klient dodany. Link jest w drodze.',
   },
   customer: {
@@ -111,7 +112,7 @@ export const staff = {
     quotes: 'Wyceny',
     add: 'Dodaj',
     noInstallations:
-      'Jeszcze żadnej. Dodaj instalację, aby przechowywać dokumenty i przyjmować zgłoszenia.',
+      'Dodaj pierwszą instalację, aby przechowywać dokumenty i przyjmować zgłoszenia.',
     noTickets: 'Nie zgłoszono żadnych problemów.',
     noQuotes: 'Klient nie ma zapisanych wycen.',
   },
@@ -162,7 +163,7 @@ export const staff = {
     saved: 'Dokument dodany',
     remove: 'Usuń: {{title}}',
     removeTitle: 'Usunąć ten dokument?',
-    removeMessage: '„{{title}}” zniknie na stałe, także u\u00A0klienta.',
+    removeMessage: '„{{title}}” zniknie na stałe, także u klienta.',
     removed: 'Dokument usunięty',
   },
 };
