@@ -84,6 +84,12 @@ class TicketRow(Base):
             *QUEUE_ORDER,
             postgresql_where=text("is_open"),
         ),
+        Index(
+            "ix_tickets_queue_replied_by_category",
+            "category",
+            *QUEUE_ORDER,
+            postgresql_where=text("has_customer_reply"),
+        ),
         Index("ix_tickets_queue_by_status_and_category", "status", "category", *QUEUE_ORDER),
         create_search_index(__tablename__),
     )
