@@ -43,6 +43,8 @@ class TaskDispatcher:
 
     def __init__(self, celery: Celery) -> None:
         self.celery = celery
+        # Opened on first use. Its Redis client reconnects by itself after an outage.
+        self.connection = celery.connection_for_write()
         self.requested_names: set[str] = set()
         self.has_requests = asyncio.Event()
 
@@ -52,9 +54,8 @@ class TaskDispatcher:
 
     def publish_task(self, task_name: str) -> None:
         try:
-            with self.celery.connection_for_write() as connection:
-                connection.connect()
-                self.celery.send_task(task_name, connection=connection, retry=False)
+            self.connection.connect()
+            self.celery.send_task(task_name, connection=self.connection, retry=False)
         except Exception as error:
             logger.warning("task_dispatch_failed", task_name=task_name, exc_info=error)
 
