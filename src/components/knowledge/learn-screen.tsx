@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { type ContentKind, type ContentSummary, useContentList } from '@/api/content/hooks';
 import { OfflineBanner } from '@/components/outbox/offline-banner';
-import { useDebouncedValue } from '@/components/shared/use-debounced-value';
+import { useSearch } from '@/components/shared/use-search';
 import { EmptyState } from '@/ui/feedback/empty-state';
 import { SearchField } from '@/ui/forms/search-field';
 import { useLocalizer } from '@/ui/i18n/localizer';
@@ -20,8 +20,7 @@ const KINDS: ContentKind[] = ['article', 'video', 'guide'];
 export function LearnScreen(): ReactElement {
   const { t, language } = useLocalizer();
   const [kind, setKind] = useState<ContentKind>('article');
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const { searchText, setSearchText, search } = useSearch();
   const isSearching = search !== '';
   const contentList = useContentList(isSearching ? { language, search } : { language, kind });
   const picture = <IllustrationTile svg={booksSvg} color="successTint" size="large" />;

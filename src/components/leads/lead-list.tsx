@@ -1,11 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLeads } from '@/api/leads/hooks';
 import type { Lead, LeadFilter } from '@/api/leads/queries';
 import type { WithSync } from '@/api/outbox/pending-entities';
 import { OfflineBanner } from '@/components/outbox/offline-banner';
-import { useDebouncedValue } from '@/components/shared/use-debounced-value';
+import { useSearch } from '@/components/shared/use-search';
 import { EmptyState } from '@/ui/feedback/empty-state';
 import { SearchField } from '@/ui/forms/search-field';
 import { PagedList } from '@/ui/layout/paged-list';
@@ -32,16 +32,15 @@ export function LeadList({
   emptyState,
 }: LeadListProps): ReactElement {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
-  const appliedSearch = useDebouncedValue(search);
-  const leads = useLeads({ filter, search: appliedSearch });
+  const { searchText, setSearchText, search } = useSearch();
+  const leads = useLeads({ filter, search });
 
   const noMatchState = (
     <EmptyState
       picture={<IconTile icon="account-search-outline" size={104} />}
       title={t('leads.noMatch.title')}
       message={t('leads.noMatch.message')}
-      action={{ label: t('leads.noMatch.action'), onPress: () => setSearch('') }}
+      action={{ label: t('leads.noMatch.action'), onPress: () => setSearchText('') }}
     />
   );
 
@@ -53,11 +52,15 @@ export function LeadList({
         <>
           {title}
           <OfflineBanner />
-          <SearchField placeholder={t('leads.search')} value={search} onChangeText={setSearch} />
+          <SearchField
+            placeholder={t('leads.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
           {controls}
         </>
       }
-      emptyState={appliedSearch.trim() ? noMatchState : emptyState}
+      emptyState={search ? noMatchState : emptyState}
     />
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
 import type { Lead } from '@/api/leads/queries';
 import type { WithSync } from '@/api/outbox/pending-entities';
@@ -7,7 +6,7 @@ import { OfflineBanner } from '@/components/outbox/offline-banner';
 import { SyncBadge } from '@/components/outbox/sync-badge';
 import { translateErrorCode } from '@/components/shared/error-message';
 import { useCallPhone } from '@/components/shared/use-call-phone';
-import { useRunAction } from '@/components/shared/use-run-action';
+import { useComposeMail } from '@/components/shared/use-compose-mail';
 import { useLocalizer } from '@/ui/i18n/localizer';
 import { Card, ListCard } from '@/ui/primitives/card';
 import { ListRow } from '@/ui/primitives/list-row';
@@ -17,17 +16,12 @@ import { IconTile } from '@/ui/primitives/tile';
 
 import { describeRequest } from './lead-row';
 
-/** An address may contain "?" or "&", which would otherwise start mail headers. */
-function openMailApp(email: string): Promise<unknown> {
-  return Linking.openURL(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`);
-}
-
 /** Who the lead is, how to reach them, and the notes. */
 export function LeadOverview({ lead }: { lead: WithSync<Lead> }): ReactElement {
   const localizer = useLocalizer();
   const { t, formatDate, formatPhone } = localizer;
   const callPhone = useCallPhone();
-  const runAction = useRunAction();
+  const composeMail = useComposeMail();
   const { phone, email, sync } = lead;
 
   return (
@@ -70,7 +64,7 @@ export function LeadOverview({ lead }: { lead: WithSync<Lead> }): ReactElement {
             title={t('leads.writeMail')}
             subtitle={email}
             trailing={false}
-            onPress={() => runAction(() => openMailApp(email))}
+            onPress={() => composeMail(email)}
           />
         )}
         {lead.notes !== '' && (

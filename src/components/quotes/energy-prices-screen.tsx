@@ -4,23 +4,23 @@ import { useForm } from 'react-hook-form';
 
 import { useQuoteEditor, type OpenQuote } from '@/api/quotes/open-quote';
 import { CatalogGate } from '@/components/shared/catalog-gate';
-import { useRunAction } from '@/components/shared/use-run-action';
+import { SubmitButton, useFormSubmit } from '@/components/shared/form-submit';
 import type { EnergyPriceOverrides } from '@/core/catalog/types';
-import { haveTotalsChanged, recalculateQuote } from '@/core/quotes/calculate-quote';
+import { recalculateQuote } from '@/core/quotes/calculate-quote';
 import { listEnergyPriceKeys } from '@/core/quotes/energy-price-keys';
 import type { QuoteContext } from '@/core/quotes/types';
 import { buildOverridesSchema, toOverrideValues } from '@/core/wizard/energy-prices-form';
-import { Banner } from '@/ui/feedback/banner';
+import { useShowToast } from '@/ui/feedback/toast';
 import { FormTextField } from '@/ui/forms/form-fields';
 import { inputPresets } from '@/ui/forms/input-presets';
 import { FormLeaveGuard } from '@/ui/forms/leave-guard';
 import { useLocalizer } from '@/ui/i18n/localizer';
 import { navigateBack, NavigationHeader } from '@/ui/layout/navigation-header';
 import { Screen } from '@/ui/layout/screen';
-import { Button } from '@/ui/primitives/button';
 import { Text } from '@/ui/primitives/text';
 
 import { QuoteGate } from './quote-gate';
+import { RepricingBanner } from './repricing-banner';
 import { formatEnergyPrice } from './texts/assumptions';
 
 export function EnergyPricesScreen(): ReactElement {
@@ -41,12 +41,12 @@ function EnergyPricesForm({ quote, context }: EnergyPricesFormProps): ReactEleme
   const localizer = useLocalizer();
   const { t, formatInputNumber } = localizer;
   const { updateQuote } = useQuoteEditor(quote);
-  const runAction = useRunAction();
+  const showToast = useShowToast();
 
   const { snapshot } = quote;
   const catalogPrices = context.catalog.energy_prices;
   const priceKeys = listEnergyPriceKeys(snapshot);
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(buildOverridesSchema(priceKeys)),
     defaultValues: toOverrideValues(priceKeys, snapshot.energy_price_overrides, formatInputNumber),
     mode: 'onTouched',
@@ -55,26 +55,23 @@ function EnergyPricesForm({ quote, context }: EnergyPricesFormProps): ReactEleme
   async function applyPrices(energyPriceOverrides: EnergyPriceOverrides): Promise<void> {
     await updateQuote({ snapshot: recalculateQuote(snapshot, context, { energyPriceOverrides }) });
     navigateBack();
+    showToast({ message: t('result.updated') });
   }
 
-  const submit = handleSubmit((overrides) =>
-    runAction(() => applyPrices(overrides), t('result.updated')),
-  );
+  const formSubmit = useFormSubmit(form, applyPrices);
 
   return (
     <Screen
       gap={16}
       header={<NavigationHeader title={t('result.energyPrices.title')} />}
-      footer={<Button label={t('result.energyPrices.apply')} onPress={submit} />}
+      footer={<SubmitButton label={t('result.energyPrices.apply')} formSubmit={formSubmit} />}
     >
       <Text color="textMuted">{t('result.energyPrices.explanation')}</Text>
-      {haveTotalsChanged(snapshot, recalculateQuote(snapshot, context)) && (
-        <Banner tone="warning" icon="update" message={t('result.pricesChanged.alsoUpdated')} />
-      )}
+      <RepricingBanner snapshot={snapshot} context={context} />
       {priceKeys.map((key) => (
         <FormTextField
           key={key}
-          control={control}
+          control={form.control}
           name={key}
           label={t(`quotes.energyPrice.${key}.name`)}
           unit={t(`quotes.energyPrice.${key}.unit`)}
@@ -85,7 +82,7 @@ function EnergyPricesForm({ quote, context }: EnergyPricesFormProps): ReactEleme
           {...inputPresets.decimal}
         />
       ))}
-      <FormLeaveGuard control={control} />
+      <FormLeaveGuard control={form.control} />
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import { useRunAction } from '@/components/shared/use-run-action';
 import { REFERRAL_POINTS } from '@/core/rewards/points';
 import { ConfirmSheet } from '@/ui/feedback/confirm-sheet';
 import { EmptyState } from '@/ui/feedback/empty-state';
+import { useItemSheet } from '@/ui/feedback/use-item-sheet';
 import { IllustrationTile } from '@/ui/illustrations/illustration';
 import { neighboursSvg } from '@/ui/illustrations/svg/neighbours';
 import { PagedList } from '@/ui/layout/paged-list';
@@ -26,8 +27,7 @@ export function StaffReferralList({ header }: { header: ReactNode }): ReactEleme
   const runAction = useRunAction();
   const setReferralStatus = useSetReferralStatus();
   const [filter, setFilter] = useState<ReferralStatus>('submitted');
-  const [referralToConfirm, setReferralToConfirm] = useState<StaffReferral>();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const contractSheet = useItemSheet<StaffReferral>();
   const referrals = useStaffReferrals(filter);
 
   function saveStatus(id: string, status: NextReferralStatus): Promise<void> {
@@ -38,13 +38,12 @@ export function StaffReferralList({ header }: { header: ReactNode }): ReactEleme
   async function selectStatus(referral: StaffReferral, status: NextReferralStatus): Promise<void> {
     if (status !== 'contracted') return saveStatus(referral.id, status);
 
-    setReferralToConfirm(referral);
-    setIsConfirming(true);
+    contractSheet.open(referral);
   }
 
   async function confirmContract(): Promise<void> {
-    if (referralToConfirm) await saveStatus(referralToConfirm.id, 'contracted');
-    setIsConfirming(false);
+    if (contractSheet.item) await saveStatus(contractSheet.item.id, 'contracted');
+    contractSheet.close();
   }
 
   return (
@@ -82,16 +81,16 @@ export function StaffReferralList({ header }: { header: ReactNode }): ReactEleme
         }
       />
       <ConfirmSheet
-        isOpen={isConfirming}
+        isOpen={contractSheet.isOpen}
         title={t('referrals.staff.confirm.title')}
         message={t('referrals.staff.confirm.message', {
-          friend: referralToConfirm?.friend_name ?? t('referrals.deletedAccount'),
-          referrer: referralToConfirm?.referrer_name ?? t('referrals.deletedAccount'),
+          friend: contractSheet.item?.friend_name ?? t('referrals.deletedAccount'),
+          referrer: contractSheet.item?.referrer_name ?? t('referrals.deletedAccount'),
           points: t('rewards.points', { count: REFERRAL_POINTS }),
         })}
         confirmLabel={t('referrals.staff.confirm.action')}
         onConfirm={confirmContract}
-        onClose={() => setIsConfirming(false)}
+        onClose={contractSheet.close}
       />
     </>
   );

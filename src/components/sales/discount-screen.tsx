@@ -4,13 +4,13 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { useQuoteEditor, type OpenQuote } from '@/api/quotes/open-quote';
 import { QuoteGate } from '@/components/quotes/quote-gate';
+import { RepricingBanner } from '@/components/quotes/repricing-banner';
 import { listTotals } from '@/components/quotes/texts/totals';
 import { CatalogGate } from '@/components/shared/catalog-gate';
 import { SubmitButton, useFormSubmit } from '@/components/shared/form-submit';
-import { getDiscountPln, haveTotalsChanged, recalculateQuote } from '@/core/quotes/calculate-quote';
+import { getDiscountPln, recalculateQuote } from '@/core/quotes/calculate-quote';
 import { buildDiscountSchema, type DiscountFormValues } from '@/core/quotes/discount-form';
 import type { QuoteContext } from '@/core/quotes/types';
-import { Banner } from '@/ui/feedback/banner';
 import { useShowToast } from '@/ui/feedback/toast';
 import { FormTextField } from '@/ui/forms/form-fields';
 import { inputPresets } from '@/ui/forms/input-presets';
@@ -71,9 +71,7 @@ function DiscountForm({ quote, context }: DiscountFormProps): ReactElement {
       header={<NavigationHeader title={t('result.equipment.discount')} />}
       footer={<SubmitButton label={t('sales.discount.apply')} formSubmit={formSubmit} />}
     >
-      {haveTotalsChanged(snapshot, recalculateQuote(snapshot, context)) && (
-        <Banner tone="warning" icon="update" message={t('result.pricesChanged.alsoUpdated')} />
-      )}
+      <RepricingBanner snapshot={snapshot} context={context} />
       <SegmentedControl
         value={values.unit ?? defaultValues.unit}
         onChange={changeUnit}

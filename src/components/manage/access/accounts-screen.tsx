@@ -1,9 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { type AccountSummary, useAccessActions, useAccounts } from '@/api/manage/access';
 import { useAccount } from '@/api/session/account';
 import { useRunAction } from '@/components/shared/use-run-action';
 import { ConfirmSheet } from '@/ui/feedback/confirm-sheet';
+import { useItemSheet } from '@/ui/feedback/use-item-sheet';
 import { useLocalizer } from '@/ui/i18n/localizer';
 import { Avatar } from '@/ui/primitives/tile';
 
@@ -18,15 +19,10 @@ export function AccountsScreen(): ReactElement {
   const ownId = useAccount().id;
   const filters = useListFilters<AccountSummary['role']>();
   const accounts = useAccounts({ role: filters.group, search: filters.search });
-  // The account stays while its sheet slides away.
-  const [selectedAccount, setSelectedAccount] = useState<AccountSummary | null>(null);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useItemSheet<AccountSummary>();
 
   function renderAccount(account: AccountSummary): ReactElement {
-    function openSheet(): void {
-      setSelectedAccount(account);
-      setIsSheetOpen(true);
-    }
+    const openSheet = (): void => sheet.open(account);
 
     return <AccountCard account={account} onPress={account.id === ownId ? undefined : openSheet} />;
   }
@@ -50,12 +46,8 @@ export function AccountsScreen(): ReactElement {
         message: t('manage.noResults.message'),
       }}
     >
-      {selectedAccount && (
-        <AccountSheet
-          account={selectedAccount}
-          isOpen={isSheetOpen}
-          onClose={() => setIsSheetOpen(false)}
-        />
+      {sheet.item && (
+        <AccountSheet account={sheet.item} isOpen={sheet.isOpen} onClose={sheet.close} />
       )}
     </ListScreen>
   );

@@ -1,35 +1,30 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDebouncedValue } from '@/components/shared/use-debounced-value';
+import { type SearchState, useSearch } from '@/components/shared/use-search';
 import { SearchField } from '@/ui/forms/search-field';
 import { ChipGroup, type ChipOption } from '@/ui/primitives/chip';
 
-interface ListFilters<Group> {
-  text: string;
-  setText(text: string): void;
-  /** `text` once the user has stopped typing. */
-  search: string;
+type ListFilters<Group> = SearchState & {
   group: Group | undefined;
-  setGroup(group: Group | undefined): void;
+  setGroup: (group: Group | undefined) => void;
   isActive: boolean;
-  clear(): void;
-}
+  clear: () => void;
+};
 
 /** The search text and the one group, such as a category, that narrow a list. */
 export function useListFilters<Group>(): ListFilters<Group> {
-  const [text, setText] = useState('');
+  const { searchText, setSearchText, search } = useSearch();
   const [group, setGroup] = useState<Group>();
-  const search = useDebouncedValue(text.trim());
 
   function clear(): void {
-    setText('');
+    setSearchText('');
     setGroup(undefined);
   }
 
   const isActive = search !== '' || group !== undefined;
 
-  return { text, setText, search, group, setGroup, isActive, clear };
+  return { searchText, setSearchText, search, group, setGroup, isActive, clear };
 }
 
 type FilterBarProps<Group> = {
@@ -47,7 +42,11 @@ export function FilterBar<Group>({
 
   return (
     <>
-      <SearchField placeholder={placeholder} value={filters.text} onChangeText={filters.setText} />
+      <SearchField
+        placeholder={placeholder}
+        value={filters.searchText}
+        onChangeText={filters.setSearchText}
+      />
       <ChipGroup
         accessibilityLabel={t('manage.filter')}
         options={[{ value: undefined, label: t('manage.all') }, ...groups]}

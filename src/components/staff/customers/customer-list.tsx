@@ -1,8 +1,8 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { type Customer, useCustomers } from '@/api/staff/customers';
 import { OfflineBanner } from '@/components/outbox/offline-banner';
-import { useDebouncedValue } from '@/components/shared/use-debounced-value';
+import { useSearch } from '@/components/shared/use-search';
 import { EmptyState } from '@/ui/feedback/empty-state';
 import { SearchField } from '@/ui/forms/search-field';
 import { useLocalizer } from '@/ui/i18n/localizer';
@@ -22,8 +22,7 @@ type CustomerListProps = {
 /** Every customer, newest first, with a search field. */
 export function CustomerList({ header, onSelect, onAdd }: CustomerListProps): ReactElement {
   const { t, formatPhone } = useLocalizer();
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const { searchText, setSearchText, search } = useSearch();
   const customers = useCustomers(search);
 
   function renderCustomer(customer: Customer): ReactElement {

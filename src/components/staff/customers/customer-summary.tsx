@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
 import type { Customer } from '@/api/staff/customers';
 import { CallButton } from '@/components/shared/call-button';
-import { useRunAction } from '@/components/shared/use-run-action';
+import { useComposeMail } from '@/components/shared/use-compose-mail';
 import { Banner } from '@/ui/feedback/banner';
 import { useLocalizer } from '@/ui/i18n/localizer';
 import { Card, ListCard } from '@/ui/primitives/card';
@@ -14,11 +13,8 @@ import { Avatar } from '@/ui/primitives/tile';
 
 export function CustomerSummary({ customer }: { customer: Customer }): ReactElement {
   const { t, formatDate, formatPhone } = useLocalizer();
-  const runAction = useRunAction();
+  const composeMail = useComposeMail();
   const { full_name: name, phone, email } = customer;
-
-  // An address may contain "?" or "&", which would otherwise add mail headers.
-  const mailUrl = `mailto:${encodeURIComponent(email).replace('%40', '@')}`;
 
   return (
     <>
@@ -50,7 +46,7 @@ export function CustomerSummary({ customer }: { customer: Customer }): ReactElem
             icon="email-outline"
             variant="success"
             accessibilityLabel={t('staff.customer.mail', { name })}
-            onPress={() => runAction(() => Linking.openURL(mailUrl))}
+            onPress={() => composeMail(email)}
           />
         </Row>
       </ListCard>

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Installation, InstallationDocument } from '@/api/installations/queries';
@@ -6,6 +6,7 @@ import { useInstallationEditor } from '@/api/staff/installations';
 import { DocumentRow } from '@/components/installations/documents-card';
 import { useRunAction } from '@/components/shared/use-run-action';
 import { ConfirmSheet } from '@/ui/feedback/confirm-sheet';
+import { useItemSheet } from '@/ui/feedback/use-item-sheet';
 import { ListCard } from '@/ui/primitives/card';
 import { IconButton } from '@/ui/primitives/icon-button';
 import { Column, Row } from '@/ui/primitives/stack';
@@ -16,18 +17,12 @@ export function StaffDocumentsCard({ installation }: { installation: Installatio
   const { id, documents } = installation;
   const { removeDocument } = useInstallationEditor(id);
   const runAction = useRunAction();
-  // Separate from `isConfirming`, so that the sheet keeps its text while it closes.
-  const [selected, setSelected] = useState<InstallationDocument | null>(null);
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function confirmRemoval(document: InstallationDocument): void {
-    setSelected(document);
-    setIsConfirming(true);
-  }
+  const removalSheet = useItemSheet<InstallationDocument>();
+  const selected = removalSheet.item;
 
   async function removeSelected(): Promise<void> {
     if (selected) await runAction(() => removeDocument(selected.id), t('staff.documents.removed'));
-    setIsConfirming(false);
+    removalSheet.close();
   }
 
   return (
@@ -42,19 +37,19 @@ export function StaffDocumentsCard({ installation }: { installation: Installatio
             <IconButton
               icon="trash-can-outline"
               accessibilityLabel={t('staff.documents.remove', { title: document.title })}
-              onPress={() => confirmRemoval(document)}
+              onPress={() => removalSheet.open(document)}
             />
           </Row>
         ))}
       </ListCard>
       <ConfirmSheet
-        isOpen={isConfirming}
+        isOpen={removalSheet.isOpen}
         title={t('staff.documents.removeTitle')}
         message={t('staff.documents.removeMessage', { title: selected?.title })}
         confirmLabel={t('common.delete')}
         isDestructive
         onConfirm={removeSelected}
-        onClose={() => setIsConfirming(false)}
+        onClose={removalSheet.close}
       />
     </>
   );

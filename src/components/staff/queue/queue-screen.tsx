@@ -6,7 +6,7 @@ import { type QueueCounts, type QueueFilter, useQueue } from '@/api/staff/queue'
 import { SetupBanner } from '@/components/manage/setup-hero';
 import { OfflineBanner } from '@/components/outbox/offline-banner';
 import { ProfileButton } from '@/components/shared/profile-button';
-import { useDebouncedValue } from '@/components/shared/use-debounced-value';
+import { useSearch } from '@/components/shared/use-search';
 import { Banner } from '@/ui/feedback/banner';
 import { SearchField } from '@/ui/forms/search-field';
 import { PageTitle } from '@/ui/layout/page-title';
@@ -26,8 +26,7 @@ const DEFAULT_FILTER: QueueFilter = { view: 'open' };
 export function QueueScreen(): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState(DEFAULT_FILTER);
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const { searchText, setSearchText, search } = useSearch();
   const queue = useQueue(filter, search, useIsFocused());
   const { view, category } = filter;
 
