@@ -54,13 +54,15 @@ export function useWizardForm<Values extends FieldValues, Snapshot extends Quote
     [form],
   );
 
-  // Errors show without a submit, since they explain why "Next" is disabled.
+  const validation = validateValues(definition.form, values, context.catalog);
+  const { inputs, invalidFields, errorSignature } = validation;
+  const snapshot = inputs && definition.calculate(inputs, context);
+
+  // Errors show without a submit, since they explain why "Next" is disabled. `trigger` renders
+  // every field again, so it runs only when they change.
   useEffect(() => {
     void form.trigger();
-  }, [form, values]);
-
-  const { inputs, invalidFields } = validateValues(definition.form, values, context.catalog);
-  const snapshot = inputs && definition.calculate(inputs, context);
+  }, [form, errorSignature]);
 
   return { form, state: { values, inputs, snapshot, context }, invalidFields };
 }

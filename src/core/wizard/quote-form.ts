@@ -17,6 +17,8 @@ export interface Validation<Inputs> {
   inputs: Inputs | null;
   /** The top-level fields that have an error. */
   invalidFields: PropertyKey[];
+  /** Equal for two validations exactly when they have the same errors. */
+  errorSignature: string;
 }
 
 export function validateValues<Values, Inputs>(
@@ -25,9 +27,11 @@ export function validateValues<Values, Inputs>(
   catalog: Catalog,
 ): Validation<Inputs> {
   const { data, error } = form.buildSchema(values, catalog).safeParse(values);
+  const issues = error?.issues ?? [];
 
   return {
     inputs: data ?? null,
-    invalidFields: error?.issues.flatMap((issue) => issue.path.slice(0, 1)) ?? [],
+    invalidFields: issues.flatMap((issue) => issue.path.slice(0, 1)),
+    errorSignature: JSON.stringify(issues.map(({ path, message }) => [path, message])),
   };
 }
