@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shared/placeholder-screen';
+export { NotFoundScreen as default } from '@/components/shared/not-found-screen';

@@ -18,7 +18,7 @@ import { PageTitle } from '@/ui/layout/page-title';
 import { Screen } from '@/ui/layout/screen';
 import { Button } from '@/ui/primitives/button';
 
-import { registrationSchema } from './schemas';
+import { registrationSchema } from '@/core/accounts/account-forms';
 
 type RegistrationValues = z.input<typeof registrationSchema>;
 

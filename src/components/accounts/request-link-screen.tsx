@@ -13,7 +13,7 @@ import { PageTitle } from '@/ui/layout/page-title';
 import { Screen } from '@/ui/layout/screen';
 
 import { CheckMail } from './check-mail';
-import { linkRequestSchema } from './schemas';
+import { linkRequestSchema } from '@/core/accounts/account-forms';
 
 export function RequestLinkScreen(): ReactElement {
   const { t } = useTranslation();

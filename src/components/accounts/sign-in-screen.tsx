@@ -16,7 +16,7 @@ import { Card } from '@/ui/primitives/card';
 import { ListRow } from '@/ui/primitives/list-row';
 import { IconTile } from '@/ui/primitives/tile';
 
-import { signInSchema } from './schemas';
+import { signInSchema } from '@/core/accounts/account-forms';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { FileViewerScreen } from '@/components/media/file-viewer-screen';
-import { NotFoundScreen } from '@/components/shared/placeholder-screen';
+import { NotFoundScreen } from '@/components/shared/not-found-screen';
 
 import { InstallationGate } from './installation-gate';
 

@@ -14,7 +14,8 @@ import { ListRow } from '@/ui/primitives/list-row';
 import { IconTile } from '@/ui/primitives/tile';
 
 import { CatalogHero } from './catalog-hero';
-import { isSetupComplete, SetupHero } from './setup-hero';
+import { SetupHero } from './setup-hero';
+import { isSetupComplete } from './setup-status';
 
 const SECTIONS = [
   {

@@ -2,20 +2,14 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCatalog } from '@/api/catalog';
 import { useCatalogActions } from '@/api/manage/catalog';
 import { useRunAction } from '@/components/shared/use-run-action';
 import type { Catalog } from '@/core/catalog/types';
-import { Banner } from '@/ui/feedback/banner';
 import { Button } from '@/ui/primitives/button';
 import { Card } from '@/ui/primitives/card';
 import { Icon } from '@/ui/primitives/icon';
 import { Column, Row } from '@/ui/primitives/stack';
 import { Text } from '@/ui/primitives/text';
-
-export function isSetupComplete(catalog: Catalog): boolean {
-  return catalog.company !== null && catalog.products.length > 0;
-}
 
 /** What a new installation needs before customers can use it, and the button for the next step. */
 export function SetupHero({ catalog }: { catalog: Catalog }): ReactElement {
@@ -82,22 +76,5 @@ function SetupStep({
         </Text>
       </Column>
     </Row>
-  );
-}
-
-/** Sends staff of a new installation from their first tab to the setup. */
-export function SetupBanner(): ReactElement | null {
-  const { t } = useTranslation();
-  const { data: catalog } = useCatalog();
-
-  if (!catalog || isSetupComplete(catalog)) return null;
-
-  return (
-    <Banner
-      icon="rocket-launch-outline"
-      title={t('manage.setup.title')}
-      message={t('manage.setup.banner')}
-      action={{ label: t('manage.setup.start'), onPress: () => router.navigate('/manage') }}
-    />
   );
 }

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { Sheet } from '@/ui/feedback/sheet';
-import { useSingleFlight } from '@/ui/primitives/button';
 import { ListCard } from '@/ui/primitives/card';
 import { ListRow } from '@/ui/primitives/list-row';
 import { IconTile } from '@/ui/primitives/tile';
+import { useSingleFlight } from '@/ui/primitives/use-single-flight';
 import { useColors } from '@/ui/theme/theme';
 
 import type { OfferSharing } from './use-share-offer';

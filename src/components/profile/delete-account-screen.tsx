@@ -14,7 +14,7 @@ import { Card, ListCard } from '@/ui/primitives/card';
 import { ListRow } from '@/ui/primitives/list-row';
 import { IconTile } from '@/ui/primitives/tile';
 
-import { ExportDataRow } from './privacy-section';
+import { ExportDataRow } from './export-data-row';
 
 const EFFECT_ICONS = {
   profile: 'account-outline',

@@ -1,12 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { useProfile, useUpdateProfile } from '@/api/profile/hooks';
 import { SubmitButton, useFormSubmit } from '@/components/shared/form-submit';
-import { createRequiredTextField, phoneField } from '@/core/input/fields';
-import { PERSON_NAME_MAX_LENGTH } from '@/core/limits';
+import { detailsSchema } from '@/core/accounts/account-forms';
 import { useShowToast } from '@/ui/feedback/toast';
 import { Field } from '@/ui/forms/field';
 import { FormTextField } from '@/ui/forms/form-fields';
@@ -18,11 +16,6 @@ import { navigateBack, NavigationHeader } from '@/ui/layout/navigation-header';
 import { PageTitle } from '@/ui/layout/page-title';
 import { Screen } from '@/ui/layout/screen';
 import { Text } from '@/ui/primitives/text';
-
-const detailsSchema = z.object({
-  full_name: createRequiredTextField({ max: PERSON_NAME_MAX_LENGTH }),
-  phone: phoneField,
-});
 
 export function DetailsScreen(): ReactElement {
   const { t, formatPhone } = useLocalizer();

@@ -4,12 +4,11 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { useCreateReferral } from '@/api/referrals/hooks';
 import { SubmitButton, useFormSubmit } from '@/components/shared/form-submit';
-import { consentField, createRequiredTextField, phoneField } from '@/core/input/fields';
-import { PERSON_NAME_MAX_LENGTH } from '@/core/limits';
+import { referralSchema } from '@/core/referrals/referral-form';
 import { REFERRAL_POINTS } from '@/core/rewards/points';
 import { useShowToast } from '@/ui/feedback/toast';
 import { FormCheckbox, FormTextField } from '@/ui/forms/form-fields';
@@ -26,12 +25,6 @@ import { Column, Row } from '@/ui/primitives/stack';
 import { Text } from '@/ui/primitives/text';
 
 import { ReferralCode } from './referral-code';
-
-const referralSchema = z.object({
-  friend_name: createRequiredTextField({ max: PERSON_NAME_MAX_LENGTH }),
-  friend_phone: phoneField,
-  consent: consentField,
-});
 
 const PROMISE_TEXT_WIDTH = 140;
 

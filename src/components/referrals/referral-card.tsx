@@ -6,7 +6,7 @@ import { Card } from '@/ui/primitives/card';
 import { Column, Row } from '@/ui/primitives/stack';
 import { Text } from '@/ui/primitives/text';
 
-import { ReferralStatusBadge } from './status-badge';
+import { ReferralStatusBadge } from './referral-status-badge';
 
 export function ReferralCard({ referral }: { referral: Referral }): ReactElement {
   const { t, formatDay, formatPhone } = useLocalizer();

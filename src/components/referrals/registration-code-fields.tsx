@@ -3,7 +3,7 @@ import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import type { registrationSchema } from '@/components/accounts/schemas';
+import type { registrationSchema } from '@/core/accounts/account-forms';
 import { FormCheckbox, FormTextField } from '@/ui/forms/form-fields';
 import { inputPresets } from '@/ui/forms/input-presets';
 

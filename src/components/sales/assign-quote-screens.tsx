@@ -9,7 +9,7 @@ import type { OpenQuote } from '@/api/quotes/open-quote';
 import { LeadForm } from '@/components/leads/lead-form';
 import { LeadList, NoLeadsState } from '@/components/leads/lead-list';
 import { LeadRow } from '@/components/leads/lead-row';
-import { useChooseAndLeave } from '@/components/leads/use-choose-and-leave';
+import { useChooseAndLeave } from '@/components/shared/use-choose-and-leave';
 import { QuoteGate } from '@/components/quotes/quote-gate';
 import { useShowToast } from '@/ui/feedback/toast';
 import { SelectableCard } from '@/ui/forms/selectable-card';

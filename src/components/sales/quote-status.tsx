@@ -16,7 +16,7 @@ type QuoteStatus = OpenQuote['status'];
 
 const STATUSES: QuoteStatus[] = ['draft', 'sent', 'accepted', 'lost'];
 
-const TONE_BY_STATUS: Record<QuoteStatus, Tone> = {
+const STATUS_TONES: Record<QuoteStatus, Tone> = {
   draft: 'neutral',
   sent: 'info',
   accepted: 'success',
@@ -26,7 +26,7 @@ const TONE_BY_STATUS: Record<QuoteStatus, Tone> = {
 export function QuoteStatusBadge({ status }: { status: QuoteStatus }): ReactElement {
   const { t } = useTranslation();
 
-  return <Badge tone={TONE_BY_STATUS[status]} label={t(`sales.status.${status}.name`)} />;
+  return <Badge tone={STATUS_TONES[status]} label={t(`sales.status.${status}.name`)} />;
 }
 
 /** Shows the status, and changes it in a sheet. */

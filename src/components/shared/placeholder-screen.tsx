@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isErrorKind } from '@/api/http/api-error';
-import { EmptyState } from '@/ui/feedback/empty-state';
 import { ErrorState } from '@/ui/feedback/error-state';
 import { SkeletonList } from '@/ui/feedback/skeleton';
-import { navigateBack, NavigationHeader } from '@/ui/layout/navigation-header';
+import { NavigationHeader } from '@/ui/layout/navigation-header';
 import { Screen } from '@/ui/layout/screen';
-import { IconTile } from '@/ui/primitives/tile';
 
 import { useErrorMessage } from './error-message';
+import { NotFoundScreen } from './not-found-screen';
 
 const DETAIL_BLOCK_HEIGHTS = [190, 96, 210];
 
@@ -32,21 +30,6 @@ export function PlaceholderScreen({
       ) : (
         <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />
       )}
-    </Screen>
-  );
-}
-
-export function NotFoundScreen(): ReactElement {
-  const { t } = useTranslation();
-
-  return (
-    <Screen header={<NavigationHeader />}>
-      <EmptyState
-        picture={<IconTile icon="map-marker-question-outline" size={104} />}
-        title={t('shell.notFound.title')}
-        message={t('shell.notFound.message')}
-        action={{ label: t('shell.notFound.action'), onPress: navigateBack }}
-      />
     </Screen>
   );
 }

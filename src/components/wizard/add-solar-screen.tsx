@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { QuoteGate } from '@/components/quotes/quote-gate';
 import { CatalogGate } from '@/components/shared/catalog-gate';
-import { NotFoundScreen } from '@/components/shared/placeholder-screen';
+import { NotFoundScreen } from '@/components/shared/not-found-screen';
 import { isExistingHouse } from '@/core/building/standards';
 
 import { NewQuoteWizard } from './new-quote-wizard';

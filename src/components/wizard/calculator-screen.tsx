@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { CatalogGate } from '@/components/shared/catalog-gate';
-import { NotFoundScreen } from '@/components/shared/placeholder-screen';
+import { NotFoundScreen } from '@/components/shared/not-found-screen';
 
 import { acWizard } from './ac/definition';
 import { heatPumpWizard } from './heat-pump/definition';

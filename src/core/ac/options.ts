@@ -43,12 +43,12 @@ function listIndoorSets(rooms: readonly AcRoom[], catalog: Catalog): [string, Co
   return [...groupByBrand(listProducts(catalog, 'ac_indoor'))]
     .map(([brand, units]): [string, CooledRoom[]] => [
       brand,
-      rooms.flatMap((room) => equipRoom(room, units) ?? []),
+      rooms.flatMap((room) => selectIndoorUnit(room, units) ?? []),
     ])
     .filter(([, cooledRooms]) => cooledRooms.length === rooms.length);
 }
 
-function equipRoom(room: AcRoom, units: readonly AcIndoorProduct[]): CooledRoom | undefined {
+function selectIndoorUnit(room: AcRoom, units: readonly AcIndoorProduct[]): CooledRoom | undefined {
   const loadW = calculateCoolingLoadW(room);
   const indoorUnit = findSmallest(units.filter((unit) => toWatts(unit.power_kw) >= loadW));
 

@@ -8,7 +8,7 @@ import {
   type PvSystem,
   type StorageSystem,
 } from '@/core/pv/equipment';
-import { draftQuote } from '@/core/quotes/result';
+import { buildPricedDraft } from '@/core/quotes/result';
 import type { GrantBattery, PvInputs, QuoteContext } from '@/core/quotes/types';
 import { calculateSubsidies } from '@/core/subsidies/calculate-subsidies';
 import { isBatteryRule } from '@/core/subsidies/eligibility';
@@ -40,7 +40,7 @@ export function priceBattery(
     return null;
   }
 
-  const draft = draftQuote(
+  const draft = buildPricedDraft(
     { type: 'pv', lines, floorAreaM2: inputs.heat_pump?.heated_area_m2 },
     { ...context, discountPln: 0 },
   );

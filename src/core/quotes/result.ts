@@ -46,7 +46,7 @@ function recordAssumptions(context: QuoteContext): Assumptions {
   };
 }
 
-export function draftQuote(
+export function buildPricedDraft(
   { type, lines, floorAreaM2, applicant }: Order,
   { today, discountPln }: QuoteContext,
 ): QuoteDraft {
@@ -56,7 +56,7 @@ export function draftQuote(
 export function buildPricedResult(design: Design, context: QuoteContext): QuoteResult {
   const { estimateSavingsPln = () => 0, co2AvoidedKg = 0 } = design;
 
-  const draft = draftQuote(design, context);
+  const draft = buildPricedDraft(design, context);
   const subsidies = calculateSubsidies(draft, context.catalog.subsidy_programs);
   const netGrosze = draft.grossGrosze - subsidies.totalGrosze;
 

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useColors } from '@/ui/theme/theme';
@@ -7,6 +7,7 @@ import { radii, sizes, type ColorName } from '@/ui/theme/tokens';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useSingleFlight } from './use-single-flight';
 
 type ButtonColors = { background?: ColorName; foreground: ColorName };
 
@@ -72,30 +73,6 @@ export function Button({
       {!isBusy && trailingIcon && <Icon name={trailingIcon} size={20} color={foreground} />}
     </Touchable>
   );
-}
-
-/** Runs `action`, and ignores further calls while the promise that it returned is pending. */
-export function useSingleFlight(action: () => unknown): { isRunning: boolean; run: () => void } {
-  // State alone would let a second tap through before the next render.
-  const isRunningRef = useRef(false);
-  const [isRunning, setIsRunning] = useState(false);
-
-  function updateRunning(value: boolean): void {
-    isRunningRef.current = value;
-    setIsRunning(value);
-  }
-
-  function run(): void {
-    if (isRunningRef.current) return;
-
-    const result = action();
-    if (result instanceof Promise) {
-      updateRunning(true);
-      void result.finally(() => updateRunning(false));
-    }
-  }
-
-  return { isRunning, run };
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Lead } from '@/api/leads/queries';
 import { useAssignLead, useSalespeople, type Salesperson } from '@/api/leads/staff-hooks';
 import { LeadGate } from '@/components/leads/lead-gate';
-import { useChooseAndLeave } from '@/components/leads/use-choose-and-leave';
+import { useChooseAndLeave } from '@/components/shared/use-choose-and-leave';
 import { EmptyState } from '@/ui/feedback/empty-state';
 import { SelectableCard } from '@/ui/forms/selectable-card';
 import { useLocalizer } from '@/ui/i18n/localizer';

@@ -1,14 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { type IssuedInvite, useAccessActions } from '@/api/manage/access';
 import { useServices } from '@/api/services';
 import { SubmitButton, useFormSubmit } from '@/components/shared/form-submit';
 import { useRunAction } from '@/components/shared/use-run-action';
-import { createRequiredTextField } from '@/core/input/fields';
-import { PERSON_NAME_MAX_LENGTH } from '@/core/limits';
+import { inviteSchema } from '@/core/manage/invite-form';
 import { Banner } from '@/ui/feedback/banner';
 import { FormChips, FormTextField } from '@/ui/forms/form-fields';
 import { FormLeaveGuard } from '@/ui/forms/leave-guard';
@@ -21,11 +19,6 @@ import { Card } from '@/ui/primitives/card';
 import { Text } from '@/ui/primitives/text';
 
 const VALID_DAY_COUNTS = [1, 7, 30];
-
-const inviteSchema = z.object({
-  label: createRequiredTextField({ max: PERSON_NAME_MAX_LENGTH }),
-  valid_days: z.int(),
-});
 
 export function NewInviteScreen(): ReactElement {
   const [invite, setInvite] = useState<IssuedInvite | null>(null);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useQuoteEditor, type OpenQuote } from '@/api/quotes/open-quote';
 import { BatteryPicture } from '@/components/quotes/quote-visuals';
-import { useQuoteContext } from '@/components/shared/catalog-gate';
+import { useQuoteContext } from '@/components/shared/use-quote-context';
 import { useRunAction } from '@/components/shared/use-run-action';
 import { recalculateQuote } from '@/core/quotes/calculate-quote';
 import type { GrantBattery, QuoteContext } from '@/core/quotes/types';

@@ -6,12 +6,13 @@ import { describeAcRooms, describeHeatingRooms } from '@/components/quotes/texts
 import { Banner } from '@/ui/feedback/banner';
 import { useLocalizer } from '@/ui/i18n/localizer';
 
+import { AddSolarCard } from './add-solar-card';
 import { BalanceCard } from './balance-card';
 import { CombinedCard } from './combined-card';
 import { CostHero } from './cost-hero';
 import { EquipmentSection } from './equipment-section';
 import { GrantBatteryCard } from './grant-battery-card';
-import { AddSolarCard, HeatingCostCard } from './heat-pump-cards';
+import { HeatingCostCard } from './heating-cost-card';
 import { KeyFigures } from './key-figures';
 import { PvEnergySection } from './pv-energy-section';
 import { RoomsSection } from './rooms-section';

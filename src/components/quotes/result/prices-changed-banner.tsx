@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useQuoteEditor, type OpenQuote } from '@/api/quotes/open-quote';
-import { useQuoteContext } from '@/components/shared/catalog-gate';
+import { useQuoteContext } from '@/components/shared/use-quote-context';
 import { useRunAction } from '@/components/shared/use-run-action';
 import { haveTotalsChanged, recalculateQuote } from '@/core/quotes/calculate-quote';
 import { Banner } from '@/ui/feedback/banner';

@@ -7,11 +7,12 @@ import { useContactRequestState } from '@/api/leads/quote-hooks';
 import { useProfile } from '@/api/profile/hooks';
 import { useQuoteEditor, type OpenQuote } from '@/api/quotes/open-quote';
 import { useRunAction } from '@/components/shared/use-run-action';
-import { Button, useSingleFlight } from '@/ui/primitives/button';
+import { Button } from '@/ui/primitives/button';
 import { Icon, type IconName } from '@/ui/primitives/icon';
 import { Column, Row } from '@/ui/primitives/stack';
 import { Text } from '@/ui/primitives/text';
 import { Touchable } from '@/ui/primitives/touchable';
+import { useSingleFlight } from '@/ui/primitives/use-single-flight';
 import { useColors } from '@/ui/theme/theme';
 import { sizes } from '@/ui/theme/tokens';
 

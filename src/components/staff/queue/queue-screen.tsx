@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type QueueCounts, type QueueFilter, useQueue } from '@/api/staff/queue';
-import { SetupBanner } from '@/components/manage/setup-hero';
+import { SetupBanner } from '@/components/manage/setup-banner';
 import { OfflineBanner } from '@/components/outbox/offline-banner';
 import { ProfileButton } from '@/components/shared/profile-button';
 import { useSearch } from '@/components/shared/use-search';

@@ -1,1 +1,1 @@
-export { EditContentScreen as default } from '@/components/manage/content/content-screen';
+export { EditContentScreen as default } from '@/components/manage/content/content-form-screens';

@@ -1,1 +1,1 @@
-export { ProductScreen as default } from '@/components/manage/products/product-screen';
+export { EditProductScreen as default } from '@/components/manage/products/product-form-screens';

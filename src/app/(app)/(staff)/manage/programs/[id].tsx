@@ -1,1 +1,1 @@
-export { ProgramScreen as default } from '@/components/manage/programs/program-screen';
+export { EditProgramScreen as default } from '@/components/manage/programs/program-form-screens';

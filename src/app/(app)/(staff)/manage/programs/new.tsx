@@ -1,1 +1,1 @@
-export { NewProgramScreen as default } from '@/components/manage/programs/program-screen';
+export { NewProgramScreen as default } from '@/components/manage/programs/program-form-screens';

@@ -1,1 +1,1 @@
-export { RewardScreen as default } from '@/components/manage/rewards/reward-screen';
+export { EditRewardScreen as default } from '@/components/manage/rewards/reward-form-screens';

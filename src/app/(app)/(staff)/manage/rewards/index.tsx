@@ -1,1 +1,1 @@
-export { RewardStockScreen as default } from '@/components/manage/rewards/rewards-screen';
+export { RewardStockScreen as default } from '@/components/manage/rewards/reward-stock-screen';

@@ -1,1 +1,1 @@
-export { NewRewardScreen as default } from '@/components/manage/rewards/reward-screen';
+export { NewRewardScreen as default } from '@/components/manage/rewards/reward-form-screens';

@@ -1,1 +1,1 @@
-export { NewContentScreen as default } from '@/components/manage/content/content-screen';
+export { NewContentScreen as default } from '@/components/manage/content/content-form-screens';

@@ -1,1 +1,1 @@
-export { NewProductScreen as default } from '@/components/manage/products/product-screen';
+export { NewProductScreen as default } from '@/components/manage/products/product-form-screens';

@@ -13,16 +13,16 @@ import { FormSwitch, FormTextField } from '@/ui/forms/form-fields';
 import { useLocalizer } from '@/ui/i18n/localizer';
 import { Card } from '@/ui/primitives/card';
 
-import { EditorScreen } from '../parts/editor-screen';
-import { FormMultiChips } from '../parts/fields';
-import { RecordGate } from '../parts/record-gate';
+import { EditorScreen } from '@/components/manage/parts/editor-screen';
+import { FormMultiChips } from '@/components/manage/parts/fields';
+import { RecordGate } from '@/components/manage/parts/record-gate';
 import { AmountSection, BatterySection, EligibilitySection } from './rule-sections';
 
 export function NewProgramScreen(): ReactElement {
   return <ProgramForm program={null} />;
 }
 
-export function ProgramScreen(): ReactElement {
+export function EditProgramScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
 
   return (

@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 
 import type { Content } from '@/api/content/hooks';
 import { useContentActions, useStaffContent } from '@/api/manage/content';
-import { NotFoundScreen } from '@/components/shared/placeholder-screen';
+import { NotFoundScreen } from '@/components/shared/not-found-screen';
 import {
   buildEmptyContentValues,
   CONTENT_KINDS,
@@ -21,9 +21,9 @@ import { FormChips, FormSwitch, FormTextField } from '@/ui/forms/form-fields';
 import { useLocalizer } from '@/ui/i18n/localizer';
 import { Card } from '@/ui/primitives/card';
 
-import { EditorScreen } from '../parts/editor-screen';
-import { RecordGate } from '../parts/record-gate';
-import { useUpload } from '../parts/use-upload';
+import { EditorScreen } from '@/components/manage/parts/editor-screen';
+import { RecordGate } from '@/components/manage/parts/record-gate';
+import { useUpload } from '@/components/manage/parts/use-upload';
 import { CoverField } from './cover-field';
 import { DeleteContentButton } from './delete-content-button';
 import { FileField } from './file-field';

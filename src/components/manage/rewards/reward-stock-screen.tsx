@@ -6,8 +6,8 @@ import type { Reward } from '@/api/rewards/queries';
 import { RewardPicture } from '@/components/rewards/reward-picture';
 import { useLocalizer } from '@/ui/i18n/localizer';
 
-import { ListScreen } from '../parts/list-screen';
-import { RecordCard } from '../parts/record-card';
+import { ListScreen } from '@/components/manage/parts/list-screen';
+import { RecordCard } from '@/components/manage/parts/record-card';
 
 export function RewardStockScreen(): ReactElement {
   const { t } = useLocalizer();

@@ -5,7 +5,7 @@ import type { ReferralStatus } from '@/api/referrals/hooks';
 import { Badge } from '@/ui/primitives/badge';
 import type { Tone } from '@/ui/theme/tokens';
 
-const TONES: Record<ReferralStatus, Tone> = {
+const STATUS_TONES: Record<ReferralStatus, Tone> = {
   submitted: 'warning',
   contacted: 'info',
   contracted: 'success',
@@ -15,5 +15,5 @@ const TONES: Record<ReferralStatus, Tone> = {
 export function ReferralStatusBadge({ status }: { status: ReferralStatus }): ReactElement {
   const { t } = useTranslation();
 
-  return <Badge label={t(`referrals.status.${status}`)} tone={TONES[status]} />;
+  return <Badge label={t(`referrals.status.${status}`)} tone={STATUS_TONES[status]} />;
 }

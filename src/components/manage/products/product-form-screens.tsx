@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useCatalogActions, useProduct } from '@/api/manage/catalog';
-import { NotFoundScreen } from '@/components/shared/placeholder-screen';
+import { NotFoundScreen } from '@/components/shared/not-found-screen';
 import {
   buildEmptyProductValues,
   PRODUCT_CATEGORIES,
@@ -20,9 +20,9 @@ import { useLocalizer } from '@/ui/i18n/localizer';
 import { Section } from '@/ui/layout/section';
 import { Card } from '@/ui/primitives/card';
 
-import { EditorScreen } from '../parts/editor-screen';
-import { FormNumberField } from '../parts/fields';
-import { RecordGate } from '../parts/record-gate';
+import { EditorScreen } from '@/components/manage/parts/editor-screen';
+import { FormNumberField } from '@/components/manage/parts/fields';
+import { RecordGate } from '@/components/manage/parts/record-gate';
 import { SpecFields } from './spec-fields';
 
 export function NewProductScreen(): ReactElement {
@@ -34,7 +34,7 @@ export function NewProductScreen(): ReactElement {
   return <ProductForm id={id} initialValues={buildEmptyProductValues(category)} />;
 }
 
-export function ProductScreen(): ReactElement {
+export function EditProductScreen(): ReactElement {
   const { formatInputNumber } = useLocalizer();
   const { id } = useLocalSearchParams<{ id: string }>();
 

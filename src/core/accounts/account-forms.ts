@@ -44,3 +44,8 @@ export const registrationSchema = z.discriminatedUnion('role', [
 export const signInSchema = z.object({ email: emailField, password: currentPasswordField });
 
 export const linkRequestSchema = z.object({ email: emailField });
+
+export const detailsSchema = z.object({
+  full_name: createRequiredTextField({ max: PERSON_NAME_MAX_LENGTH }),
+  phone: phoneField,
+});

@@ -11,17 +11,17 @@ import { type RewardFields, rewardSchema, toRewardValues } from '@/core/manage/r
 import { FormSwitch } from '@/ui/forms/form-fields';
 import { Card } from '@/ui/primitives/card';
 
-import { EditorScreen } from '../parts/editor-screen';
-import { FormLocalizedFields, FormNumberField } from '../parts/fields';
-import { RecordGate } from '../parts/record-gate';
-import { useUpload } from '../parts/use-upload';
+import { EditorScreen } from '@/components/manage/parts/editor-screen';
+import { FormLocalizedFields, FormNumberField } from '@/components/manage/parts/fields';
+import { RecordGate } from '@/components/manage/parts/record-gate';
+import { useUpload } from '@/components/manage/parts/use-upload';
 import { PictureField } from './picture-field';
 
 export function NewRewardScreen(): ReactElement {
   return <RewardForm reward={null} />;
 }
 
-export function RewardScreen(): ReactElement {
+export function EditRewardScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
 
   return (
