@@ -9,11 +9,13 @@ const permissionTexts = {
     NSCameraUsageDescription: 'Zrób zdjęcie lub film, aby pokazać serwisowi, co się dzieje.',
     NSMicrophoneUsageDescription: 'Film z dźwiękiem pomoże serwisowi rozpoznać usterkę.',
     NSPhotoLibraryUsageDescription: 'Wybierz zdjęcia lub filmy, które chcesz dołączyć.',
+    NSPhotoLibraryAddUsageDescription: 'Zapisz zdjęcie dokumentu w swojej bibliotece.',
   },
   en: {
     NSCameraUsageDescription: 'Take a photo or video to show the service team what is wrong.',
     NSMicrophoneUsageDescription: 'A video with sound helps the service team identify the fault.',
     NSPhotoLibraryUsageDescription: 'Choose the photos or videos you want to attach.',
+    NSPhotoLibraryAddUsageDescription: 'Save a picture of the document to your library.',
   },
 };
 
@@ -35,6 +37,8 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
+      // "Save Image" in the share sheet needs it.
+      NSPhotoLibraryAddUsageDescription: permissionTexts.en.NSPhotoLibraryAddUsageDescription,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },
@@ -52,6 +56,7 @@ const config: ExpoConfig = {
     // Libraries and the Expo template declare these, and the app uses none of them.
     blockedPermissions: [
       'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '@/ui/primitives/icon';
 import { Column, Row } from '@/ui/primitives/stack';
@@ -27,6 +27,13 @@ type BannerProps = {
 export function Banner({ message, title, tone = 'info', icon, action }: BannerProps): ReactElement {
   const colors = useColors();
   const { foreground, background } = toneColors[tone];
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (tone === 'danger' && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [tone, message]);
 
   return (
     <Row style={[styles.banner, { backgroundColor: colors[background] }]}>

@@ -4,9 +4,10 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '@/ui/layout/use-android-back';
@@ -24,6 +25,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const showToast = useShowToast();
+  const isFocused = useIsFocused();
   const modalRef = useRef<BottomSheetModal>(null);
   // Dismissing a modal that is not presented leaves it unable to present again.
   const isPresentedRef = useRef(false);
@@ -42,6 +44,15 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
     }
   }, [isOpen, showToast]);
 
+  // A notification or a link can open another screen, which would appear under the sheet.
+  const handleBlur = useEffectEvent(() => {
+    if (isOpen) onClose();
+  });
+
+  useEffect(() => {
+    if (!isFocused) handleBlur();
+  }, [isFocused]);
+
   useAndroidBack(isOpen, onClose);
 
   function handleDismiss(): void {
@@ -56,6 +67,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
       ref={modalRef}
       onDismiss={handleDismiss}
       topInset={insets.top + spacing.gutter}
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundComponent={null}
       handleComponent={null}
@@ -83,6 +95,17 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
   );
 }
 
+/** VoiceOver skips only the siblings of a modal view, and this one is the navigator's sibling. */
+function ModalContainer({ children }: { children?: ReactNode }): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <View accessibilityViewIsModal collapsable={false} style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   const { t } = useTranslation();
 
@@ -98,6 +121,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 }
 
 const useStyles = createStyles((colors) => ({
+  container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   sheet: {
     overflow: 'hidden',
     borderTopLeftRadius: radii.hero,

@@ -1,6 +1,7 @@
 import * as Haptics from 'expo-haptics';
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -55,16 +56,15 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const bottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
   const { message, kind, action } = toast;
 
   return (
     <Animated.View
       role="status"
       entering={FadeInDown.duration(180)}
-      style={[
-        styles.toast,
-        { bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: action ? 'auto' : 'none' },
-      ]}
+      style={[styles.toast, { bottom, pointerEvents: action ? 'auto' : 'none' }]}
     >
       <Icon name={kind === 'error' ? 'alert-circle-outline' : 'check'} color="background" />
       <Text variant="label" color="background" fill style={styles.message}>

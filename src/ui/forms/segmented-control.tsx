@@ -6,6 +6,7 @@ import { Text } from '@/ui/primitives/text';
 import { Touchable } from '@/ui/primitives/touchable';
 import { createStyles } from '@/ui/theme/theme';
 import { radii, sizes } from '@/ui/theme/tokens';
+import { useIsLargeText } from '@/ui/theme/use-is-large-text';
 
 type SegmentedControlProps<Value> = {
   accessibilityLabel: string;
@@ -22,6 +23,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
 
   return (
     <Row
@@ -29,7 +31,8 @@ export function SegmentedControl<Value>({
       aria-label={accessibilityLabel}
       gap={0}
       align="stretch"
-      style={styles.track}
+      wrap={isLargeText}
+      style={[styles.track, isLargeText && styles.wrappingTrack]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -40,7 +43,11 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              isLargeText ? styles.wrappingSegment : styles.equalSegment,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             <Text variant="captionStrong" color={isSelected ? 'onPrimary' : 'text'} align="center">
               {option.label}
@@ -55,12 +62,14 @@ export function SegmentedControl<Value>({
 const useStyles = createStyles((colors) => ({
   track: { borderRadius: radii.round, backgroundColor: colors.surfaceMuted },
   segment: {
-    flex: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: 6,
     borderRadius: radii.round,
     backgroundColor: colors.surfaceMuted,
   },
+  equalSegment: { flex: 1 },
+  wrappingTrack: { borderRadius: radii.hero },
+  wrappingSegment: { flexGrow: 1, flexShrink: 1 },
   selectedSegment: { backgroundColor: colors.primary },
 }));

@@ -1,9 +1,8 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+
+import { useIsLargeText } from '@/ui/theme/use-is-large-text';
 
 import { Column, Row } from './stack';
-
-const SINGLE_COLUMN_FONT_SCALE = 1.4;
 
 /** Equal-width columns with equal-height rows. Large system text gets half as many columns. */
 export function Grid({
@@ -15,9 +14,7 @@ export function Grid({
   gap?: number;
   children: ReactNode;
 }): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const cellsPerRow =
-    fontScale >= SINGLE_COLUMN_FONT_SCALE ? Math.ceil(columnCount / 2) : columnCount;
+  const cellsPerRow = useIsLargeText() ? Math.ceil(columnCount / 2) : columnCount;
   const cells = Children.toArray(children);
   const rowCount = Math.ceil(cells.length / cellsPerRow);
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { sizes, type ColorName } from '@/ui/theme/tokens';
+import { useIsLargeText } from '@/ui/theme/use-is-large-text';
 
 import { Icon } from './icon';
 import { Column, Row } from './stack';
@@ -25,10 +26,13 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps): ReactElement {
+  // A wide value or badge moves under the title, which it would otherwise squeeze into a strip.
+  const isLargeText = useIsLargeText();
+
   const content = (
-    <Row style={{ minHeight: sizes.touchTarget }}>
+    <Row wrap={isLargeText} style={{ minHeight: sizes.touchTarget }}>
       {leading}
-      <Column gap={0} fill>
+      <Column gap={0} fill style={isLargeText && { minWidth: '50%' }}>
         <Text variant="bodyStrong" color={titleColor}>
           {title}
         </Text>

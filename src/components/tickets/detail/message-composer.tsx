@@ -1,6 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
 
 import { useSendMessage } from '@/api/tickets/hooks';
 import { useRunAction } from '@/components/shared/use-run-action';
@@ -13,6 +13,8 @@ import { createStyles, useColors } from '@/ui/theme/theme';
 import { fontFamilies, sizes } from '@/ui/theme/tokens';
 
 const MAX_INPUT_HEIGHT = 120;
+const LINE_HEIGHT = 22;
+const MAX_FONT_SCALE = 2;
 
 /** A screen's footer. The message goes through the outbox, so it can be written offline. */
 export function MessageComposer({ ticketId }: { ticketId: string }): ReactElement {
@@ -24,6 +26,9 @@ export function MessageComposer({ ticketId }: { ticketId: string }): ReactElemen
   const [text, setText] = useState('');
   // A second tap can arrive before the next render.
   const isSendingRef = useRef(false);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  // A multiline input keeps its grown height on iOS after it is cleared from code.
+  const emptyHeight = sizes.touchTarget + LINE_HEIGHT * (fontScale - 1);
   const body = text.trim();
   const isTooLong = body.length > TICKET_TEXT_MAX_LENGTH;
 
@@ -45,11 +50,11 @@ export function MessageComposer({ ticketId }: { ticketId: string }): ReactElemen
           aria-label={t('tickets.thread.write')}
           placeholder={t('tickets.thread.write')}
           placeholderTextColor={colors.textMuted}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           multiline
           value={text}
           onChangeText={setText}
-          style={[styles.input, text === '' && styles.emptyInput]}
+          style={[styles.input, text === '' && { height: emptyHeight }]}
         />
         <IconButton
           icon="send"
@@ -79,6 +84,4 @@ const useStyles = createStyles((colors) => ({
     fontSize: 16,
     color: colors.text,
   },
-  // A multiline input keeps its grown height on iOS after it is cleared from code.
-  emptyInput: { height: sizes.touchTarget },
 }));

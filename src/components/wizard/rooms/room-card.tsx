@@ -7,6 +7,7 @@ import { inputPresets } from '@/ui/forms/input-presets';
 import { Card } from '@/ui/primitives/card';
 import { IconButton } from '@/ui/primitives/icon-button';
 import { Column, Row } from '@/ui/primitives/stack';
+import { useIsLargeText } from '@/ui/theme/use-is-large-text';
 
 type RoomCardProps<Values extends FieldValues, Inputs> = {
   control: Control<Values, unknown, Inputs>;
@@ -28,12 +29,14 @@ export function RoomCard<Values extends FieldValues, Inputs>({
   onRemove,
 }: RoomCardProps<Values, Inputs>): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const minWidth = isLargeText ? '100%' : 0;
 
   return (
     <Column role="group" aria-label={t('wizard.rooms.numberedRoom', { roomNumber })}>
       <Card>
-        <Row align="flex-start">
-          <Column style={{ flex: 5 }}>
+        <Row align="flex-start" wrap={isLargeText}>
+          <Column style={{ flex: 5, minWidth }}>
             <FormTextField
               control={control}
               name={nameField}
@@ -43,7 +46,7 @@ export function RoomCard<Values extends FieldValues, Inputs>({
               returnKeyType="done"
             />
           </Column>
-          <Column style={{ flex: 4 }}>
+          <Column style={{ flex: 4, minWidth }}>
             <FormTextField
               control={control}
               name={areaField}
