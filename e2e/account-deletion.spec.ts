@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { queryDatabase } from './support/database';
-import { blockApi } from './support/device';
+import { getButton } from './support/locators';
+import { blockApi } from './support/network';
 import { takeSharedItem } from './support/stand-ins';
+import { waitForStoredText } from './support/storage';
 import { expect, test } from './support/test';
-import { answerHeatPumpSteps, pressSeeQuote, waitForStoredText } from './support/wizard';
+import { answerHeatPumpSteps, pressSeeQuote } from './support/wizard';
 
 async function confirmDeletion(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Delete my account' }).click();
@@ -23,7 +25,7 @@ test('a customer with a quote deletes the account, sees a confirmation and is si
   const page = await openApp({ user });
   await answerHeatPumpSteps(page);
   await pressSeeQuote(page);
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await getButton(page, 'Save').click();
   await expect.poll(async () => (await user.api.GET('/quotes')).data?.items).toHaveLength(1);
   await page.goto('/profile');
   await page.getByRole('button', { name: 'Delete my account' }).click();

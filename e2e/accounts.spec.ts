@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { findAccessibilityViolations } from './support/accessibility';
-import { createInvite, openMailedLink } from './support/accounts';
+import { createInvite, openMailedLink, submitSignIn } from './support/accounts';
 import { queryDatabase } from './support/database';
-import { blockApi, goOffline } from './support/device';
+import { goOffline } from './support/device';
 import { getButton, getField } from './support/locators';
+import { blockApi } from './support/network';
 import { getUrl } from './support/stack';
 import { expect, test } from './support/test';
 import { expectData, generateEmail } from './support/users';
@@ -12,12 +13,6 @@ import { expectData, generateEmail } from './support/users';
 const NEW_PASSWORD = 'a brand new password';
 
 const getHomeTab = (page: Page) => page.getByRole('tab', { name: 'Home' });
-
-async function submitSignIn(page: Page, email: string, password: string) {
-  await getField(page, 'Email').fill(email);
-  await getField(page, 'Password').fill(password);
-  await getButton(page, 'Sign in').click();
-}
 
 async function submitRegistration(page: Page, email: string) {
   await getField(page, 'Full name').fill('Żaneta Łęcka');

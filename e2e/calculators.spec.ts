@@ -1,16 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { fillField, getButton, getVisibleText } from './support/locators';
+import { waitForStoredText } from './support/storage';
 import { expect, test } from './support/test';
 import { expectData } from './support/users';
-import {
-  answerHeatPumpSteps,
-  chooseOption,
-  fillField,
-  getVisibleText,
-  pressNext,
-  pressSeeQuote,
-  waitForStoredText,
-} from './support/wizard';
+import { answerHeatPumpSteps, chooseOption, pressNext, pressSeeQuote } from './support/wizard';
 
 async function finishPvSteps(page: Page) {
   await pressNext(page);
@@ -97,7 +91,7 @@ test('a combined heat pump and solar quote shows both investments and saves', as
   await page.getByRole('button', { name: 'Add solar for this heat pump' }).click();
   await fillField(page, 'Annual consumption', '3000');
   await finishPvSteps(page);
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await getButton(page, 'Save').click();
 
   await expect(page.getByRole('heading', { name: 'Heat pump and solar together' })).toBeVisible();
   await expect(getVisibleText(page, /^10,048\skWh$/)).toBeVisible();

@@ -1,13 +1,10 @@
 import { goOffline, goOnline } from './support/device';
-import { getButton, getField } from './support/locators';
-import { assignLead, createContactRequest, listLeads, listQuotes } from './support/sales';
+import { getButton, getField, getVisibleText } from './support/locators';
+import { listQuotes } from './support/quotes';
+import { assignLead, createContactRequest, listLeads } from './support/sales';
+import { waitForStoredCatalog } from './support/storage';
 import { expect, test } from './support/test';
-import {
-  answerHeatPumpSteps,
-  getVisibleText,
-  pressSeeQuote,
-  waitForStoredCatalog,
-} from './support/wizard';
+import { answerHeatPumpSteps, pressSeeQuote } from './support/wizard';
 
 test('a request for an individual design waits offline and is then shown as received', async ({
   createUser,

@@ -1,15 +1,14 @@
 import { saveSubsidyProgram, saveHeatPump } from './support/catalog';
-import { blockApi } from './support/device';
+import { fillField, getVisibleText } from './support/locators';
+import { blockApi } from './support/network';
+import { waitForStoredCatalog } from './support/storage';
 import { expect, test } from './support/test';
 import {
   answerHeatPumpSteps,
   chooseOption,
-  fillField,
-  getVisibleText,
   openCalculator,
   pressNext,
   pressSeeQuote,
-  waitForStoredCatalog,
 } from './support/wizard';
 
 test('sizes a modernised 150 m² house for four at 11.5 kW and offers no smaller unit', async ({

@@ -6,9 +6,9 @@ import { goOffline } from './support/device';
 import { getButton } from './support/locators';
 import { addDocument, getDemoFilePath } from './support/service';
 import { getUrl } from './support/stack';
-import { createInstallation } from './support/staff';
 import { takeSharedItem } from './support/stand-ins';
 import { expect, test } from './support/test';
+import { createInstallation } from './support/tickets';
 import type { TestUser } from './support/users';
 
 const PDF_TITLE = 'Protokół odbioru – Żółć';

@@ -3,14 +3,11 @@ import type { Page } from '@playwright/test';
 import { findAccessibilityViolations } from './support/accessibility';
 import { goOffline } from './support/device';
 import { getButton } from './support/locators';
+import { waitForStoredText } from './support/storage';
 import { expect, test } from './support/test';
 
 async function openContent(page: Page, title: string) {
   await page.getByRole('button', { name: title }).click();
-}
-
-async function waitUntilStored(page: Page, text: string) {
-  await page.waitForFunction((part) => Object.values(localStorage).join().includes(part), text);
 }
 
 test('an article opened once can be read after an offline restart', async ({
@@ -19,7 +16,7 @@ test('an article opened once can be read after an offline restart', async ({
 }) => {
   const page = await openApp({ user: await createUser() });
   await openContent(page, 'How net-billing pays for your surplus');
-  await waitUntilStored(page, 'How the deposit works');
+  await waitForStoredText(page, 'How the deposit works');
 
   await goOffline(page);
   await page.goto('/learn');
@@ -79,7 +76,7 @@ test('a guide opened once opens after an offline restart', async ({ createUser, 
   await page.getByRole('radio', { name: 'Guides' }).click();
   await openContent(page, 'Your heat pump before winter');
   await expect(page.locator('canvas')).toBeVisible();
-  await waitUntilStored(page, '"file_key"');
+  await waitForStoredText(page, '"file_key"');
 
   await goOffline(page);
   await page.reload();

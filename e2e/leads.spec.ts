@@ -1,13 +1,10 @@
 import { goOffline } from './support/device';
-import { getButton, getField } from './support/locators';
-import { createLead, createQuote, fillLeadForm, listLeads, listQuotes } from './support/sales';
+import { getButton, getField, getVisibleText } from './support/locators';
+import { createQuote, listQuotes } from './support/quotes';
+import { createLead, fillLeadForm, listLeads } from './support/sales';
+import { waitForStoredText } from './support/storage';
 import { expect, test } from './support/test';
-import {
-  answerHeatPumpSteps,
-  getVisibleText,
-  pressSeeQuote,
-  waitForStoredText,
-} from './support/wizard';
+import { answerHeatPumpSteps, pressSeeQuote } from './support/wizard';
 
 test('a new lead is stored with a normalised phone number', async ({ createUser, openApp }) => {
   const user = await createUser({ role: 'sales' });

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
+import { fillField } from './support/locators';
 import { takeSharedItem } from './support/stand-ins';
 import { expect, test } from './support/test';
-import { fillField } from './support/wizard';
 
 /** Creates an invite from the list of invites, and returns the code that it shared. */
 async function shareInvite(page: Page, label: string): Promise<string> {

@@ -3,17 +3,13 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { saveHeatPump } from './support/catalog';
+import { fillField, getButton, getVisibleText } from './support/locators';
 import { buildCsvFile, overrideCatalog, restartLater } from './support/manage';
 import { pickFiles, takeSharedItem } from './support/stand-ins';
+import { waitForStoredCatalog } from './support/storage';
 import { expect, test } from './support/test';
 import { expectData, type TestUser } from './support/users';
-import {
-  answerHeatPumpSteps,
-  fillField,
-  getVisibleText,
-  pressSeeQuote,
-  waitForStoredCatalog,
-} from './support/wizard';
+import { answerHeatPumpSteps, pressSeeQuote } from './support/wizard';
 
 async function findProducts(staff: TestUser, search: string): Promise<unknown[]> {
   const request = staff.api.GET('/staff/products', { params: { query: { search } } });
@@ -22,7 +18,7 @@ async function findProducts(staff: TestUser, search: string): Promise<unknown[]>
 }
 
 async function saveForm(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await getButton(page, 'Save').click();
   await expect(page.getByRole('status')).toContainText('Saved');
 }
 
@@ -72,7 +68,7 @@ test('a new product asks for the specs of its category and then is listed', asyn
   await fillField(page, 'Model', model);
   await fillField(page, 'Price', '99 000');
 
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await getButton(page, 'Save').click();
   await expect(page.getByText('Fill in this field.')).toBeVisible();
   await fillField(page, 'Volume', '4900');
   await saveForm(page);
@@ -91,7 +87,7 @@ test('a second product with the same brand and model is refused at its field', a
   await fillField(page, 'Price', '1');
   await fillField(page, 'Capacity', '5');
 
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await getButton(page, 'Save').click();
 
   await expect(page.getByText('This brand and model are already in this category.')).toBeVisible();
 });
@@ -203,7 +199,7 @@ test('a new installation is offered the starter catalog', async ({ createUser, o
   const page = await openApp({ user: await createUser({ role: 'staff' }) });
   await waitForStoredCatalog(page);
   await overrideCatalog(page, { products: [] });
-  await page.getByRole('button', { name: 'Start', exact: true }).click();
+  await getButton(page, 'Start').click();
 
   await page.getByRole('button', { name: 'Add the starter catalog' }).click();
 

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
 import { queryDatabase } from './support/database';
+import { fillField } from './support/locators';
 import { pickFiles } from './support/stand-ins';
 import { expect, test } from './support/test';
 import { expectData } from './support/users';
-import { fillField } from './support/wizard';
 
 const FILE_DIRECTORY = path.join(__dirname, '../server/dev/demo/files');
 

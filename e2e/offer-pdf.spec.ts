@@ -9,12 +9,13 @@ import {
 } from '@/core/testing/inputs';
 
 import { goOffline } from './support/device';
-import { getButton } from './support/locators';
+import { getButton, getVisibleText } from './support/locators';
 import { printPdf, readPdfPages, takeSharedPdf } from './support/pdf';
-import { createLead, createQuote, createQuoteWithItems } from './support/sales';
+import { createQuote, createQuoteWithItems } from './support/quotes';
+import { createLead } from './support/sales';
 import { takeSharedItem } from './support/stand-ins';
+import { waitForStoredCatalog } from './support/storage';
 import { expect, test } from './support/test';
-import { getVisibleText, waitForStoredCatalog } from './support/wizard';
 
 async function exportPages(page: Page) {
   await getButton(page, 'PDF').click();

@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 
+import { switchAccount } from './support/accounts';
 import { goOffline, goOnline } from './support/device';
-import { getButton } from './support/locators';
-import { refuseRequests } from './support/outbox';
-import { getUrl } from './support/stack';
-import { switchAccount } from './support/switch-account';
+import { getButton, getVisibleText } from './support/locators';
+import { dropResponses, refuseRequests } from './support/network';
+import { listQuotes } from './support/quotes';
 import { expect, test } from './support/test';
-import { expectData, type TestUser } from './support/users';
-import { answerHeatPumpSteps, getVisibleText, pressSeeQuote } from './support/wizard';
+import type { TestUser } from './support/users';
+import { answerHeatPumpSteps, pressSeeQuote } from './support/wizard';
 
 async function calculateQuote(page: Page) {
   await answerHeatPumpSteps(page);
@@ -20,7 +20,7 @@ async function saveQuote(page: Page) {
 }
 
 async function countQuotes(user: TestUser) {
-  return (await expectData(user.api.GET('/quotes'))).items.length;
+  return (await listQuotes(user)).length;
 }
 
 test('a quote saved offline survives a restart and is sent on reconnection', async ({
@@ -47,16 +47,8 @@ test('a response lost after the commit, then three retries, leaves one row', asy
 }) => {
   const user = await createUser();
   const page = await openApp({ user });
-  const statuses: number[] = [];
   await calculateQuote(page);
-  await page.route(`${getUrl('api')}/quotes`, async (route) => {
-    if (route.request().method() !== 'POST') return route.fallback();
-
-    const response = await route.fetch();
-    statuses.push(response.status());
-
-    return statuses.length <= 3 ? route.abort('connectionreset') : route.fulfill({ response });
-  });
+  const statuses = await dropResponses(page, '/quotes', 3);
 
   await saveQuote(page);
 

@@ -1,5 +1,5 @@
+import { fillField, getVisibleText } from './support/locators';
 import { expect, test } from './support/test';
-import { fillField, getVisibleText } from './support/wizard';
 
 test('edited personal details show in the profile', async ({ createUser, openApp }) => {
   const page = await openApp({ user: await createUser(), path: '/profile' });

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { queryDatabase } from './support/database';
 import { goOffline, goOnline } from './support/device';
 import { getButton, getField } from './support/locators';
-import { refuseRequests } from './support/outbox';
+import { refuseRequests } from './support/network';
 import { expect, test } from './support/test';
 import { expectData, type TestUser } from './support/users';
 

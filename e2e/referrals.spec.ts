@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import { queryDatabase } from './support/database';
 import { getButton, getField } from './support/locators';
 import { confirmReferral, getBalance, moveToFrontOfQueue, referFriend } from './support/rewards';
-import { getPushBanner, takeSharedItem } from './support/stand-ins';
+import { getPushBanner, takeSharedItem, waitForPushRegistration } from './support/stand-ins';
 import { expect, test } from './support/test';
-import { expectData, generateEmail, generatePhone, type TestUser } from './support/users';
+import { expectData, generateEmail, generatePhone } from './support/users';
 
 async function fillReferral(page: Page, phone: string) {
   await getField(page, 'Friend’s name').fill('Ewa Nowak');
@@ -16,15 +16,6 @@ async function sendReferral(page: Page, phone: string) {
   await fillReferral(page, phone);
   await page.getByRole('checkbox').click();
   await getButton(page, 'Send referral').click();
-}
-
-async function countPushDevices(user: TestUser) {
-  const rows = await queryDatabase(
-    'SELECT FROM push_devices JOIN auth_sessions ON id = auth_session_id WHERE profile_id = $1',
-    [user.profile.id],
-  );
-
-  return rows.length;
 }
 
 test('a referral sent from Home appears in the list', async ({ createUser, openApp }) => {
@@ -95,7 +86,7 @@ test('arriving points update Home and the push opens the Rewards tab', async ({
   const customer = await createUser();
   const referral = await referFriend(customer);
   const page = await openApp({ user: customer });
-  await expect.poll(() => countPushDevices(customer)).toBe(1);
+  await waitForPushRegistration(customer);
 
   await confirmReferral(await createUser({ role: 'staff' }), referral.id);
 

@@ -6,7 +6,7 @@ import type { Page } from '@playwright/test';
 import { findAccessibilityViolations } from './support/accessibility';
 import { goOffline, goOnline } from './support/device';
 import { getButton, getField } from './support/locators';
-import { refuseRequests } from './support/outbox';
+import { refuseRequests } from './support/network';
 import {
   fillReport,
   getAttachmentTiles,
@@ -16,9 +16,9 @@ import {
   SHORT_VIDEO_PATH,
 } from './support/service';
 import { getUrl } from './support/stack';
-import { createInstallation, fetchTicket } from './support/staff';
 import { denyMediaAccess, pickFiles } from './support/stand-ins';
 import { expect, test } from './support/test';
+import { createInstallation, fetchTicket } from './support/tickets';
 import { expectData, type TestUser } from './support/users';
 
 const MEDIA_URL = `${getUrl('api')}/media`;

@@ -1,17 +1,15 @@
 import type { Page } from '@playwright/test';
 
+import { switchAccount } from './support/accounts';
 import { goOffline, goOnline } from './support/device';
-import { getButton, getField } from './support/locators';
-import { assignLead, createLead, fillLeadForm, listLeads, listQuotes } from './support/sales';
+import { getButton, getField, getVisibleText } from './support/locators';
+import { dropResponses } from './support/network';
+import { listQuotes } from './support/quotes';
+import { assignLead, createLead, fillLeadForm, listLeads } from './support/sales';
 import { getUrl } from './support/stack';
-import { switchAccount } from './support/switch-account';
+import { waitForStoredCatalog } from './support/storage';
 import { expect, test } from './support/test';
-import {
-  answerHeatPumpSteps,
-  getVisibleText,
-  pressSeeQuote,
-  waitForStoredCatalog,
-} from './support/wizard';
+import { answerHeatPumpSteps, pressSeeQuote } from './support/wizard';
 
 /** Records each write that the API answers, such as "POST /leads 201". */
 function recordWrites(page: Page) {
@@ -75,13 +73,7 @@ test('a response lost after the commit, then three retries, leaves one lead', as
 }) => {
   const user = await createUser({ role: 'sales' });
   const page = await openApp({ user, path: '/leads/new' });
-  const statuses: number[] = [];
-  await page.route(`${getUrl('api')}/leads`, async (route) => {
-    const response = await route.fetch();
-    statuses.push(response.status());
-
-    return statuses.length <= 3 ? route.abort('connectionreset') : route.fulfill({ response });
-  });
+  const statuses = await dropResponses(page, '/leads', 3);
 
   await saveNewLead(page);
 

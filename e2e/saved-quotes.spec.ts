@@ -1,33 +1,15 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
-import { calculateQuote } from '@/core/quotes/calculate-quote';
-import { buildContext, STARTER_CATALOG } from '@/core/testing/catalog';
-import { buildHeatPumpInputs } from '@/core/testing/inputs';
+import { STARTER_CATALOG } from '@/core/testing/catalog';
 
+import { fillField, getButton, getVisibleText } from './support/locators';
+import { createHeatPumpQuote, listQuotes } from './support/quotes';
 import { expect, test } from './support/test';
-import { expectData, type TestUser } from './support/users';
-import {
-  answerHeatPumpSteps,
-  fillField,
-  getVisibleText,
-  pressNext,
-  pressSeeQuote,
-} from './support/wizard';
-
-async function createQuote(user: TestUser, catalog = STARTER_CATALOG) {
-  const request = { type: 'heat_pump', inputs: buildHeatPumpInputs() } as const;
-  const snapshot = calculateQuote(request, { ...buildContext(), catalog });
-  const body = { id: randomUUID(), lead_id: null, status: 'draft', snapshot } as const;
-
-  return expectData(user.api.POST('/quotes', { body }));
-}
+import type { TestUser } from './support/users';
+import { answerHeatPumpSteps, pressNext, pressSeeQuote } from './support/wizard';
 
 async function listSizesW(user: TestUser) {
-  const { items } = await expectData(user.api.GET('/quotes'));
-
-  return items.map((quote) => quote.size_w);
+  return (await listQuotes(user)).map((quote) => quote.size_w);
 }
 
 async function swipeQuoteAway(page: Page) {
@@ -47,7 +29,7 @@ test('a saved quote reopens on another phone with the same figures', async ({
   await pressSeeQuote(page);
   const gross = await page.getByText(/^Gross \d/).innerText();
 
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await getButton(page, 'Save').click();
   await expect.poll(() => listSizesW(user)).toEqual([11_500]);
   const otherPhone = await openApp({ user, path: '/quotes' });
   await otherPhone.getByRole('button', { name: /11\.5/ }).click();
@@ -60,7 +42,7 @@ test('going back from a saved result returns to Home', async ({ createUser, open
   const page = await openApp({ user: await createUser() });
   await answerHeatPumpSteps(page);
   await pressSeeQuote(page);
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await getButton(page, 'Save').click();
   await expect(page.getByText('Saved to your quotes')).toBeVisible();
 
   await page.getByRole('button', { name: 'Back' }).click();
@@ -70,7 +52,7 @@ test('going back from a saved result returns to Home', async ({ createUser, open
 
 test('a swipe deletes a quote', async ({ createUser, openApp }) => {
   const user = await createUser();
-  await createQuote(user);
+  await createHeatPumpQuote(user);
   const page = await openApp({ user, path: '/quotes' });
 
   await swipeQuoteAway(page);
@@ -81,7 +63,7 @@ test('a swipe deletes a quote', async ({ createUser, openApp }) => {
 
 test('undo brings a swiped quote back', async ({ createUser, openApp }) => {
   const user = await createUser();
-  await createQuote(user);
+  await createHeatPumpQuote(user);
   const page = await openApp({ user, path: '/quotes' });
   await swipeQuoteAway(page);
 
@@ -92,7 +74,7 @@ test('undo brings a swiped quote back', async ({ createUser, openApp }) => {
 
 test('changing the answers updates the saved quote', async ({ createUser, openApp }) => {
   const user = await createUser();
-  const quote = await createQuote(user);
+  const quote = await createHeatPumpQuote(user);
   const page = await openApp({ user, path: `/quotes/${quote.id}` });
 
   await page.getByRole('button', { name: 'Change the answers' }).click();
@@ -100,7 +82,7 @@ test('changing the answers updates the saved quote', async ({ createUser, openAp
   await pressNext(page);
   await pressNext(page);
   await pressNext(page);
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await getButton(page, 'Save').click();
 
   await expect(page.getByText('8.0 kW · 100 m²')).toBeVisible();
   await expect.poll(() => listSizesW(user)).toEqual([8000]);
@@ -108,7 +90,7 @@ test('changing the answers updates the saved quote', async ({ createUser, openAp
 
 test('leaving changed answers asks first', async ({ createUser, openApp }) => {
   const user = await createUser();
-  const quote = await createQuote(user);
+  const quote = await createHeatPumpQuote(user);
   const page = await openApp({ user, path: `/quotes/${quote.id}` });
   await page.getByRole('button', { name: 'Change the answers' }).click();
   await fillField(page, 'Heated area', '100');
@@ -120,7 +102,7 @@ test('leaving changed answers asks first', async ({ createUser, openApp }) => {
 
 test("the user's own coal price changes the heating cost", async ({ createUser, openApp }) => {
   const user = await createUser();
-  const quote = await createQuote(user);
+  const quote = await createHeatPumpQuote(user);
   const page = await openApp({ user, path: `/quotes/${quote.id}` });
 
   await page.getByRole('button', { name: 'Use my own energy prices' }).click();
@@ -133,7 +115,7 @@ test("the user's own coal price changes the heating cost", async ({ createUser, 
 
 test("a stale quote can be updated to today's prices", async ({ createUser, openApp }) => {
   const user = await createUser();
-  const quote = await createQuote(user, { ...STARTER_CATALOG, subsidy_programs: [] });
+  const quote = await createHeatPumpQuote(user, { ...STARTER_CATALOG, subsidy_programs: [] });
   const page = await openApp({ user, path: `/quotes/${quote.id}` });
   await expect(page.getByText('Prices have changed')).toBeVisible();
 

@@ -4,9 +4,12 @@ import type { Page } from '@playwright/test';
 
 import { findAccessibilityViolations } from './support/accessibility';
 import { getButton, getField } from './support/locators';
-import { createInstallation, createPvQuote, generateName, pickDateTime } from './support/staff';
+import { dropResponses } from './support/network';
+import { createPvQuote } from './support/quotes';
+import { generateName, pickDateTime } from './support/staff';
 import { pickFiles, waitForMail } from './support/stand-ins';
 import { expect, test } from './support/test';
+import { createInstallation } from './support/tickets';
 import { expectData, generateEmail, type TestUser } from './support/users';
 
 const PDF_FILE = {
@@ -113,9 +116,7 @@ test('an installation edited after a lost answer is stored once, with the edit',
   await getButton(page, 'Add device').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Heat pump' }).click();
   await getField(page, 'Brand and model').fill('LG Therma V');
-  await page.route('**/staff/installations', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await dropResponses(page, '/staff/installations', 1);
   await getButton(page, 'Save installation').click();
   await getButton(page, 'Try again').waitFor();
 

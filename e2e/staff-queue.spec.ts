@@ -3,15 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { findAccessibilityViolations } from './support/accessibility';
 import { goOffline } from './support/device';
 import { getButton } from './support/locators';
-import {
-  changeStatus,
-  createInstallation,
-  createTicket,
-  generateName,
-  getQueueCards,
-  insertTickets,
-} from './support/staff';
+import { generateName, getQueueCards } from './support/staff';
 import { expect, test } from './support/test';
+import { changeStatus, createInstallation, createTicket, insertTickets } from './support/tickets';
 import type { TestUser } from './support/users';
 
 let staff: TestUser;

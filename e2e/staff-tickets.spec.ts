@@ -1,15 +1,9 @@
 import { findAccessibilityViolations } from './support/accessibility';
-import { blockApi } from './support/device';
 import { getButton, getField } from './support/locators';
-import {
-  changeStatus,
-  createInstallation,
-  createTicket,
-  fetchTicket,
-  generateName,
-  pickDateTime,
-} from './support/staff';
+import { blockApi } from './support/network';
+import { generateName, pickDateTime } from './support/staff';
 import { expect, test } from './support/test';
+import { changeStatus, createInstallation, createTicket, fetchTicket } from './support/tickets';
 import { expectData, type TestUser } from './support/users';
 
 const SAVE_LABEL = 'Save and notify the customer';

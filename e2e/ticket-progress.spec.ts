@@ -8,11 +8,11 @@ import { findAccessibilityViolations } from './support/accessibility';
 import { queryDatabase } from './support/database';
 import { goOffline, goOnline } from './support/device';
 import { getButton, getField } from './support/locators';
-import { refuseRequests } from './support/outbox';
+import { refuseRequests } from './support/network';
 import { getCurrentStep } from './support/service';
-import { changeStatus, createInstallation, createTicket, fetchTicket } from './support/staff';
-import { getPushBanner, waitForMail } from './support/stand-ins';
+import { getPushBanner, waitForMail, waitForPushRegistration } from './support/stand-ins';
 import { expect, test } from './support/test';
+import { changeStatus, createInstallation, createTicket, fetchTicket } from './support/tickets';
 import type { TestUser } from './support/users';
 
 let staff: TestUser;
@@ -33,13 +33,6 @@ async function waitUntilLive(page: Page): Promise<void> {
   await page.getByText('Live', { exact: true }).waitFor();
 }
 
-async function waitForPushRegistration(): Promise<void> {
-  const sql = `SELECT FROM push_devices JOIN auth_sessions ON id = auth_session_id
-               WHERE profile_id = $1`;
-
-  await expect.poll(() => queryDatabase(sql, [customer.profile.id])).toHaveLength(1);
-}
-
 function advanceTicket(status: Ticket['status']): Promise<Ticket> {
   return changeStatus(staff, ticket.id, { expected_status: 'new', status });
 }
@@ -50,7 +43,7 @@ test('scheduling in the staff app updates the open timeline and sends a push', a
   const page = await openApp(getTicketOptions());
   const staffPage = await openApp(getTicketOptions(staff));
   await waitUntilLive(page);
-  await waitForPushRegistration();
+  await waitForPushRegistration(customer);
 
   await getButton(staffPage, 'Change status').click();
   await staffPage.getByRole('radio', { name: 'Scheduled' }).click();
@@ -62,7 +55,7 @@ test('scheduling in the staff app updates the open timeline and sends a push', a
 
 test('the timeline is live although push registration failed', async ({ openApp }) => {
   const page = await openApp(getTicketOptions());
-  await waitForPushRegistration();
+  await waitForPushRegistration(customer);
   await refuseRequests(page, 'PUT', '/me/push-token');
   await queryDatabase(
     'DELETE FROM push_devices USING auth_sessions WHERE id = auth_session_id AND profile_id = $1',
@@ -78,7 +71,7 @@ test('the timeline is live although push registration failed', async ({ openApp 
 
 test('tapping a notification opens its ticket', async ({ openApp }) => {
   const page = await openApp({ user: customer });
-  await waitForPushRegistration();
+  await waitForPushRegistration(customer);
   await advanceTicket('assigned');
 
   await getPushBanner(page).click();

@@ -1,7 +1,7 @@
 import { openMailedLink } from '../support/accounts';
-import { blockApi, goOffline } from '../support/device';
+import { goOffline } from '../support/device';
 import { getButton, getField } from '../support/locators';
-import { refuseRequests } from '../support/outbox';
+import { blockApi, refuseRequests } from '../support/network';
 import { scene } from '../support/scene';
 import { answerHeatPumpSteps, pressSeeQuote } from '../support/wizard';
 

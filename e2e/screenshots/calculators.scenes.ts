@@ -1,8 +1,8 @@
+import { fillField } from '../support/locators';
 import { scene } from '../support/scene';
 import {
   answerHeatPumpSteps,
   chooseOption,
-  fillField,
   openCalculator,
   pressNext,
   pressSeeQuote,

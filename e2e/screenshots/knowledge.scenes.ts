@@ -1,5 +1,5 @@
-import { blockApi } from '../support/device';
 import { getButton } from '../support/locators';
+import { blockApi } from '../support/network';
 import { scene } from '../support/scene';
 
 scene('articles', async ({ createUser, openApp, capture, t }) => {

@@ -1,9 +1,10 @@
-import { blockApi } from '../support/device';
+import { fillField } from '../support/locators';
 import { buildCsvFile, overrideCatalog } from '../support/manage';
+import { blockApi } from '../support/network';
 import { scene } from '../support/scene';
 import { denyMediaAccess, pickFiles } from '../support/stand-ins';
+import { waitForStoredCatalog } from '../support/storage';
 import { getDemoUser } from '../support/users';
-import { fillField, waitForStoredCatalog } from '../support/wizard';
 
 const FULL_HEIGHT = { fullHeight: true };
 

@@ -5,7 +5,8 @@ import type { Page } from '@playwright/test';
 
 import { getButton } from '../support/locators';
 import { printPdf, takeSharedPdf } from '../support/pdf';
-import { createLead, createQuoteWithItems, listQuotes } from '../support/sales';
+import { createQuoteWithItems, listQuotes } from '../support/quotes';
+import { createLead } from '../support/sales';
 import { scene } from '../support/scene';
 import { getDemoUser } from '../support/users';
 

@@ -1,7 +1,9 @@
-import { blockApi, goOffline } from '../support/device';
+import { goOffline } from '../support/device';
+import { blockApi } from '../support/network';
 import { scene } from '../support/scene';
+import { waitForStoredCatalog } from '../support/storage';
 import { getDemoUser } from '../support/users';
-import { answerHeatPumpSteps, pressSeeQuote, waitForStoredCatalog } from '../support/wizard';
+import { answerHeatPumpSteps, pressSeeQuote } from '../support/wizard';
 
 scene('quotes list', async ({ openApp, capture, t }) => {
   const page = await openApp({ user: await getDemoUser('customer'), path: '/quotes' });

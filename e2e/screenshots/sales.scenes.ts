@@ -1,10 +1,10 @@
-import { blockApi, goOffline, goOnline } from '../support/device';
-import { getButton, getField } from '../support/locators';
-import { refuseRequests } from '../support/outbox';
-import { createLead, createQuote, fillLeadForm } from '../support/sales';
+import { goOffline, goOnline } from '../support/device';
+import { getButton, getField, getVisibleText } from '../support/locators';
+import { blockApi, refuseRequests } from '../support/network';
+import { createQuote } from '../support/quotes';
+import { createLead, fillLeadForm } from '../support/sales';
 import { scene } from '../support/scene';
 import { getDemoUser } from '../support/users';
-import { getVisibleText } from '../support/wizard';
 
 const LONG_NAME = 'Przedsiębiorstwo Handlowo-Usługowe Zażółć & <Syn>';
 

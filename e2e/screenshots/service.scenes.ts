@@ -1,6 +1,6 @@
 import { goOffline, goOnline } from '../support/device';
 import { getButton, getField } from '../support/locators';
-import { refuseRequests } from '../support/outbox';
+import { refuseRequests } from '../support/network';
 import { scene } from '../support/scene';
 import {
   fillReport,
@@ -10,8 +10,8 @@ import {
   SHORT_VIDEO_PATH,
 } from '../support/service';
 import { getUrl } from '../support/stack';
-import { changeStatus, createInstallation, createTicket } from '../support/staff';
 import { denyMediaAccess, pickFiles } from '../support/stand-ins';
+import { changeStatus, createInstallation, createTicket } from '../support/tickets';
 import { getDemoUser } from '../support/users';
 
 scene('installation and documents', async ({ openApp, capture, t }) => {

@@ -1,14 +1,10 @@
-import { blockApi } from '../support/device';
 import { getButton, getField } from '../support/locators';
+import { blockApi } from '../support/network';
+import { createPvQuote } from '../support/quotes';
 import { scene } from '../support/scene';
-import {
-  changeStatus,
-  createInstallation,
-  createPvQuote,
-  createTicket,
-  getQueueCards,
-} from '../support/staff';
+import { getQueueCards } from '../support/staff';
 import { pickFiles } from '../support/stand-ins';
+import { changeStatus, createInstallation, createTicket } from '../support/tickets';
 import { getDemoUser } from '../support/users';
 
 const LONG_NAME = 'Małgorzata Wiśniewska-Szczepańska';

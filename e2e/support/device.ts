@@ -61,12 +61,3 @@ export async function goOffline(page: Page): Promise<void> {
 export async function goOnline(page: Page): Promise<void> {
   await page.context().setOffline(false);
 }
-
-/** The phone has a connection, but the API does not answer. Returns a function that undoes it. */
-export async function blockApi(page: Page): Promise<() => Promise<void>> {
-  const pattern = `${getUrl('api')}/**`;
-
-  await page.route(pattern, (route) => route.abort('connectionrefused'));
-
-  return () => page.unroute(pattern);
-}

@@ -1,7 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { MEDIA_DENIED_STORAGE_KEY, type SharedItem } from '../../dev/browser/test-hooks';
+import { queryDatabase } from './database';
 import { fetchJson, getUrl } from './stack';
+import type { TestUser } from './users';
 
 interface Mail {
   subject: string;
@@ -46,4 +48,11 @@ export async function takeSharedItem(page: Page): Promise<SharedItem | undefined
 /** Click it to tap the notification. It is visible for six seconds. */
 export function getPushBanner(page: Page): Locator {
   return page.getByTestId('push-banner');
+}
+
+export async function waitForPushRegistration(user: TestUser): Promise<void> {
+  const sql = `SELECT FROM push_devices JOIN auth_sessions ON id = auth_session_id
+               WHERE profile_id = $1`;
+
+  await expect.poll(() => queryDatabase(sql, [user.profile.id])).toHaveLength(1);
 }

@@ -1,15 +1,12 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { BuildingStandard, Fuel, QuoteType } from '@/core/quotes/types';
 import { i18n } from '@/ui/i18n/i18n';
 
-const ENGLISH = i18n.getFixedT('en');
+import { fillField } from './locators';
 
-/** Text on the screen in front. The screens under it stay in the document, hidden. */
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true });
-}
+const ENGLISH = i18n.getFixedT('en');
 
 export async function openCalculator(
   page: Page,
@@ -31,10 +28,6 @@ export async function chooseOption(page: Page, name: string | RegExp): Promise<v
   await page.getByRole('radio', { name }).first().click();
 }
 
-export async function fillField(page: Page, name: string, text: string): Promise<void> {
-  await page.getByRole('textbox', { name }).last().fill(text);
-}
-
 interface HeatPumpAnswers {
   area?: string;
   standard?: BuildingStandard;
@@ -54,16 +47,4 @@ export async function answerHeatPumpSteps(
   await chooseOption(page, t(`quotes.fuel.${fuel}.name`));
   await pressNext(page, t);
   await pressNext(page, t);
-}
-
-/** Waits until a stored value contains `text`, so that a restart will find it. */
-export async function waitForStoredText(page: Page, text: string): Promise<void> {
-  await page.waitForFunction(
-    (expected) => Object.values(localStorage).some((value) => value.includes(expected)),
-    text,
-  );
-}
-
-export function waitForStoredCatalog(page: Page): Promise<void> {
-  return waitForStoredText(page, 'subsidy_programs');
 }
