@@ -1,15 +1,19 @@
+from datetime import timedelta
 from uuid import uuid4
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.uploads import upload_demo_file
 from promyk.accounts.models import Language, Profile
 from promyk.catalog.schemas.enums import QuoteType
-from promyk.content.models import ContentCover, ContentKind
+from promyk.content.models import ContentCover, ContentKind, ContentRow
 from promyk.content.schemas import ContentCreate
 from promyk.content.service import create_content, seed_content
 from promyk.media.models import MediaPurpose
 from promyk.settings import Settings
+
+PUBLICATION_INTERVAL = timedelta(days=6)
 
 # File name, kind, calculator, cover, and the title and summary by language. Oldest first.
 ITEMS = [
@@ -77,3 +81,16 @@ async def load_content(session: AsyncSession, settings: Settings, staff: Profile
             await create_content(session, staff, body)
 
     await seed_content(session)
+    await _backdate_content(session)
+
+
+async def _backdate_content(session: AsyncSession) -> None:
+    """Spaces each language's items PUBLICATION_INTERVAL apart and keeps their order."""
+    for language in Language:
+        rows = await session.scalars(
+            select(ContentRow)
+            .where(ContentRow.language == language)
+            .order_by(ContentRow.published_at.desc())
+        )
+        for index, row in enumerate(rows, start=1):
+            row.published_at -= index * PUBLICATION_INTERVAL

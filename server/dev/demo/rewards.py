@@ -1,7 +1,7 @@
 import tomllib
 from datetime import timedelta
 from pathlib import Path
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -12,7 +12,7 @@ from promyk.media.models import MediaPurpose
 from promyk.referrals.models import ReferralStatus
 from promyk.referrals.schemas import ReferralCreate
 from promyk.referrals.service import create_referral, set_referral_status
-from promyk.rewards.models import PointsEntryRow, RewardRow
+from promyk.rewards.models import PointsEntryRow, RedemptionRow, RedemptionStatus, RewardRow
 from promyk.rewards.redemptions import redeem_reward
 from promyk.rewards.schemas import RedemptionCreate, RewardCreate
 from promyk.rewards.store import create_reward
@@ -20,9 +20,12 @@ from promyk.settings import Settings
 
 REWARDS_PATH = Path(__file__).with_suffix(".toml")
 INTERVAL_BETWEEN_REFERRALS = timedelta(days=9)
+SHIPPED_ORDER_AGE = timedelta(days=12)
+SHIPPING_DELAY = timedelta(days=2)
 
 # Oldest first.
 REFERRALS = [
+    ("Halina Krawczyk", ReferralStatus.CONTRACTED),
     ("Paweł Kowalski", ReferralStatus.CONTRACTED),
     ("Marta Jabłońska", ReferralStatus.CONTRACTED),
     ("Robert Sowa", ReferralStatus.REJECTED),
@@ -49,13 +52,31 @@ async def load_rewards(
         )
 
     cheapest_reward, *_ = await load_store(session, settings, staff)
+    await _mark_shipped_earlier(session, await _order_reward(session, customer, cheapest_reward))
+    await _order_reward(session, customer, cheapest_reward)
+
+
+async def _order_reward(session: AsyncSession, customer: Profile, reward: RewardRow) -> UUID:
     redemption = RedemptionCreate(
         id=uuid4(),
-        reward_id=cheapest_reward.id,
-        points=cheapest_reward.points_cost,
-        address="ul. Lipowa 8\n95-100 Zgierz",
+        reward_id=reward.id,
+        points=reward.points_cost,
+        address="ul. Lipowa 7\n90-001 Łódź",
     )
     await redeem_reward(session, customer, redemption)
+    return redemption.id
+
+
+async def _mark_shipped_earlier(session: AsyncSession, redemption_id: UUID) -> None:
+    redemption = await session.get_one(RedemptionRow, redemption_id)
+    redemption.created_at -= SHIPPED_ORDER_AGE
+    redemption.status = RedemptionStatus.SHIPPED
+    redemption.settled_at = redemption.created_at + SHIPPING_DELAY
+    await session.execute(
+        update(PointsEntryRow)
+        .where(PointsEntryRow.redemption_id == redemption_id)
+        .values(created_at=redemption.created_at)
+    )
 
 
 async def load_store(session: AsyncSession, settings: Settings, staff: Profile) -> list[RewardRow]:
