@@ -37,7 +37,7 @@ export function StandInImageViewer({
           <Pressable role="button" aria-label="Zoom" onPress={() => setIsZoomed(!isZoomed)}>
             <Image
               source={uris[index]}
-              alt={`Image ${index + 1} of ${uris.length}`}
+              accessibilityLabel={`Image ${index + 1} of ${uris.length}`}
               contentFit="contain"
               style={{ width: width * scale, height: height * scale }}
             />

@@ -31,24 +31,24 @@ export function QuoteRow({ quote, onPress }: QuoteRowProps): ReactElement {
     <Row>
       <QuoteTypePicture type={quote.type} />
       <Column gap={2} fill>
-        <Row gap={8} wrap style={styles.line}>
+        <Row gap={8} justify="space-between" wrap style={styles.line}>
           <Text
             variant="bodyStrong"
             accessibilityLabel={quote.lead_name ? `${quote.lead_name}, ${typeName}` : undefined}
           >
             {quote.lead_name ?? typeName}
           </Text>
-          <Text variant="bodyStrong" style={styles.lineEnd}>
+          <Text variant="bodyStrong">
             {quote.needs_individual_design
               ? t('quotes.unpriced')
               : formatRoundedMoney(quote.net_pln)}
           </Text>
         </Row>
-        <Row gap={8} wrap style={styles.line}>
+        <Row gap={8} justify="space-between" wrap style={styles.line}>
           <Text variant="caption" color="textMuted">
             {details.filter(Boolean).join(' · ')}
           </Text>
-          <Row gap={4} justify="flex-end" wrap style={styles.lineEnd}>
+          <Row gap={4} wrap style={styles.badges}>
             {!isCustomer && <QuoteStatusBadge status={quote.status} />}
             {isCustomer && quote.contact_requested_at && (
               <Badge tone="success" label={t('sales.request.sent')} />
@@ -66,5 +66,5 @@ export function QuoteRow({ quote, onPress }: QuoteRowProps): ReactElement {
 // On a narrow screen the end of a line moves down whole, so that no word breaks.
 const styles = StyleSheet.create({
   line: { rowGap: 2 },
-  lineEnd: { flexShrink: 1, marginLeft: 'auto' },
+  badges: { flexShrink: 1 },
 });

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useProfile } from '@/api/profile/hooks';
 import { refreshRewardData } from '@/api/rewards/queries';
+import { SegmentedControl } from '@/ui/forms/segmented-control';
 import { PageTitle } from '@/ui/layout/page-title';
 import { PagedList } from '@/ui/layout/paged-list';
 import { ScreenFrame } from '@/ui/layout/screen';
-import { ChipGroup } from '@/ui/primitives/chip';
 
 import { BalanceHero } from './balance-hero';
 import { SECTION_NAMES, selectSection, useRewardsSections } from './use-rewards-sections';
@@ -36,7 +36,8 @@ export function CustomerRewardsScreen(): ReactElement {
           <>
             <PageTitle title={t('rewards.title')} />
             <BalanceHero pointsBalance={pointsBalance} />
-            <ChipGroup
+            <SegmentedControl
+              isProportional
               accessibilityLabel={t('rewards.title')}
               options={SECTION_NAMES.map((value) => ({
                 value,

@@ -35,7 +35,7 @@ test('offers units for the 11.5 kW that the house needs', async () => {
 
   await answerHeatPumpSteps();
 
-  expect(await screen.findByText('Each of these covers your 11.5 kW.')).toBeOnTheScreen();
+  expect(await screen.findByText(/Each of these covers your 11\.5 kW\./)).toBeOnTheScreen();
 });
 
 test('shows the capped subsidy on the result', async () => {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Column, Row } from '@/ui/primitives/stack';
 import { Text } from '@/ui/primitives/text';
@@ -7,6 +8,7 @@ import { useColors } from '@/ui/theme/theme';
 import { radii, type ColorName } from '@/ui/theme/tokens';
 
 const PLOT_HEIGHT = 120;
+const MONTH_ENTRY_DELAY_MS = 25;
 
 type Series = { label: string; totalText: string; color: ColorName; values: number[] };
 
@@ -48,8 +50,9 @@ export function MonthlyChart({
           <Column key={monthIndex} gap={6} fill>
             <Row gap={1} align="flex-end" style={{ height: PLOT_HEIGHT, paddingHorizontal: 3 }}>
               {series.map(({ label, color, values }) => (
-                <View
+                <Animated.View
                   key={label}
+                  entering={FadeIn.delay(monthIndex * MONTH_ENTRY_DELAY_MS)}
                   style={{
                     flex: 1,
                     height: ((values[monthIndex] ?? 0) / maxValue) * PLOT_HEIGHT,

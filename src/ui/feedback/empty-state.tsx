@@ -36,7 +36,11 @@ export function EmptyState({
           {message}
         </Text>
       </Column>
-      {action && <Button label={action.label} onPress={action.onPress} />}
+      {action && (
+        <Column style={{ minWidth: 180 }}>
+          <Button label={action.label} onPress={action.onPress} />
+        </Column>
+      )}
     </Column>
   );
 }

@@ -1,4 +1,3 @@
-import * as Haptics from 'expo-haptics';
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -10,6 +9,8 @@ import { Text } from '@/ui/primitives/text';
 import { Touchable } from '@/ui/primitives/touchable';
 import { createStyles } from '@/ui/theme/theme';
 import { radii, sizes, spacing } from '@/ui/theme/tokens';
+
+import { playSuccessHaptic } from './haptics';
 
 type Toast = {
   message: string;
@@ -39,7 +40,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     if (!toast) return;
 
     AccessibilityInfo.announceForAccessibility(toast.message);
-    if (toast.kind !== 'error') void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+    if (toast.kind !== 'error') playSuccessHaptic();
 
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);

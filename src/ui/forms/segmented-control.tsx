@@ -13,17 +13,21 @@ type SegmentedControlProps<Value> = {
   options: readonly ChipOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Sizes each segment by its label, for labels that do not fit equal widths. */
+  isProportional?: boolean;
 };
 
-/** Two or three short options side by side. Unlike chips, it also reads well inside a card. */
+/** A few short options side by side. Unlike chips, it also reads well inside a card. */
 export function SegmentedControl<Value>({
   accessibilityLabel,
   options,
   value,
   onChange,
+  isProportional = false,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isWrapping = isProportional || isLargeText;
 
   return (
     <Row
@@ -31,8 +35,8 @@ export function SegmentedControl<Value>({
       aria-label={accessibilityLabel}
       gap={0}
       align="stretch"
-      wrap={isLargeText}
-      style={[styles.track, isLargeText && styles.wrappingTrack]}
+      wrap={isWrapping}
+      style={[styles.track, isWrapping && styles.wrappingTrack]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -45,7 +49,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              isLargeText ? styles.wrappingSegment : styles.equalSegment,
+              isWrapping ? styles.wrappingSegment : styles.equalSegment,
               isSelected && styles.selectedSegment,
             ]}
           >

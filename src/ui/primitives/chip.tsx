@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { createStyles } from '@/ui/theme/theme';
 import { radii, sizes, spacing } from '@/ui/theme/tokens';
 
+import { Icon } from './icon';
 import { Row } from './stack';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -27,6 +28,7 @@ export function Chip({ label, isSelected, onPress, role = 'radio' }: ChipProps):
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selectedChip]}
     >
+      {role === 'checkbox' && isSelected && <Icon name="check" size={16} color="onPrimary" />}
       <Text variant="label" color={isSelected ? 'onPrimary' : 'text'} style={styles.label}>
         {label}
       </Text>
@@ -83,6 +85,8 @@ const useStyles = createStyles((colors) => ({
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
+    flexDirection: 'row',
+    gap: 4,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 16,

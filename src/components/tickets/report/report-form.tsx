@@ -21,6 +21,7 @@ import {
   reportSchema,
   TICKET_CATEGORIES,
 } from '@/core/tickets/report';
+import { playSuccessHaptic } from '@/ui/feedback/haptics';
 import { FormChips, FormChoiceCards, FormTextField } from '@/ui/forms/form-fields';
 import { LeaveGuard } from '@/ui/forms/leave-guard';
 import { Screen } from '@/ui/layout/screen';
@@ -62,7 +63,10 @@ export function ReportForm({
       throw new Error(`installation_id ${installation_id} is not one of the offered installations`);
     }
 
-    router.replace(`/tickets/${await submitReport({ ...report, installation, files })}`);
+    const ticketId = await submitReport({ ...report, installation, files });
+
+    playSuccessHaptic();
+    router.replace(`/tickets/${ticketId}`);
   }
 
   const formSubmit = useFormSubmit(form, sendReport);

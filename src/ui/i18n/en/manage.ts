@@ -1,6 +1,6 @@
 export const manage = {
   saved: 'Saved',
-  checkFields: 'Check the fields marked in red.',
+  checkFields: 'Complete or correct the marked fields.',
   filter: 'Filter',
   all: 'All',
   inPolish: '{{label}} in Polish',

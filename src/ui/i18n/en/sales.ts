@@ -38,8 +38,7 @@ export const sales = {
   request: {
     name: 'Contact request',
     action: 'Request contact',
-    explanation:
-      'An adviser will look at this quote and call you. It is free and binds you to nothing.',
+    explanation: 'An adviser will look at this quote and call you. It is free, with no obligation.',
     cityHint: 'Optional. It helps us choose an adviser nearby.',
     message: 'Message',
     messageHint: 'Optional. For example, when it suits you to talk.',

@@ -51,7 +51,7 @@ export const wizard = {
     income: 'Household income',
     incomeHint: 'Used only to work out your subsidy.',
     unitTitle: 'Choose a unit',
-    unitSubtitle: 'Each of these covers your {{power}}.',
+    unitSubtitle: 'Each of these covers your {{power}}. Prices exclude installation.',
   },
   pv: {
     consumptionTitle: 'How much electricity do you use?',
