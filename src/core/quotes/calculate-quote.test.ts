@@ -158,6 +158,20 @@ describe('recalculateQuote', () => {
     expect(haveTotalsChanged(savedQuote, recalculateQuote(savedQuote, repricedContext))).toBe(true);
   });
 
+  test('a new heat pump price changes the totals of a combined quote', () => {
+    const inputs = buildPvInputs({ heat_pump: buildHeatPumpInputs() });
+    const combinedQuote = calculateQuote({ type: 'pv', inputs }, buildContext());
+    const repricedContext = buildContextWithProducts((product) =>
+      product.category === 'heat_pump'
+        ? { ...product, price_pln: product.price_pln + 1000 }
+        : product,
+    );
+
+    expect(haveTotalsChanged(combinedQuote, recalculateQuote(combinedQuote, repricedContext))).toBe(
+      true,
+    );
+  });
+
   test('the end of a programme changes the totals', () => {
     expect(
       haveTotalsChanged(

@@ -53,6 +53,22 @@ export function recalculateQuote(
   });
 }
 
+/** Returns the totals of the whole investment, which in a combined quote includes the heat pump. */
+export function getInvestmentTotals(
+  snapshot: QuoteSnapshot,
+): Pick<QuoteSnapshot, 'net_pln' | 'annual_savings_pln'> {
+  const combined = snapshot.type === 'pv' ? snapshot.details?.combined : null;
+
+  return combined ?? snapshot;
+}
+
 export function haveTotalsChanged(first: QuoteSnapshot, second: QuoteSnapshot): boolean {
-  return COMPARED_FIELDS.some((field) => first[field] !== second[field]);
+  const firstTotals = getInvestmentTotals(first);
+  const secondTotals = getInvestmentTotals(second);
+
+  return (
+    COMPARED_FIELDS.some((field) => first[field] !== second[field]) ||
+    firstTotals.net_pln !== secondTotals.net_pln ||
+    firstTotals.annual_savings_pln !== secondTotals.annual_savings_pln
+  );
 }

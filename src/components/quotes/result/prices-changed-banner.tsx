@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { useQuoteEditor, type OpenQuote } from '@/api/quotes/open-quote';
 import { useQuoteContext } from '@/components/shared/use-quote-context';
 import { useRunAction } from '@/components/shared/use-run-action';
-import { haveTotalsChanged, recalculateQuote } from '@/core/quotes/calculate-quote';
+import {
+  getInvestmentTotals,
+  haveTotalsChanged,
+  recalculateQuote,
+} from '@/core/quotes/calculate-quote';
 import { Banner } from '@/ui/feedback/banner';
 import { useLocalizer } from '@/ui/i18n/localizer';
 
@@ -17,10 +21,11 @@ export function PricesChangedBanner({ quote }: { quote: OpenQuote }): ReactEleme
   const current = context && recalculateQuote(quote.snapshot, context);
   if (!current || !haveTotalsChanged(quote.snapshot, current)) return null;
 
+  const netPln = getInvestmentTotals(current).net_pln;
   const costMessage =
-    current.net_pln === quote.snapshot.net_pln
+    netPln === getInvestmentTotals(quote.snapshot).net_pln
       ? t('result.pricesChanged.sameCost')
-      : t('result.pricesChanged.newCost', { amount: formatRoundedMoney(current.net_pln) });
+      : t('result.pricesChanged.newCost', { amount: formatRoundedMoney(netPln) });
   const updateAction = {
     label: t('result.pricesChanged.update'),
     onPress: () => runAction(() => updateQuote({ snapshot: current }), t('result.updated')),
