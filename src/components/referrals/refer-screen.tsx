@@ -78,7 +78,12 @@ export function ReferScreen(): ReactElement {
         isRequired
         returnKeyType="done"
       />
-      <FormCheckbox control={control} name="consent" label={t('referrals.form.consent')} />
+      <FormCheckbox
+        control={control}
+        name="consent"
+        label={t('referrals.form.consent')}
+        isRequired
+      />
       <Section title={t('referrals.code.title')}>
         <Card color="accent">
           <Text variant="caption" color="onAccent">

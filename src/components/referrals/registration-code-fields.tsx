@@ -33,6 +33,7 @@ export function RegistrationCodeFields({
           control={control}
           name="referral_consent"
           label={t('referrals.registration.consent')}
+          isRequired
         />
       )}
     </>

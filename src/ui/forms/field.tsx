@@ -6,6 +6,10 @@ import { Text } from '@/ui/primitives/text';
 
 export type FieldProps = { label: string; isRequired?: boolean; hint?: string; error?: string };
 
+export function formatFieldLabel(label: string, isRequired: boolean): string {
+  return isRequired ? `${label}\u00A0*` : label;
+}
+
 /** The label above a control and the error, or else the hint, below it. */
 export function Field({
   label,
@@ -16,7 +20,7 @@ export function Field({
 }: FieldProps & { children: ReactNode }): ReactElement {
   return (
     <Column gap={6}>
-      <Text variant="label">{isRequired ? `${label}\u00A0*` : label}</Text>
+      <Text variant="label">{formatFieldLabel(label, isRequired)}</Text>
       {children}
       {error ? <FieldError message={error} /> : null}
       {hint && !error ? (

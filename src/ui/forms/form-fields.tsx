@@ -128,10 +128,10 @@ export function FormSwitch<Values extends FieldValues, Output>({
 export function FormCheckbox<Values extends FieldValues, Output>({
   control,
   name,
-  label,
-}: Binding<Values, Output> & { label: string }): ReactElement {
+  ...props
+}: Binding<Values, Output> & Unbound<ComponentProps<typeof Checkbox>>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   const error = useFieldErrorText(fieldState.error);
 
-  return <Checkbox label={label} value={field.value} onChange={field.onChange} error={error} />;
+  return <Checkbox {...props} value={field.value} onChange={field.onChange} error={error} />;
 }
