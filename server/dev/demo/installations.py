@@ -17,6 +17,7 @@ from promyk.media.service import attach_file
 from promyk.settings import Settings
 
 FILES_DIRECTORY = Path(__file__).parent / "service_files"
+REGISTRATION_LEAD_TIME = timedelta(days=45)
 WARRANTY_YEARS = 5
 
 # Category, name and quantity.
@@ -69,6 +70,7 @@ async def add_installation(
 ) -> InstallationRow:
     address, city, installation_type, equipment = details
     installed_on = (get_business_date() - timedelta(days=age_days)).replace(day=14)
+    customer.created_at = get_now() - timedelta(days=age_days) - REGISTRATION_LEAD_TIME
 
     documents = [
         DocumentRow(

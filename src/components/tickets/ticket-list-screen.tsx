@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useTickets } from '@/api/tickets/hooks';
 import { OfflineBanner } from '@/components/outbox/offline-banner';
-import { QuoteTypePicture } from '@/components/quotes/quote-visuals';
 import { EmptyState } from '@/ui/feedback/empty-state';
+import { IllustrationTile } from '@/ui/illustrations/illustration';
+import { serviceSvg } from '@/ui/illustrations/svg/service';
 import { NavigationHeader } from '@/ui/layout/navigation-header';
 import { PagedList } from '@/ui/layout/paged-list';
 import { ScreenFrame } from '@/ui/layout/screen';
@@ -37,7 +38,7 @@ export function TicketListScreen(): ReactElement {
         header={<OfflineBanner />}
         emptyState={
           <EmptyState
-            picture={<QuoteTypePicture type="heating" size="large" />}
+            picture={<IllustrationTile svg={serviceSvg} color="acTint" size="large" />}
             title={t('tickets.list.emptyTitle')}
             message={t('tickets.list.emptyMessage')}
             action={reportAction}

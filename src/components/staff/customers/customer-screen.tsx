@@ -8,13 +8,15 @@ import { useRefreshAll } from '@/api/use-refresh-all';
 import { InstallationRow } from '@/components/installations/installation-row';
 import { OfflineBanner } from '@/components/outbox/offline-banner';
 import { QuoteRow } from '@/components/quotes/quote-row';
-import { TicketStatusBadge } from '@/components/tickets/ticket-visuals';
+import { CATEGORY_VISUALS, TicketStatusBadge } from '@/components/tickets/ticket-visuals';
+import { isOpen } from '@/core/tickets/status';
 import type { TicketSummary } from '@/core/tickets/types';
 import { useLocalizer } from '@/ui/i18n/localizer';
 import { NavigationHeader } from '@/ui/layout/navigation-header';
 import { Screen } from '@/ui/layout/screen';
 import { Section } from '@/ui/layout/section';
 import { ListRow } from '@/ui/primitives/list-row';
+import { IconTile } from '@/ui/primitives/tile';
 
 import { CustomerGate } from './customer-gate';
 import { CustomerSummary } from './customer-summary';
@@ -34,8 +36,11 @@ function CustomerRecords({ customer }: { customer: Customer }): ReactElement {
   const addLabel = t('staff.customer.add');
 
   function renderTicket(ticket: TicketSummary): ReactElement {
+    const { icon, tone } = CATEGORY_VISUALS[ticket.category];
+
     return (
       <ListRow
+        leading={<IconTile icon={icon} tone={isOpen(ticket.status) ? tone : 'neutral'} />}
         title={`${t(`tickets.categories.${ticket.category}`)} · ${ticket.number}`}
         subtitle={formatDay(ticket.created_at)}
         trailing={<TicketStatusBadge status={ticket.status} />}

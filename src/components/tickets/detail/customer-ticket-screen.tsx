@@ -8,6 +8,7 @@ import { isUrgent } from '@/core/tickets/report';
 import { isOpen } from '@/core/tickets/status';
 import { Banner } from '@/ui/feedback/banner';
 
+import { ReportButton } from '../report-button';
 import { ResolutionCard } from './resolution-card';
 import { StatusTimeline } from './status-timeline';
 import { type LiveTicket, TicketGate } from './ticket-gate';
@@ -39,6 +40,7 @@ function CustomerTicket({ ticket, isLive, refresh }: LiveTicket): ReactElement {
         />
       )}
       {status === 'resolved' && <ResolutionCard ticket={ticket} />}
+      {status === 'closed' && <ReportButton installationId={ticket.installation_id} />}
       {isOnServer && <StatusTimeline ticket={ticket} />}
     </TicketLayout>
   );
