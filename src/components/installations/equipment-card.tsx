@@ -25,7 +25,7 @@ function EquipmentRow({ item }: { item: EquipmentItem }): ReactElement {
   const { t, formatNumber } = useLocalizer();
   const { category, name, quantity, serial_number } = item;
   const details = [
-    t(`service.equipment.categories.${category}`),
+    t(`quotes.category.${category}`),
     serial_number && t('service.equipment.serialNumber', { number: serial_number }),
   ];
 

@@ -79,7 +79,7 @@ function ContentForm({ content, initialValues }: ContentFormProps): ReactElement
         hint={t('manage.content.languageHint')}
         options={LANGUAGES.map((value) => ({
           value,
-          label: t(`manage.content.languages.${value}`),
+          label: t(`common.languages.${value}`),
         }))}
       />
       <FormTextField control={control} name="title" label={t('manage.content.name')} isRequired />

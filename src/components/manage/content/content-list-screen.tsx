@@ -41,7 +41,7 @@ export function ContentListScreen(): ReactElement {
       <RecordCard
         picture={<IllustrationTile {...CONTENT_COVERS[content.cover]} />}
         title={content.title}
-        caption={`${kindName} · ${t(`manage.content.languages.${content.language}`)}`}
+        caption={`${kindName} · ${t(`common.languages.${content.language}`)}`}
         badge={
           content.is_published ? undefined : { label: t('manage.content.draft'), tone: 'warning' }
         }

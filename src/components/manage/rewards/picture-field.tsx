@@ -77,7 +77,7 @@ export function PictureField({ control, rewardId, upload }: PictureFieldProps): 
           tone="warning"
           message={t('manage.rewards.photosDenied')}
           action={{
-            label: t('manage.rewards.openSettings'),
+            label: t('common.openSettings'),
             onPress: () => runAction(() => Linking.openSettings()),
           }}
         />

@@ -84,7 +84,7 @@ export function NewCustomerScreen(): ReactElement {
         label={t('staff.newCustomer.language')}
         options={customerSchema.shape.language.options.map((value) => ({
           value,
-          label: t(`staff.newCustomer.languages.${value}`),
+          label: t(`common.languages.${value}`),
         }))}
       />
       <FormLeaveGuard control={form.control} />

@@ -118,7 +118,7 @@ export function AttachmentField({
             title={t('tickets.attachments.deniedTitle')}
             message={t('tickets.attachments.deniedMessage')}
             action={{
-              label: t('tickets.attachments.openSettings'),
+              label: t('common.openSettings'),
               onPress: () => runAction(async () => Linking.openSettings()),
             }}
           />

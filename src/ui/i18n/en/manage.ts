@@ -199,7 +199,6 @@ export const manage = {
     fromFiles: 'Files',
     removePicture: 'Remove picture',
     photosDenied: 'Allow access to your photos to add a picture.',
-    openSettings: 'Settings',
   },
   content: {
     title: 'Knowledge',
@@ -214,7 +213,6 @@ export const manage = {
       video: { name: 'Video', description: 'MP4 or MOV, up to 200\u00A0MB' },
       guide: { name: 'Guide', description: 'PDF, up to 20\u00A0MB' },
     },
-    languages: { pl: 'Polish', en: 'English' },
     languageHint: 'Shown to people who use the app in this language.',
     name: 'Title',
     teaser: 'Summary',

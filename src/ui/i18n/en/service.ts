@@ -35,18 +35,6 @@ export const service = {
   equipment: {
     title: 'Equipment',
     serialNumber: 'Serial no. {{number}}',
-    categories: {
-      heat_pump: 'Heat pump',
-      panel: 'Solar panel',
-      inverter: 'Inverter',
-      battery: 'Battery',
-      ac_indoor: 'Indoor unit',
-      ac_outdoor: 'Outdoor unit',
-      radiator: 'Radiator',
-      ufh: 'Underfloor heating',
-      tank: 'Hot water tank',
-      labor: 'Installation work',
-    },
   },
   documents: {
     title: 'Documents',

@@ -83,7 +83,6 @@ export const tickets = {
     unreadable: '{{name}} is not a photo or video that we can read.',
     deniedTitle: 'No access to the camera or photos',
     deniedMessage: 'Allow it in Settings, or send the report without files.',
-    openSettings: 'Settings',
   },
   outbox: { report: 'Problem report', message: 'Message', attachment: 'File for a report' },
 };

@@ -206,7 +206,6 @@ export const manage = {
     fromFiles: 'Pliki',
     removePicture: 'Usuń zdjęcie',
     photosDenied: 'Aplikacja nie ma dostępu do zdjęć.',
-    openSettings: 'Ustawienia',
   },
   content: {
     title: 'Baza wiedzy',
@@ -221,7 +220,6 @@ export const manage = {
       video: { name: 'Film', description: 'MP4 lub MOV, do 200\u00A0MB' },
       guide: { name: 'Poradnik', description: 'PDF, do 20\u00A0MB' },
     },
-    languages: { pl: 'Polski', en: 'Angielski' },
     languageHint: 'Materiał zobaczą osoby używające aplikacji w tym języku.',
     name: 'Tytuł',
     teaser: 'Krótki opis',

@@ -36,18 +36,6 @@ export const service = {
   equipment: {
     title: 'Urządzenia',
     serialNumber: 'Nr seryjny {{number}}',
-    categories: {
-      heat_pump: 'Pompa ciepła',
-      panel: 'Panel fotowoltaiczny',
-      inverter: 'Falownik',
-      battery: 'Magazyn energii',
-      ac_indoor: 'Jednostka wewnętrzna',
-      ac_outdoor: 'Jednostka zewnętrzna',
-      radiator: 'Grzejnik',
-      ufh: 'Ogrzewanie podłogowe',
-      tank: 'Zasobnik ciepłej wody',
-      labor: 'Montaż',
-    },
   },
   documents: {
     title: 'Dokumenty',

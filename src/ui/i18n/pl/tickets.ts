@@ -87,7 +87,6 @@ export const tickets = {
     unreadable: 'Nie możemy odczytać pliku {{name}}. Wybierz inne zdjęcie lub film.',
     deniedTitle: 'Brak dostępu do aparatu lub zdjęć',
     deniedMessage: 'Włącz dostęp w Ustawieniach albo wyślij zgłoszenie bez plików.',
-    openSettings: 'Ustawienia',
   },
   outbox: { report: 'Zgłoszenie problemu', message: 'Wiadomość', attachment: 'Plik do zgłoszenia' },
 };
