@@ -13,7 +13,6 @@ const ZOOM_FACTOR = 2.5;
 export function StandInImageViewer({
   uris,
   initialIndex,
-  onIndexChange,
   closeAction,
   shareAction,
 }: ImageViewerProps): ReactElement {
@@ -23,11 +22,8 @@ export function StandInImageViewer({
   const scale = isZoomed ? ZOOM_FACTOR : 1;
 
   function moveIndex(step: number): void {
-    const nextIndex = (index + step + uris.length) % uris.length;
-
-    setIndex(nextIndex);
+    setIndex((index + step + uris.length) % uris.length);
     setIsZoomed(false);
-    onIndexChange?.(nextIndex);
   }
 
   return (

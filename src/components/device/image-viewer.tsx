@@ -7,14 +7,12 @@ export interface ImageViewerProps extends ImageViewerHeaderProps {
   /** Local files, as returned by the file store. */
   uris: string[];
   initialIndex: number;
-  onIndexChange?: (index: number) => void;
 }
 
 /** A full-screen modal with swiping and zoom, open for as long as it is rendered. */
 export function NativeImageViewer({
   uris,
   initialIndex,
-  onIndexChange,
   closeAction,
   shareAction,
 }: ImageViewerProps): ReactElement {
@@ -23,7 +21,6 @@ export function NativeImageViewer({
       visible
       images={uris.map((uri) => ({ uri }))}
       imageIndex={initialIndex}
-      onImageIndexChange={onIndexChange}
       onRequestClose={closeAction.onPress}
       HeaderComponent={() => (
         <ImageViewerHeader closeAction={closeAction} shareAction={shareAction} />

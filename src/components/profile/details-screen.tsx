@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { useProfile, useUpdateProfile } from '@/api/profile/hooks';
 import { SubmitButton, useFormSubmit } from '@/components/shared/form-submit';
-import { detailsSchema } from '@/core/accounts/account-forms';
+import { profileDetailsSchema } from '@/core/accounts/account-forms';
 import { useShowToast } from '@/ui/feedback/toast';
 import { Field } from '@/ui/forms/field';
 import { FormTextField } from '@/ui/forms/form-fields';
@@ -23,7 +23,7 @@ export function DetailsScreen(): ReactElement {
   const { mutateAsync: updateProfile } = useUpdateProfile();
   const showToast = useShowToast();
   const form = useForm({
-    resolver: zodResolver(detailsSchema),
+    resolver: zodResolver(profileDetailsSchema),
     defaultValues: { full_name: profile.full_name, phone: formatPhone(profile.phone) },
     mode: 'onTouched',
   });

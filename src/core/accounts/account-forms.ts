@@ -45,7 +45,7 @@ export const signInSchema = z.object({ email: emailField, password: currentPassw
 
 export const linkRequestSchema = z.object({ email: emailField });
 
-export const detailsSchema = z.object({
+export const profileDetailsSchema = z.object({
   full_name: createRequiredTextField({ max: PERSON_NAME_MAX_LENGTH }),
   phone: phoneField,
 });
