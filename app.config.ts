@@ -62,7 +62,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    // The sitemap is a developer's screen that a link could open in a release.
+    ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-video',
     '@react-native-community/datetimepicker',
