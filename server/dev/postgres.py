@@ -1,10 +1,10 @@
 """Creates and drops whole databases, for development and tests."""
 
 import os
+from urllib.parse import urlsplit
 
 import psycopg
 from psycopg.sql import SQL, Identifier
-from sqlalchemy import make_url
 
 DEFAULT_DATABASE_URL = "postgresql://localhost:5432/postgres"
 CONNECT_TIMEOUT_SECONDS = 5
@@ -16,8 +16,9 @@ def get_server_url() -> str:
 
 
 def get_database_url(database_name: str) -> str:
-    url = make_url(get_server_url()).set(database=database_name)
-    return url.render_as_string(hide_password=False)
+    url = urlsplit(get_server_url())
+    query = f"?{url.query}" if url.query else ""
+    return f"{url.scheme}://{url.netloc}/{database_name}{query}"
 
 
 def connect_to_server() -> psycopg.Connection:

@@ -10,6 +10,7 @@ from uuid import UUID, uuid4
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
+from psycopg.conninfo import make_conninfo
 from psycopg.errors import UniqueViolation
 from sqlalchemy import URL, DateTime, Enum, MetaData, Numeric, Text, make_url
 from sqlalchemy.dialects.postgresql import JSONB
@@ -70,6 +71,14 @@ def is_unique_violation(error: IntegrityError, constraint_name: str) -> bool:
 
 def get_engine_url(settings: DatabaseSettings) -> URL:
     return make_url(str(settings.database_url)).set(drivername="postgresql+psycopg")
+
+
+def get_conninfo(settings: DatabaseSettings) -> str:
+    """For a direct connection: libpq rejects SQLAlchemy's rendering of a URL with spaces."""
+    url = get_engine_url(settings)
+    parameters = url.translate_connect_args(username="user", database="dbname")
+    parameters.update(url.query)
+    return make_conninfo(**parameters)
 
 
 @asynccontextmanager

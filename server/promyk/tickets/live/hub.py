@@ -14,7 +14,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from promyk.accounts.models import AuthSession, Profile
-from promyk.database import CONNECT_TIMEOUT_SECONDS, SessionFactory, get_engine_url
+from promyk.database import CONNECT_TIMEOUT_SECONDS, SessionFactory, get_conninfo
 from promyk.settings import Settings
 from promyk.tickets.live.frames import (
     CHANNEL_PREFIX,
@@ -70,7 +70,7 @@ async def close_ended_sessions(session: AsyncSession, subscriptions: list[Subscr
 
 class LiveHub:
     def __init__(self, settings: Settings, session_factory: SessionFactory) -> None:
-        self.database_url = get_engine_url(settings).set(drivername="postgresql")
+        self.conninfo = get_conninfo(settings)
         self.session_factory = session_factory
         self.subscriptions: dict[UUID, set[Subscription]] = {}
         self.is_listening = asyncio.Event()
@@ -113,7 +113,7 @@ class LiveHub:
 
     async def listen_until_disconnected(self) -> None:
         async with await AsyncConnection.connect(
-            self.database_url.render_as_string(hide_password=False),
+            self.conninfo,
             autocommit=True,
             application_name=LISTENER_APPLICATION_NAME,
             connect_timeout=CONNECT_TIMEOUT_SECONDS,
