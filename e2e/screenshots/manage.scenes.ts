@@ -117,9 +117,13 @@ scene('manage content', async ({ openApp, capture, t }) => {
   const page = await openApp({ user: await getDemoUser('staff'), path: '/manage/content' });
   const guide = page.getByRole('button', { name: `${t('manage.content.kinds.guide.name')} ·` });
 
-  await guide.first().waitFor();
+  await page
+    .getByText(`${t('manage.content.kinds.article.name')} ·`)
+    .first()
+    .waitFor();
   await capture(page, 'manage-content');
 
+  await page.getByRole('radio', { name: t('knowledge.kind.guide') }).click();
   await guide.first().click();
   await page.getByText(t('manage.file.change')).waitFor();
   await capture(page, 'manage-guide', FULL_HEIGHT);

@@ -25,7 +25,7 @@ export function EmptyState({
     <Column
       align="center"
       gap={isCompact ? 12 : 20}
-      style={{ paddingTop: isCompact ? 8 : 48, paddingBottom: 16 }}
+      style={{ paddingTop: isCompact ? 8 : 32, paddingBottom: 16 }}
     >
       {picture}
       <Column align="center" gap={4} style={{ maxWidth: 300 }}>

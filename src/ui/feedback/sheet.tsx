@@ -124,6 +124,10 @@ const useStyles = createStyles((colors) => ({
   container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   sheet: {
     overflow: 'hidden',
+    // In the dark theme the sheet is as dark as its backdrop.
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
     borderTopLeftRadius: radii.hero,
     borderTopRightRadius: radii.hero,
     backgroundColor: colors.background,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type DimensionValue } from 'react-native';
+import { useWindowDimensions, View, type DimensionValue } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { Tile } from '@/ui/primitives/tile';
@@ -22,6 +22,9 @@ export function Illustration({ svg, width, height = width }: IllustrationProps):
 
 const CIRCLE_SIZES = { medium: 150, large: 200 };
 
+// On a short screen a full-size circle pushes the empty state's button out of view.
+const MAX_CIRCLE_HEIGHT_RATIO = 0.24;
+
 type IllustrationTileProps = {
   svg: string;
   color: ColorName;
@@ -34,10 +37,14 @@ export function IllustrationTile({
   color,
   size = 'thumbnail',
 }: IllustrationTileProps): ReactElement {
+  const { height } = useWindowDimensions();
+
   if (size !== 'thumbnail') {
+    const diameter = Math.min(CIRCLE_SIZES[size], height * MAX_CIRCLE_HEIGHT_RATIO);
+
     return (
-      <Tile color={color} size={CIRCLE_SIZES[size]}>
-        <Illustration svg={svg} width={CIRCLE_SIZES[size] * 0.8} />
+      <Tile color={color} size={diameter}>
+        <Illustration svg={svg} width={diameter * 0.8} />
       </Tile>
     );
   }

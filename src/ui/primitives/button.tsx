@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: radii.round,
   },
-  large: { minHeight: sizes.control, paddingHorizontal: 22 },
+  large: { minHeight: sizes.control, paddingHorizontal: 16 },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: 16 },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: 8 },
 });

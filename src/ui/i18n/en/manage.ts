@@ -93,7 +93,7 @@ export const manage = {
       brand: 'Brand',
       model: 'Model',
       price_pln: 'Price',
-      active: 'On sale',
+      active: 'Available',
       power_kw: 'Power',
       series: 'Series',
       refrigerant: 'Refrigerant',

@@ -56,8 +56,8 @@ export const wizard = {
   pv: {
     consumptionTitle: 'How much electricity do you use?',
     heatPumpAdded: 'We add the heat pump’s {{energy}} a year. Enter only what you use today.',
-    source: 'What do you know?',
-    sourceKwh: 'Use in kWh',
+    source: 'Which figure do you have?',
+    sourceKwh: 'Usage in kWh',
     sourceBill: 'My bill',
     annualConsumption: 'Annual consumption',
     annualConsumptionHint: 'You will find it on your yearly settlement.',
