@@ -51,7 +51,7 @@ test('search finds inflected Polish words typed without diacritics', async ({
   const user = await createUser({ language: 'pl' });
   const page = await openApp({ user, language: 'pl', path: '/learn' });
 
-  await page.getByPlaceholder('Szukaj w bazie wiedzy').fill('pompa ciepla');
+  await page.getByRole('searchbox').fill('pompa ciepla');
 
   await expect(page.getByText('Jak działa pompa ciepła')).toBeVisible();
   await expect(page.getByText('Czy grzejniki wystarczą do pompy ciepła')).toBeVisible();
