@@ -6,6 +6,8 @@ import { registerUser, type TestUser, type UserOptions } from './users';
 interface OpenAppOptions extends Partial<DeviceOptions> {
   user?: TestUser;
   path?: string;
+  /** Runs before the app loads, for example to intercept its first requests. */
+  beforeLoad?(page: Page): Promise<void>;
 }
 
 interface Fixtures {
@@ -28,7 +30,7 @@ export const test = baseTest.extend<DeviceOptions & Fixtures>({
     const pages: Page[] = [];
     const uncaughtErrors: Error[] = [];
 
-    await provide(async ({ user, path = '/', ...overrides } = {}) => {
+    await provide(async ({ user, path = '/', beforeLoad, ...overrides } = {}) => {
       const page = await createDevice(
         browser,
         { language, theme, screenWidth, ...overrides },
@@ -37,6 +39,7 @@ export const test = baseTest.extend<DeviceOptions & Fixtures>({
 
       pages.push(page);
       page.on('pageerror', (error) => uncaughtErrors.push(error));
+      await beforeLoad?.(page);
       await page.goto(path);
       await page.locator('#root > *').first().waitFor({ state: 'attached' });
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import type { WithSync } from '@/api/outbox/pending-entities';
 import { useProfile } from '@/api/profile/hooks';
@@ -15,6 +15,9 @@ import { Touchable } from '@/ui/primitives/touchable';
 import { QuoteTypePicture } from './quote-visuals';
 import { formatSize } from './texts/summary';
 
+// Below this window width, few names fit beside the price.
+const MIN_TWO_LINE_WIDTH = 360;
+
 type QuoteRowProps = { quote: WithSync<QuoteSummary>; onPress?: () => void };
 
 /** Salespeople and staff see the lead and the status; a customer sees the type. */
@@ -22,49 +25,67 @@ export function QuoteRow({ quote, onPress }: QuoteRowProps): ReactElement {
   const localizer = useLocalizer();
   const { t, formatDay, formatRoundedMoney } = localizer;
   const isCustomer = useProfile().role === 'customer';
+  const isNarrow = useWindowDimensions().width < MIN_TWO_LINE_WIDTH;
 
   const typeName = t(`quotes.type.${quote.type}.name`);
   const size = quote.size_w > 0 && formatSize(quote.type, quote.size_w, localizer);
   const details = [size, (quote.lead_name && quote.lead_city) || formatDay(quote.created_at)];
 
+  const title = (
+    <Text
+      variant="bodyStrong"
+      accessibilityLabel={quote.lead_name ? `${quote.lead_name}, ${typeName}` : undefined}
+    >
+      {quote.lead_name ?? typeName}
+    </Text>
+  );
+  const price = (
+    <Text variant="bodyStrong">
+      {quote.needs_individual_design ? t('quotes.unpriced') : formatRoundedMoney(quote.net_pln)}
+    </Text>
+  );
+  const caption = (
+    <Text variant="caption" color="textMuted">
+      {details.filter(Boolean).join(' · ')}
+    </Text>
+  );
+  const badges = (
+    <Row gap={4} wrap style={{ flexShrink: 1 }}>
+      {!isCustomer && <QuoteStatusBadge status={quote.status} />}
+      {isCustomer && quote.contact_requested_at && (
+        <Badge tone="success" label={t('sales.request.sent')} />
+      )}
+      <SyncBadge sync={quote.sync} />
+    </Row>
+  );
+
   const content = (
     <Row>
       <QuoteTypePicture type={quote.type} />
-      <Column gap={2} fill>
-        <Row gap={8} justify="space-between" wrap style={styles.line}>
-          <Text
-            variant="bodyStrong"
-            accessibilityLabel={quote.lead_name ? `${quote.lead_name}, ${typeName}` : undefined}
-          >
-            {quote.lead_name ?? typeName}
-          </Text>
-          <Text variant="bodyStrong">
-            {quote.needs_individual_design
-              ? t('quotes.unpriced')
-              : formatRoundedMoney(quote.net_pln)}
-          </Text>
-        </Row>
-        <Row gap={8} justify="space-between" wrap style={styles.line}>
-          <Text variant="caption" color="textMuted">
-            {details.filter(Boolean).join(' · ')}
-          </Text>
-          <Row gap={4} wrap style={styles.badges}>
-            {!isCustomer && <QuoteStatusBadge status={quote.status} />}
-            {isCustomer && quote.contact_requested_at && (
-              <Badge tone="success" label={t('sales.request.sent')} />
-            )}
-            <SyncBadge sync={quote.sync} />
-          </Row>
-        </Row>
-      </Column>
+      {isNarrow ? (
+        <Column gap={2} fill>
+          {title}
+          {caption}
+          <Line start={price} end={badges} />
+        </Column>
+      ) : (
+        <Column gap={2} fill>
+          <Line start={title} end={price} />
+          <Line start={caption} end={badges} />
+        </Column>
+      )}
     </Row>
   );
 
   return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
 }
 
-// On a narrow screen the end of a line moves down whole, so that no word breaks.
-const styles = StyleSheet.create({
-  line: { rowGap: 2 },
-  badges: { flexShrink: 1 },
-});
+/** Where `end` does not fit, it moves down whole, so that no word breaks. */
+function Line({ start, end }: { start: ReactElement; end: ReactElement }): ReactElement {
+  return (
+    <Row gap={8} justify="space-between" wrap style={{ rowGap: 2 }}>
+      {start}
+      {end}
+    </Row>
+  );
+}
