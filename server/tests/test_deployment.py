@@ -5,7 +5,6 @@ import os
 import shlex
 import socket
 import subprocess
-import sys
 from contextlib import asynccontextmanager, suppress
 from pathlib import Path
 from uuid import uuid4
@@ -20,7 +19,8 @@ from tests.helpers import wait_until
 from tests.media.files import upload_file
 from tests.quotes.builders import create_quote, list_quote_ids
 
-PAGE_LINES = (Path(__file__).parents[2] / "docs/deployment.md").read_text().splitlines()
+SERVER_DIRECTORY = Path(__file__).parents[1]
+PAGE_LINES = (SERVER_DIRECTORY.parent / "docs/deployment.md").read_text().splitlines()
 
 STAFF_EMAIL = "owner@example.com"
 STAFF_ANSWERS = f"{STAFF_EMAIL}\nOla Sikora\n600 100 200\n{PASSWORD}\n{PASSWORD}\n"
@@ -29,7 +29,7 @@ STAFF_ANSWERS = f"{STAFF_EMAIL}\nOla Sikora\n600 100 200\n{PASSWORD}\n{PASSWORD}
 def find_command(text):
     """The first command on the page that contains `text`."""
     line = next(line for line in PAGE_LINES if text in line and "`" not in line)
-    return line.removeprefix("poetry run ")
+    return line.replace("poetry run", f"poetry -C {shlex.quote(str(SERVER_DIRECTORY))} run")
 
 
 def run_command(environment, text, answers=""):
@@ -57,7 +57,6 @@ def create_environment(settings, tmp_path):
         create_database_if_missing(name)
         (tmp_path / name).mkdir()
         return os.environ | {
-            "PATH": f"{Path(sys.executable).parent}{os.pathsep}{os.environ['PATH']}",
             "DATABASE_URL": get_database_url(name),
             "REDIS_URL": REDIS_URL,
             "REDIS_KEY_PREFIX": f"{settings.redis_key_prefix}{name}:",
