@@ -17,6 +17,7 @@ import {
 } from './support/service';
 import { getUrl } from './support/stack';
 import { denyMediaAccess, pickFiles } from './support/stand-ins';
+import { waitForStoredText } from './support/storage';
 import { expect, test } from './support/test';
 import { createInstallation, fetchTicket } from './support/tickets';
 import { expectData, type TestUser } from './support/users';
@@ -209,4 +210,23 @@ test('a text file named .jpg is refused', async () => {
   const file = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('Just notes') };
 
   expect(await pickAndReadRefusal(file)).toMatch(/notes\.jpg is not a photo or video/);
+});
+
+test('an unfinished report keeps its text when the app is ended', async () => {
+  await fillReport(page);
+  await waitForStoredText(page, 'cold since last night');
+
+  await page.reload();
+
+  await expect(page.getByRole('textbox')).toHaveValue(/cold since last night/);
+});
+
+test('a discarded report does not come back', async () => {
+  await fillReport(page);
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Discard').click();
+
+  await getButton(page, 'Report a problem').click();
+
+  await expect(page.getByRole('textbox')).toHaveValue('');
 });

@@ -31,7 +31,7 @@ export function StaffTicketHero({ ticket, isLive }: StaffTicketHeroProps): React
         </Text>
         {!isClosed && <LiveBadge isLive={isLive} />}
       </Row>
-      <Text role="heading" aria-live="polite" variant="title" color="onHero">
+      <Text role="heading" accessibilityLiveRegion="polite" variant="title" color="onHero">
         {isBooked ? formatAppointment(scheduled_at) : statusName}
       </Text>
       {details.length > 0 && <Text color="onHeroMuted">{details.join('\n')}</Text>}

@@ -76,7 +76,7 @@ export function TicketHero({
         </Text>
         {ticket.number !== null && ticket.status !== 'closed' && <LiveBadge isLive={isLive} />}
       </Row>
-      <Text role="heading" aria-live="polite" variant="title" color="onHero">
+      <Text role="heading" accessibilityLiveRegion="polite" variant="title" color="onHero">
         {title}
       </Text>
       <Text color="onHeroMuted">{message}</Text>

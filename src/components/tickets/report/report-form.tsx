@@ -27,6 +27,7 @@ import { LeaveGuard } from '@/ui/forms/leave-guard';
 import { Screen } from '@/ui/layout/screen';
 
 import { AttachmentField } from './attachment-field';
+import { useReportDraft } from './use-report-draft';
 
 const FIELD_GAP = 20;
 
@@ -55,6 +56,8 @@ export function ReportForm({
   const { control } = form;
   const { isDirty, isSubmitting } = useFormState({ control });
   const category = useWatch({ control, name: 'category' });
+
+  useReportDraft(form, installations);
 
   async function sendReport({ installation_id, ...report }: Report): Promise<void> {
     const installation = installations.find(({ id }) => id === installation_id);
