@@ -70,7 +70,7 @@ export function NoLeadsState({ onCreate }: { onCreate: () => void }): ReactEleme
 
   return (
     <EmptyState
-      picture={<IconTile icon="account-multiple-plus-outline" tone="success" size={128} />}
+      picture={<IconTile icon="account-multiple-plus-outline" tone="success" size={104} />}
       title={t('leads.empty.title')}
       message={t('leads.empty.message')}
       action={{ label: t('leads.empty.action'), onPress: onCreate }}

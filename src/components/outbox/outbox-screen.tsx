@@ -66,7 +66,7 @@ export function OutboxScreen(): ReactElement {
         )}
         emptyState={
           <EmptyState
-            picture={<IconTile icon="cloud-check-outline" tone="success" size={128} />}
+            picture={<IconTile icon="cloud-check-outline" tone="success" size={104} />}
             title={t('outbox.empty.title')}
             message={t('outbox.empty.message')}
             action={{ label: t('outbox.empty.action'), onPress: navigateBack }}

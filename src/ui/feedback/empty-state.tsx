@@ -37,7 +37,7 @@ export function EmptyState({
         </Text>
       </Column>
       {action && (
-        <Column style={{ minWidth: 180 }}>
+        <Column style={{ minWidth: 240 }}>
           <Button label={action.label} onPress={action.onPress} />
         </Column>
       )}

@@ -55,7 +55,7 @@ function SalespersonList({ lead }: { lead: Lead }): ReactElement {
         }
         emptyState={
           <EmptyState
-            picture={<IconTile icon="account-tie-outline" size={128} />}
+            picture={<IconTile icon="account-tie-outline" size={104} />}
             title={t('leads.requests.noSalespeople.title')}
             message={t('leads.requests.noSalespeople.message')}
             action={{ label: t('common.back'), onPress: navigateBack }}

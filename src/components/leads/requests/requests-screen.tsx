@@ -58,7 +58,7 @@ export function RequestsScreen(): ReactElement {
         )}
         emptyState={
           <EmptyState
-            picture={<IconTile icon="account-check-outline" tone="success" size={128} />}
+            picture={<IconTile icon="account-check-outline" tone="success" size={104} />}
             title={t(`leads.requests.emptyTitle.${filter}`)}
             message={t('leads.requests.emptyMessage')}
             action={emptyAction}

@@ -42,7 +42,7 @@ export const result = {
     years_many: '{{years}}\u00A0lat',
     years_other: '{{years}}\u00A0roku',
     range: 'szacunkowo {{min}}–{{max}}',
-    openRange: 'szacunkowo od {{min}}',
+    openRange: 'w najlepszym razie {{min}}',
   },
   advice: {
     title: 'Co przyspieszy zwrot',

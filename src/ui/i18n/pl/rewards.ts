@@ -11,7 +11,7 @@ export const rewards = {
   store: {
     redeem: 'Zamów',
     outOfStock: 'Chwilowo brak',
-    stock: 'Dostępne: {{count, number}}\u00A0szt.',
+    stock: 'Mamy {{count, number}}\u00A0szt.',
     missing_one: 'Brakuje {{count, number}}\u00A0pkt',
     missing_few: 'Brakuje {{count, number}}\u00A0pkt',
     missing_many: 'Brakuje {{count, number}}\u00A0pkt',
