@@ -27,7 +27,28 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc' },
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: ':not(TSModuleBlock) > TSInterfaceDeclaration',
+          message:
+            'Declare a type alias. An interface is only for augmenting a module or a global.',
+        },
+      ],
     },
+    settings: { 'import/internal-regex': '^@/' },
+  },
+  {
+    files: ['src/{components,ui}/**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/method-signature-style': 'error' },
   },
   {
     files: ['**/*.{ts,tsx}'],
@@ -42,6 +63,12 @@ module.exports = defineConfig([
       'no-restricted-globals': [
         'error',
         { name: '__DEV__', message: 'Hand a stand-in in from dev/index.tsx instead.' },
+      ],
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [{ regex: '^\\.\\./', message: 'Import from another directory through "@/".' }],
+        },
       ],
     },
   },

@@ -8,14 +8,14 @@ import { calculateQuote } from '@/core/quotes/calculate-quote';
 import type { QuoteRequest } from '@/core/quotes/types';
 import { buildHeatingInputs, buildHeatPumpInputs, buildPvInputs } from '@/core/testing/inputs';
 
-interface DemoQuote {
+type DemoQuote = {
   request: QuoteRequest;
   /** The name of a lead in server/dev/demo/leads.py. Without one, the customer owns the quote. */
   lead_name?: string;
   status?: components['schemas']['QuoteStatus'];
   contact_request?: { city: string; notes: string; is_assigned: boolean };
   discountPln?: number;
-}
+};
 
 function buildHeatPump(...overrides: Parameters<typeof buildHeatPumpInputs>): QuoteRequest {
   return { type: 'heat_pump', inputs: buildHeatPumpInputs(...overrides) };

@@ -4,7 +4,7 @@ import type { DeviceViews } from '@/components/device/device-views';
 import type { Credentials } from './sign-in';
 
 /** What differs between the two places where the dev entry runs: a browser and Expo Go. */
-export interface Preview {
+export type Preview = {
   /** The address that the app was loaded from. */
   appUrl: string;
   /** Whether a test drives the app, in which case the quick sign-in is hidden. */
@@ -13,4 +13,4 @@ export interface Preview {
   initialCredentials: Credentials | null;
   services: DeviceServices;
   views: DeviceViews;
-}
+};

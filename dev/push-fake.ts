@@ -7,11 +7,11 @@ import type { PushHandler, PushNotification, PushService } from '@/api/device/pu
 const TOKEN_STORAGE_KEY = 'dev.push-token';
 const POLL_INTERVAL_MS = 1000;
 
-interface GatewayNotification {
+type GatewayNotification = {
   title: string;
   message: string;
   data: Record<string, unknown>;
-}
+};
 
 function subscribe(handlers: Set<PushHandler>, handler: PushHandler): () => void {
   handlers.add(handler);

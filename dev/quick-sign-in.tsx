@@ -5,9 +5,9 @@ import accounts from './accounts.json';
 import type { Credentials } from './sign-in';
 import { StandInButton } from './stand-in-button';
 
-interface QuickSignInProps {
+type QuickSignInProps = {
   onSelect: (credentials: Credentials) => void;
-}
+};
 
 /** A handle in the right gutter that unfolds into one button for each test login. */
 export function QuickSignIn({ onSelect }: QuickSignInProps): ReactElement {

@@ -2,10 +2,10 @@ import { readData } from '@/api/http/client';
 import type { ApiServices } from '@/api/services';
 import { SessionStore } from '@/api/session/session-store';
 
-export interface Credentials {
+export type Credentials = {
   email: string;
   password: string;
-}
+};
 
 /** Leaves a signed-in session in storage for the app to restore. The app must not be mounted. */
 export async function storeSession(

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
 
-interface StandInButtonProps {
+type StandInButtonProps = {
   label: string;
   onPress: () => void;
-}
+};
 
 /** Deliberately outside the design system, so that nobody takes it for a part of the app. */
 export function StandInButton({ label, onPress }: StandInButtonProps): ReactElement {

@@ -7,10 +7,10 @@ import { type DeviceViews, DeviceViewsContext } from '@/components/device/device
 
 const routeContext = require.context('./app', true, /\.tsx$/);
 
-interface AppRootProps {
+type AppRootProps = {
   services: ApiServices;
   views: DeviceViews;
-}
+};
 
 export function AppRoot({ services, views }: AppRootProps): ReactElement {
   return (

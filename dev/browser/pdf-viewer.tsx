@@ -3,9 +3,9 @@ import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import type { PdfViewerProps } from '@/components/device/pdf-viewer';
 
 // public/pdf-viewer.js renders with PDF.js, which Metro cannot bundle for Hermes.
-interface PdfViewerModule {
+type PdfViewerModule = {
   renderPdf(uri: string, container: HTMLElement): Promise<void>;
-}
+};
 
 declare global {
   interface Window {

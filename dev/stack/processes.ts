@@ -58,11 +58,11 @@ export function copyVendorFiles(): void {
   }
 }
 
-interface RunStackOptions {
+type RunStackOptions = {
   appCommand: ConcurrentlyCommandInput;
   apiFlags?: string;
   serverEnvironment: Record<string, string>;
-}
+};
 
 /** Runs every process of the stack until one of them exits or this process gets a signal. */
 export async function runStack(

@@ -5,10 +5,10 @@ import { getPort, getServiceUrl, PORT_COUNT } from '../ports';
 const DEFAULT_PORT_BASE = 8000;
 
 /** One running copy of the API, the worker, the stand-in servers and the app. */
-export interface Stack {
+export type Stack = {
   portBase: number;
   databaseName: string;
-}
+};
 
 const portBaseSchema = z.coerce.number().int().min(1024).max(65_000).default(DEFAULT_PORT_BASE);
 

@@ -1,9 +1,9 @@
 // The edit and create forms that no feature's scene passes through.
-import { createInstallation } from '../support/tickets';
 import { getButton } from '../support/locators';
 import { createQuote } from '../support/quotes';
 import { createLead } from '../support/sales';
 import { scene } from '../support/scene';
+import { createInstallation } from '../support/tickets';
 
 scene('forms of a salesperson', async ({ createUser, openApp, capture, t }) => {
   const user = await createUser({ role: 'sales' });

@@ -2,9 +2,9 @@ import type { Browser, Page } from '@playwright/test';
 
 import type { Language } from '@/ui/i18n/i18n';
 
-import { CREDENTIALS_STORAGE_KEY } from '../../dev/browser/test-hooks';
 import { getUrl } from './stack';
 import type { TestUser } from './users';
+import { CREDENTIALS_STORAGE_KEY } from '../../dev/browser/test-hooks';
 
 // An iPhone 14 and a first-generation iPhone SE.
 const SCREENS = {
@@ -14,11 +14,11 @@ const SCREENS = {
 
 const LOCALES = { pl: 'pl-PL', en: 'en-GB' };
 
-export interface DeviceOptions {
+export type DeviceOptions = {
   language: Language;
   theme: 'light' | 'dark';
   screenWidth: keyof typeof SCREENS;
-}
+};
 
 /** Creates a phone with empty storage, on which `user` is signed in if given. */
 export async function createDevice(

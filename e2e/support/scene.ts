@@ -17,17 +17,17 @@ const AUDITED_VARIANTS = ['pl-light-390', 'en-dark-320'];
 // Spring animations and image fades run in JavaScript, where Playwright cannot stop them.
 const SETTLE_MS = 400;
 
-interface CaptureOptions {
+type CaptureOptions = {
   /** Makes the phone tall enough to show a scrolling screen whole. */
   fullHeight?: boolean;
-}
+};
 
-interface SceneFixtures {
+type SceneFixtures = {
   /** The app's translations in the variant's language, for locators. */
   t: TFunction;
   /** Writes screenshots/<variant>/<name>.png. In AUDITED_VARIANTS, an axe violation fails the scene. */
   capture(page: Page, name: string, options?: CaptureOptions): Promise<void>;
-}
+};
 
 function measureHiddenHeight(page: Page): Promise<number> {
   return page.evaluate(() => {

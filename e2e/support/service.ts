@@ -49,11 +49,11 @@ export async function addDocument(
   return file;
 }
 
-interface ReportOptions {
+type ReportOptions = {
   category?: TicketCategory;
   filePaths?: string[];
   t?: TFunction;
-}
+};
 
 /** Opens the report form from the Service tab and fills it in, without sending it. */
 export async function fillReport(

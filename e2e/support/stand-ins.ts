@@ -1,16 +1,16 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { MEDIA_DENIED_STORAGE_KEY, type SharedItem } from '../../dev/browser/test-hooks';
 import { queryDatabase } from './database';
 import { fetchJson, getUrl } from './stack';
 import type { TestUser } from './users';
+import { MEDIA_DENIED_STORAGE_KEY, type SharedItem } from '../../dev/browser/test-hooks';
 
-interface Mail {
+type Mail = {
   subject: string;
   text: string;
   html: string;
   links: string[];
-}
+};
 
 type InputFiles = Parameters<Locator['setInputFiles']>[0];
 

@@ -3,19 +3,19 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 import { createDevice, type DeviceOptions } from './device';
 import { registerUser, type TestUser, type UserOptions } from './users';
 
-interface OpenAppOptions extends Partial<DeviceOptions> {
+type OpenAppOptions = Partial<DeviceOptions> & {
   user?: TestUser;
   path?: string;
   /** Runs before the app loads, for example to intercept its first requests. */
   beforeLoad?(page: Page): Promise<void>;
-}
+};
 
-interface Fixtures {
+type Fixtures = {
   /** Registers a new user: by default a verified customer in the test's language. */
   createUser(options?: UserOptions): Promise<TestUser>;
   /** Opens the app on a new phone. An uncaught error on it fails the test. */
   openApp(options?: OpenAppOptions): Promise<Page>;
-}
+};
 
 export const test = baseTest.extend<DeviceOptions & Fixtures>({
   language: ['en', { option: true }],

@@ -4,14 +4,14 @@ import createClient, { type Client } from 'openapi-fetch';
 
 import type { components, paths } from '@/api/schema';
 
-import accounts from '../../dev/accounts.json';
 import { queryDatabase } from './database';
 import { getUrl } from './stack';
+import accounts from '../../dev/accounts.json';
 
 type Schemas = components['schemas'];
 type Role = Schemas['Role'];
 
-export interface TestUser {
+export type TestUser = {
   profile: Schemas['OwnProfile'];
   email: string;
   password: string;
@@ -19,12 +19,12 @@ export interface TestUser {
   api: Client<paths>;
   /** The Authorization header, for requests that the typed client cannot make. */
   headers: Record<string, string>;
-}
+};
 
-export interface UserOptions extends Partial<Omit<Schemas['Registration'], 'role'>> {
+export type UserOptions = Partial<Omit<Schemas['Registration'], 'role'>> & {
   role?: Role;
   isVerified?: boolean;
-}
+};
 
 const anonymousApi = createClient<paths>({ baseUrl: getUrl('api') });
 

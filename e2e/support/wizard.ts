@@ -28,11 +28,11 @@ export async function chooseOption(page: Page, name: string | RegExp): Promise<v
   await page.getByRole('radio', { name }).first().click();
 }
 
-interface HeatPumpAnswers {
+type HeatPumpAnswers = {
   area?: string;
   standard?: BuildingStandard;
   fuel?: Fuel;
-}
+};
 
 /** Goes from Home to the wizard's last step. */
 export async function answerHeatPumpSteps(

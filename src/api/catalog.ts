@@ -7,10 +7,10 @@ import { useAccount } from './session/account';
 
 type Catalog = components['schemas']['Catalog'];
 
-interface CachedCatalog {
+type CachedCatalog = {
   catalog: Catalog;
   etag: string | null;
-}
+};
 
 const CATALOG_KEY = ['catalog'];
 

@@ -4,12 +4,12 @@ import type { z } from 'zod';
 
 import { PINNED } from './cache/persistence';
 
-interface StoredDraft<Draft> {
+type StoredDraft<Draft> = {
   /** Available on the first render. Null if there is none, or if it no longer fits the schema. */
   draft: Draft | null;
   saveDraft(draft: Draft): void;
   clearDraft(): void;
-}
+};
 
 /**
  * Keeps unfinished input on the phone until it is cleared or the user signs out. `name` comes from

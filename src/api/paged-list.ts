@@ -7,12 +7,12 @@ import {
 } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
-export interface Page<Row> {
+export type Page<Row> = {
   items: Row[];
   next_cursor: string | null;
-}
+};
 
-export interface PagedList<Row> {
+export type PagedList<Row> = {
   items: Row[];
   /** True until the first page is known or has failed. */
   isLoading: boolean;
@@ -24,7 +24,7 @@ export interface PagedList<Row> {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   fetchNextPage(): void;
-}
+};
 
 type Cursor = string | null;
 type PagedData<Row> = InfiniteData<Page<Row>>;

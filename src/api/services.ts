@@ -11,7 +11,7 @@ import type { ShareSheet } from './device/share-sheet';
 import type { TokenStore } from './device/token-store';
 
 /** Everything that depends on the deployment or the device. Each entry point provides its own. */
-export interface ApiServices {
+export type ApiServices = {
   /** The API's base URL, as returned by `parseApiUrl`. */
   apiUrl: string;
   tokenStore: TokenStore;
@@ -23,7 +23,7 @@ export interface ApiServices {
   shareSheet: ShareSheet;
   pushService: PushService;
   setNativeAppearance: SetNativeAppearance;
-}
+};
 
 export const ServicesContext = createContext<ApiServices | null>(null);
 

@@ -1,8 +1,8 @@
 /** Inclusive bounds. */
-export interface Range {
+export type Range = {
   min: number;
   max: number;
-}
+};
 
 // The server enforces the same limits.
 export const EMAIL_MAX_LENGTH = 254;

@@ -1,8 +1,8 @@
-interface Warranty {
+type Warranty = {
   isActive: boolean;
   /** The share of the warranty period that is left, from 0 to 1. */
   remainingShare: number;
-}
+};
 
 /** All three dates are `YYYY-MM-DD`. The warranty includes its last day. */
 export function getWarranty(installedOn: string, warrantyUntil: string, today: string): Warranty {

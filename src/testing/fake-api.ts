@@ -1,12 +1,12 @@
 import type { ErrorCode } from '@/api/http/api-error';
 
-export interface ReceivedRequest {
+export type ReceivedRequest = {
   /** The method and path, such as `GET /quotes`. */
   route: string;
   query: URLSearchParams;
   headers: Headers;
   body: unknown;
-}
+};
 
 /** Returns a `Response`, or a value to send as JSON. Throwing stands for a lost connection. */
 type Handler = (request: ReceivedRequest) => unknown;

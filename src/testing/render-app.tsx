@@ -17,12 +17,12 @@ const EMPTY_VIEWS: DeviceViews = {
   VideoPlayer: () => null,
 };
 
-interface RenderAppOptions {
+type RenderAppOptions = {
   /** The account that is already signed in. */
   profile?: Profile;
   path?: string;
   services?: ApiServices;
-}
+};
 
 /** Starts the whole app on an erased phone, with fake timers. Create a `FakeApi` first. */
 export async function renderApp({

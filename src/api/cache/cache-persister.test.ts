@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
-import { createMemoryStore } from '../testing/memory-store';
+import { createMemoryStore } from '@/api/testing/memory-store';
+
 import { CachePersister } from './cache-persister';
 import { PERSISTED, PINNED } from './persistence';
 import { setCachedData } from './set-cached-data';

@@ -1,9 +1,10 @@
 import type { Query, QueryCacheNotifyEvent, QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 
-import type { KeyValueStore } from '../storage/key-value-store';
-import { parseJson } from '../storage/parse-json';
-import { TaskQueue } from '../storage/task-queue';
+import type { KeyValueStore } from '@/api/storage/key-value-store';
+import { parseJson } from '@/api/storage/parse-json';
+import { TaskQueue } from '@/api/storage/task-queue';
+
 import { setCachedData } from './set-cached-data';
 
 // Android's AsyncStorage reads at most 2 MB a value and holds 6 MB in all. The rest is the outbox's.

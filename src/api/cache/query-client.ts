@@ -1,6 +1,6 @@
 import { onlineManager, QueryClient } from '@tanstack/react-query';
 
-import { isErrorKind } from '../http/api-error';
+import { isErrorKind } from '@/api/http/api-error';
 
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 1;

@@ -1,10 +1,10 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { PERSISTED } from '../cache/persistence';
-import { readData } from '../http/client';
-import { buildPagedQuery, type PagedList, usePagedList } from '../paged-list';
-import type { components } from '../schema';
-import { useAccount } from '../session/account';
+import { PERSISTED } from '@/api/cache/persistence';
+import { readData } from '@/api/http/client';
+import { buildPagedQuery, type PagedList, usePagedList } from '@/api/paged-list';
+import type { components } from '@/api/schema';
+import { useAccount } from '@/api/session/account';
 
 type Schemas = components['schemas'];
 

@@ -3,10 +3,10 @@ import { File } from 'expo-file-system';
 
 import type { LocalFile } from './local-file';
 
-export interface DocumentPicker {
+export type DocumentPicker = {
   /** Resolves to null when the user closes the picker. */
   pickDocument(mimeTypes: string[]): Promise<LocalFile | null>;
-}
+};
 
 export const expoDocumentPicker: DocumentPicker = {
   async pickDocument(mimeTypes) {

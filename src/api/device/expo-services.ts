@@ -1,4 +1,5 @@
-import type { ApiServices } from '../services';
+import type { ApiServices } from '@/api/services';
+
 import { expoDocumentPicker } from './document-picker';
 import { openExpoFileStore } from './file-store';
 import { expoFileUploader } from './file-uploader';

@@ -9,21 +9,21 @@ import { type LocalFile, toSafeFileName } from './local-file';
  * A reference that is safe to persist. `path` is relative to the account's directory, because iOS
  * moves the app's container on every update.
  */
-export interface StoredFile extends Omit<LocalFile, 'uri'> {
+export type StoredFile = Omit<LocalFile, 'uri'> & {
   path: string;
-}
+};
 
-export interface DownloadRequest {
+export type DownloadRequest = {
   /** Identifies content that never changes, such as a file key. */
   key: string;
   name: string;
   mimeType: string;
   /** Called only when no copy is stored. Its errors pass through. */
   fetchContent(): Promise<ReadableStream<Uint8Array>>;
-}
+};
 
 /** The files of one account. */
-export interface FileStore {
+export type FileStore = {
   /** Copies a picked file out of the purgeable cache, to keep until `removeFile`. */
   importFile(file: LocalFile): Promise<StoredFile>;
   /** Resolves to null when the file no longer exists. */
@@ -37,7 +37,7 @@ export interface FileStore {
   clearDownloads(): Promise<void>;
   /** Removes imported files too. */
   clearAll(): Promise<void>;
-}
+};
 
 // Expo's pickers and image manipulator leave their copies in these directories of the cache.
 const PICKER_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker'];

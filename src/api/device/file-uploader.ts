@@ -4,7 +4,7 @@ import type { LocalFile } from './local-file';
 
 export const UPLOAD_FILE_FIELD = 'file';
 
-export interface UploadRequest {
+export type UploadRequest = {
   url: string;
   /** The part's file name is the name on disk, so send a name that matters in `fields`. */
   file: LocalFile;
@@ -15,12 +15,12 @@ export interface UploadRequest {
   /** Receives the share sent so far, from 0 to 1. */
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;
-}
+};
 
-export interface FileUploader {
+export type FileUploader = {
   /** Sends a multipart POST. Like `fetch`, resolves for any status and rejects for no response. */
   uploadFile(request: UploadRequest): Promise<Response>;
-}
+};
 
 export const expoFileUploader: FileUploader = {
   async uploadFile({ url, file, fields, headers, continuesInBackground, onProgress, signal }) {

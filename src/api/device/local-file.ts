@@ -1,10 +1,10 @@
 /** A file on the device. Its `uri` can be displayed, shared or uploaded, but not persisted. */
-export interface LocalFile {
+export type LocalFile = {
   uri: string;
   name: string;
   mimeType: string;
   sizeBytes: number;
-}
+};
 
 const UNSAFE_CHARACTERS = /[^\p{L}\p{N} .,()&+_–-]/gu;
 const LAST_EXTENSION = /\.[a-z0-9]{1,5}$/i;

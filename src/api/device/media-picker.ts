@@ -13,17 +13,17 @@ export type MediaPickResult =
   | { status: 'canceled' }
   | { status: 'denied' };
 
-export interface LibraryOptions {
+export type LibraryOptions = {
   includeVideos: boolean;
   /** Older Android pickers ignore this limit, so the caller checks the count too. */
   maxCount: number;
-}
+};
 
-export interface MediaPicker {
+export type MediaPicker = {
   takePhoto(): Promise<MediaPickResult>;
   recordVideo(maxDurationSeconds: number): Promise<MediaPickResult>;
   pickFromLibrary(options: LibraryOptions): Promise<MediaPickResult>;
-}
+};
 
 /** Reads one file at a time to bound memory. A file that cannot be decoded is reported by name. */
 export async function readPickedMedia<Source extends { name: string }>(

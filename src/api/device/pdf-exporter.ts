@@ -5,21 +5,21 @@ import { printToFileAsync } from 'expo-print';
 import { prepareExportFile } from './export-files';
 import type { LocalFile } from './local-file';
 
-export interface PdfRequest {
+export type PdfRequest = {
   /** Must inline every asset, since iOS loads no local file while printing. */
   html: string;
   /** The file name, with its extension. */
   name: string;
   /** The page margin on iOS. Android reads it from the HTML's `@page` rule. */
   marginPoints: number;
-}
+};
 
-export interface PdfExporter {
+export type PdfExporter = {
   /** Prints HTML to an A4 file. */
   exportPdf(request: PdfRequest): Promise<LocalFile>;
   /** Reads a bundled font or image, given as its imported module, for a `data:` URI. */
   readAssetBase64(assetModule: number): Promise<string>;
-}
+};
 
 const A4_POINTS = { width: 595, height: 842 };
 

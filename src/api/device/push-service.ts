@@ -1,18 +1,18 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-export interface PushNotification {
+export type PushNotification = {
   title: string;
   body: string;
   /** The server's payload. It comes from outside the app, so validate it before use. */
   data: Record<string, unknown>;
-}
+};
 
 export type PushHandler = (notification: PushNotification) => void;
 
 type Unsubscribe = () => void;
 
-export interface PushService {
+export type PushService = {
   /** The delivery network that the token belongs to. */
   platform: 'ios' | 'android';
   /** Asks for permission and resolves to the device token. Rejects when either is unavailable. */
@@ -21,7 +21,7 @@ export interface PushService {
   onNotification(handler: PushHandler): Unsubscribe;
   /** Reports each tap once, including one made before subscribing, such as on a cold start. */
   onNotificationTap(handler: PushHandler): Unsubscribe;
-}
+};
 
 const ANDROID_CHANNEL_ID = 'default';
 

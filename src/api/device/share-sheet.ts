@@ -4,10 +4,10 @@ import { Share } from 'react-native';
 import type { LocalFile } from './local-file';
 
 /** Opens the system share sheet. Neither platform reports reliably whether anything was sent. */
-export interface ShareSheet {
+export type ShareSheet = {
   shareFile(file: LocalFile): Promise<void>;
   shareText(text: string): Promise<void>;
-}
+};
 
 export const systemShareSheet: ShareSheet = {
   shareFile: ({ uri, name, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: name }),

@@ -1,11 +1,11 @@
 import * as SecureStore from 'expo-secure-store';
 
 /** Encrypted storage for the serialized tokens of the signed-in account. */
-export interface TokenStore {
+export type TokenStore = {
   read(): Promise<string | null>;
   write(value: string): Promise<void>;
   clear(): Promise<void>;
-}
+};
 
 const STORAGE_KEY = 'promyk.session';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { components } from '../schema';
-import { parseJson } from '../storage/parse-json';
+import type { components } from '@/api/schema';
+import { parseJson } from '@/api/storage/parse-json';
 
 export type ErrorCode = components['schemas']['ErrorCode'];
 
@@ -19,12 +19,12 @@ export type ApiErrorKind =
   /** Any other 4xx: the same request would be refused again. */
   | 'refused';
 
-interface ApiErrorDetails {
+type ApiErrorDetails = {
   code?: ErrorCode;
   fields?: Record<string, string> | null;
   retryAfterSeconds?: number;
   cause?: unknown;
-}
+};
 
 /** The only error that a request throws. Branch on `kind` and `code`, never on `message`. */
 export class ApiError extends Error {

@@ -1,22 +1,23 @@
 import createClient, { type Client } from 'openapi-fetch';
 
-import type { paths } from '../schema';
+import type { paths } from '@/api/schema';
+
 import { ApiError, buildNoResponseError, buildResponseError } from './api-error';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
 export type ApiClient = Client<paths>;
 
-export interface AccessTokenSource {
+export type AccessTokenSource = {
   /** Calls `send` with the access token and, if it throws a 401, once more with a refreshed one. */
   withAccessToken<Result>(send: (accessToken: string) => Promise<Result>): Promise<Result>;
-}
+};
 
-interface BufferedResponse {
+type BufferedResponse = {
   status: number;
   headers: Headers;
   text: string;
-}
+};
 
 /** Reads the whole body, so that the timeout also covers a connection that stalls halfway. */
 async function fetchText(

@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { isErrorKind } from '../http/api-error';
-import { type PagedList, usePagedList } from '../paged-list';
-import { useProfile } from '../profile/hooks';
-import type { RecordState } from '../record-state';
-import { useAccount } from '../session/account';
+import { isErrorKind } from '@/api/http/api-error';
+import { type PagedList, usePagedList } from '@/api/paged-list';
+import { useProfile } from '@/api/profile/hooks';
+import type { RecordState } from '@/api/record-state';
+import { useAccount } from '@/api/session/account';
+
 import {
   buildInstallationListQuery,
   buildInstallationQuery,

@@ -1,9 +1,9 @@
 import type { InfiniteData, QueryClient, UseQueryOptions } from '@tanstack/react-query';
 
-import { PERSISTED, PINNED } from '../cache/persistence';
-import { type ApiClient, readData } from '../http/client';
-import { buildPagedQuery, type Page, type PagedQueryOptions } from '../paged-list';
-import type { components } from '../schema';
+import { PERSISTED, PINNED } from '@/api/cache/persistence';
+import { type ApiClient, readData } from '@/api/http/client';
+import { buildPagedQuery, type Page, type PagedQueryOptions } from '@/api/paged-list';
+import type { components } from '@/api/schema';
 
 export type Installation = components['schemas']['Installation'];
 export type InstallationSummary = components['schemas']['InstallationSummary'];

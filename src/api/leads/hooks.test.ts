@@ -1,9 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { TestDevice } from '@/api/testing/test-device';
 import { FakeApi } from '@/testing/fake-api';
 import { buildProfile } from '@/testing/records';
 
-import { TestDevice } from '../testing/test-device';
 import { useLeads } from './hooks';
 
 const device = new TestDevice();

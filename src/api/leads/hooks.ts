@@ -2,14 +2,20 @@ import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 
-import { isErrorKind } from '../http/api-error';
-import { usePendingEntities } from '../outbox/hooks';
-import { mergeRow, mergeRows, type PendingEntity, type WithSync } from '../outbox/pending-entities';
-import { buildDeleteChange, buildSaveChange } from '../outbox/resource';
-import { type PagedList, usePagedList } from '../paged-list';
-import { useQuotes } from '../quotes/hooks';
-import type { RecordState } from '../record-state';
-import { useAccount } from '../session/account';
+import { isErrorKind } from '@/api/http/api-error';
+import { usePendingEntities } from '@/api/outbox/hooks';
+import {
+  mergeRow,
+  mergeRows,
+  type PendingEntity,
+  type WithSync,
+} from '@/api/outbox/pending-entities';
+import { buildDeleteChange, buildSaveChange } from '@/api/outbox/resource';
+import { type PagedList, usePagedList } from '@/api/paged-list';
+import { useQuotes } from '@/api/quotes/hooks';
+import type { RecordState } from '@/api/record-state';
+import { useAccount } from '@/api/session/account';
+
 import { type LeadPayload, leadResource } from './outbox-resources';
 import {
   ALL_LEADS,

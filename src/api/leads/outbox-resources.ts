@@ -1,8 +1,9 @@
-import { readData } from '../http/client';
-import { getEntityKey } from '../outbox/item';
-import { ignoreDeletedError, type OutboxResource } from '../outbox/resource';
-import { cacheQuote, type Quote } from '../quotes/queries';
-import type { components } from '../schema';
+import { readData } from '@/api/http/client';
+import { getEntityKey } from '@/api/outbox/item';
+import { ignoreDeletedError, type OutboxResource } from '@/api/outbox/resource';
+import { cacheQuote, type Quote } from '@/api/quotes/queries';
+import type { components } from '@/api/schema';
+
 import { cacheLead, removeCachedLead } from './queries';
 
 export type LeadPayload = components['schemas']['LeadUpdate'];

@@ -1,22 +1,21 @@
 import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
 
+import { PERSISTED, PINNED } from '@/api/cache/persistence';
+import { setCachedData } from '@/api/cache/set-cached-data';
+import { type ApiClient, readData } from '@/api/http/client';
+import type { SenderContext } from '@/api/outbox/resource';
+import { buildPagedQuery, type PagedQueryOptions, updateCachedLists } from '@/api/paged-list';
+import { quoteKeys } from '@/api/quotes/queries';
+import type { components } from '@/api/schema';
 import { matchesLeadSearch } from '@/core/leads/lead-search';
-
-import { PERSISTED, PINNED } from '../cache/persistence';
-import { setCachedData } from '../cache/set-cached-data';
-import { type ApiClient, readData } from '../http/client';
-import type { SenderContext } from '../outbox/resource';
-import { buildPagedQuery, type PagedQueryOptions, updateCachedLists } from '../paged-list';
-import { quoteKeys } from '../quotes/queries';
-import type { components } from '../schema';
 
 export type Lead = components['schemas']['Lead'];
 export type LeadFilter = components['schemas']['LeadFilter'];
 
-export interface LeadListParams {
+export type LeadListParams = {
   filter: LeadFilter;
   search: string;
-}
+};
 
 export const ALL_LEADS: LeadListParams = { filter: 'all', search: '' };
 

@@ -1,8 +1,9 @@
 import { useCallback } from 'react';
 
-import { usePendingEntities } from '../outbox/hooks';
-import type { PendingEntity, WithSync } from '../outbox/pending-entities';
-import type { Quote } from '../quotes/queries';
+import { usePendingEntities } from '@/api/outbox/hooks';
+import type { PendingEntity, WithSync } from '@/api/outbox/pending-entities';
+import type { Quote } from '@/api/quotes/queries';
+
 import { type LeadPayload, leadResource, quoteStatusResource } from './outbox-resources';
 
 type QuoteFields = WithSync<Pick<Quote, 'id' | 'lead_id' | 'lead_name' | 'lead_city' | 'status'>>;

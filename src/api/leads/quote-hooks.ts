@@ -1,14 +1,15 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { PINNED } from '../cache/persistence';
-import { readData } from '../http/client';
-import { usePendingEntities } from '../outbox/hooks';
-import { SYNCED, type SyncState } from '../outbox/item';
-import { buildSaveChange } from '../outbox/resource';
-import { type OpenQuote, useQuoteEditor } from '../quotes/open-quote';
-import { type Quote, quoteKeys } from '../quotes/queries';
-import type { components } from '../schema';
-import { useAccount } from '../session/account';
+import { PINNED } from '@/api/cache/persistence';
+import { readData } from '@/api/http/client';
+import { usePendingEntities } from '@/api/outbox/hooks';
+import { SYNCED, type SyncState } from '@/api/outbox/item';
+import { buildSaveChange } from '@/api/outbox/resource';
+import { type OpenQuote, useQuoteEditor } from '@/api/quotes/open-quote';
+import { type Quote, quoteKeys } from '@/api/quotes/queries';
+import type { components } from '@/api/schema';
+import { useAccount } from '@/api/session/account';
+
 import {
   type ContactRequest,
   contactRequestResource,

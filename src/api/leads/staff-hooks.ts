@@ -1,7 +1,8 @@
-import { readData } from '../http/client';
-import { buildPagedQuery, type PagedList, usePagedList } from '../paged-list';
-import type { components } from '../schema';
-import { useAccount } from '../session/account';
+import { readData } from '@/api/http/client';
+import { buildPagedQuery, type PagedList, usePagedList } from '@/api/paged-list';
+import type { components } from '@/api/schema';
+import { useAccount } from '@/api/session/account';
+
 import { cacheLead } from './queries';
 
 export type Salesperson = components['schemas']['Salesperson'];

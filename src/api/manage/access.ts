@@ -1,6 +1,7 @@
-import { readData } from '../http/client';
-import type { PagedList } from '../paged-list';
-import type { components } from '../schema';
+import { readData } from '@/api/http/client';
+import type { PagedList } from '@/api/paged-list';
+import type { components } from '@/api/schema';
+
 import { useStaffList, useStaffWrite } from './staff-data';
 
 type Schemas = components['schemas'];
@@ -24,11 +25,11 @@ export function useInvites(): PagedList<OpenInvite> {
   );
 }
 
-interface AccessActions {
+type AccessActions = {
   setAccountDisabled(id: string, isDisabled: boolean): Promise<unknown>;
   createInvite(invite: Schemas['InviteCreate']): Promise<IssuedInvite>;
   revokeInvite(id: string): Promise<unknown>;
-}
+};
 
 export function useAccessActions(): AccessActions {
   const write = useStaffWrite();

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import type { PagedList } from '@/api/paged-list';
 import type {
   Catalog,
   Company,
@@ -9,7 +10,6 @@ import type {
   SubsidyProgram,
 } from '@/core/catalog/types';
 
-import type { PagedList } from '../paged-list';
 import { useStaffList, useStaffRecord, useStaffWrite } from './staff-data';
 
 export function useProducts(filter: {
@@ -44,13 +44,13 @@ export function useCurrentCatalog(): UseQueryResult<Catalog> {
   return useStaffRecord(['catalog'], (client) => client.GET('/catalog'));
 }
 
-interface CatalogActions {
+type CatalogActions = {
   saveProduct(product: Product): Promise<unknown>;
   saveProgram(program: SubsidyProgram): Promise<unknown>;
   saveEnergyPrices(prices: EnergyPrices): Promise<unknown>;
   saveCompany(company: Company): Promise<unknown>;
   addStarterCatalog(): Promise<unknown>;
-}
+};
 
 export function useCatalogActions(): CatalogActions {
   const write = useStaffWrite();

@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import type { Content, ContentKind, ContentSummary } from '@/api/content/hooks';
+import type { PagedList } from '@/api/paged-list';
 import type { ContentFields } from '@/core/manage/content-form';
 
-import type { Content, ContentKind, ContentSummary } from '../content/hooks';
-import type { PagedList } from '../paged-list';
 import { useStaffList, useStaffRecord, useStaffWrite } from './staff-data';
 
 export function useStaffContentList(filter: {
@@ -21,11 +21,11 @@ export function useStaffContent(id: string): UseQueryResult<Content> {
   );
 }
 
-interface ContentActions {
+type ContentActions = {
   createContent(id: string, fields: ContentFields): Promise<unknown>;
   updateContent(id: string, fields: ContentFields): Promise<unknown>;
   deleteContent(id: string): Promise<unknown>;
-}
+};
 
 export function useContentActions(): ContentActions {
   const write = useStaffWrite();

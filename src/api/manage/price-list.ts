@@ -1,10 +1,10 @@
+import type { LocalFile } from '@/api/device/local-file';
+import { fetchFile } from '@/api/media/download';
+import { postFile } from '@/api/media/upload';
+import type { components } from '@/api/schema';
+import { useAccount } from '@/api/session/account';
 import { getWarsawDate } from '@/core/calendar';
 
-import type { LocalFile } from '../device/local-file';
-import { fetchFile } from '../media/download';
-import { postFile } from '../media/upload';
-import type { components } from '../schema';
-import { useAccount } from '../session/account';
 import { useStaffWrite } from './staff-data';
 
 type Schemas = components['schemas'];
@@ -29,11 +29,11 @@ export const PRICE_LIST_MIME_TYPES = [
   'application/vnd.ms-excel',
 ];
 
-interface PriceListActions {
+type PriceListActions = {
   sharePriceList(format: PriceListFormat): Promise<void>;
   previewPriceList(file: LocalFile): Promise<PriceListReport>;
   importPriceList(file: LocalFile): Promise<PriceListReport>;
-}
+};
 
 export function usePriceListActions(): PriceListActions {
   const account = useAccount();

@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import type { PagedList } from '@/api/paged-list';
+import type { Reward } from '@/api/rewards/queries';
+import type { components } from '@/api/schema';
 import type { RewardFields } from '@/core/manage/reward-form';
 
-import type { PagedList } from '../paged-list';
-import type { Reward } from '../rewards/queries';
-import type { components } from '../schema';
 import { useStaffList, useStaffRecord, useStaffWrite } from './staff-data';
 
 export function useStaffRewards(): PagedList<Reward> {
@@ -19,11 +19,11 @@ export function useStaffReward(id: string): UseQueryResult<Reward> {
   );
 }
 
-interface RewardActions {
+type RewardActions = {
   createReward(id: string, fields: RewardFields): Promise<unknown>;
   /** `reward` is the record that the form was opened with. */
   updateReward(reward: Reward, fields: RewardFields): Promise<unknown>;
-}
+};
 
 export function useRewardActions(): RewardActions {
   const write = useStaffWrite();

@@ -5,9 +5,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { type ApiClient, readData } from '../http/client';
-import { buildPagedQuery, type Page, type PagedList, usePagedList } from '../paged-list';
-import { useAccount } from '../session/account';
+import { type ApiClient, readData } from '@/api/http/client';
+import { buildPagedQuery, type Page, type PagedList, usePagedList } from '@/api/paged-list';
+import { useAccount } from '@/api/session/account';
 
 type ApiRequest<Data> = Promise<{ data?: Data; response: Response }>;
 

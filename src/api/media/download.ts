@@ -1,14 +1,15 @@
-import type { LocalFile } from '../device/local-file';
-import { ApiError, buildNoResponseError, buildResponseError } from '../http/api-error';
-import type { SenderContext } from '../outbox/resource';
+import type { LocalFile } from '@/api/device/local-file';
+import { ApiError, buildNoResponseError, buildResponseError } from '@/api/http/api-error';
+import type { SenderContext } from '@/api/outbox/resource';
+
 import type { MediaFile } from './types';
 
 const RESPONSE_TIMEOUT_MS = 15_000;
 
-export interface StreamSource {
+export type StreamSource = {
   uri: string;
   headers: Record<string, string>;
-}
+};
 
 /** Resolves with the headers of the response, so that its body can be streamed to disk. */
 async function fetchMedia(url: string, headers: Record<string, string>): Promise<Response> {

@@ -7,10 +7,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { PERSISTED } from '../cache/persistence';
-import { setCachedData } from '../cache/set-cached-data';
-import type { LocalFile } from '../device/local-file';
-import { type Account, useAccount } from '../session/account';
+import { PERSISTED } from '@/api/cache/persistence';
+import { setCachedData } from '@/api/cache/set-cached-data';
+import type { LocalFile } from '@/api/device/local-file';
+import { type Account, useAccount } from '@/api/session/account';
+
 import { downloadMedia, downloadThumbnail, openStream, type StreamSource } from './download';
 import type { MediaSource } from './types';
 

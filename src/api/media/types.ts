@@ -1,6 +1,6 @@
-import type { StoredFile } from '../device/file-store';
-import type { LocalFile } from '../device/local-file';
-import type { components, operations } from '../schema';
+import type { StoredFile } from '@/api/device/file-store';
+import type { LocalFile } from '@/api/device/local-file';
+import type { components, operations } from '@/api/schema';
 
 export type MediaFile = components['schemas']['MediaFile'];
 

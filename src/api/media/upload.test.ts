@@ -1,9 +1,9 @@
 import { focusManager } from '@tanstack/react-query';
 
+import type { UploadRequest } from '@/api/device/file-uploader';
+import { TestDevice } from '@/api/testing/test-device';
 import { buildErrorResponse, FakeApi } from '@/testing/fake-api';
 
-import type { UploadRequest } from '../device/file-uploader';
-import { TestDevice } from '../testing/test-device';
 import { uploadMedia } from './upload';
 
 const FILE = { uri: 'file:///a.pdf', name: 'Żółć.pdf', mimeType: 'application/pdf', sizeBytes: 5 };

@@ -1,20 +1,21 @@
 import { focusManager } from '@tanstack/react-query';
 
-import type { UploadRequest } from '../device/file-uploader';
-import type { LocalFile } from '../device/local-file';
-import { buildNoResponseError, buildResponseError } from '../http/api-error';
-import type { SenderContext } from '../outbox/resource';
+import type { UploadRequest } from '@/api/device/file-uploader';
+import type { LocalFile } from '@/api/device/local-file';
+import { buildNoResponseError, buildResponseError } from '@/api/http/api-error';
+import type { SenderContext } from '@/api/outbox/resource';
+
 import type { MediaFile, MediaPurpose } from './types';
 
 /** A slow upload may take any time. One that sends nothing for this long is abandoned. */
 const STALL_TIMEOUT_MS = 90_000;
 
-interface MediaUpload extends Pick<UploadRequest, 'onProgress' | 'continuesInBackground'> {
+type MediaUpload = Pick<UploadRequest, 'onProgress' | 'continuesInBackground'> & {
   file: LocalFile;
   purpose: MediaPurpose;
   /** Repeating an upload with the same UUID returns the file that is already stored. */
   uploadId?: string;
-}
+};
 
 async function sendFile({ services }: SenderContext, request: UploadRequest): Promise<Response> {
   const controller = new AbortController();

@@ -1,10 +1,10 @@
 const INITIAL_DELAY_MS = 1_000;
 const MAX_DELAY_MS = 60_000;
 
-export interface Backoff {
+export type Backoff = {
   failureCount: number;
   retryAtMs: number;
-}
+};
 
 /** Doubles the delay after each consecutive failure, up to a cap. `minDelayMs` overrides the cap. */
 export function extendBackoff(

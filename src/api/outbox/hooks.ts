@@ -1,16 +1,17 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
-import { useAccount } from '../session/account';
+import { useAccount } from '@/api/session/account';
+
 import { groupByEntity, isEntityOf, type PendingEntity } from './pending-entities';
 import { getOutboxResource } from './registry';
 import type { OutboxResource } from './resource';
 
-interface OutboxActions {
+type OutboxActions = {
   /** Tries the network at once, whatever the connectivity flag and the backoff say. */
   sendNow(): void;
   retry(entityKey: string): Promise<void>;
   discard(entityKey: string): Promise<void>;
-}
+};
 
 /** Everything that waits to be sent or was refused, oldest first. */
 export function useAllPendingEntities(): PendingEntity[] {

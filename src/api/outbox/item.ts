@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { StoreEntry } from '../storage/key-value-store';
-import { parseJson } from '../storage/parse-json';
+import type { StoreEntry } from '@/api/storage/key-value-store';
+import { parseJson } from '@/api/storage/parse-json';
 
 /** Raise it with a migration in `parseItem`: items written by older releases must still be sent. */
 const FORMAT_VERSION = 1;

@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 
-import { ApiError } from '../http/api-error';
-import { createMemoryStore } from '../testing/memory-store';
-import { buildChange, OutboxHarness } from '../testing/outbox-harness';
+import { ApiError } from '@/api/http/api-error';
+import { createMemoryStore } from '@/api/testing/memory-store';
+import { buildChange, OutboxHarness } from '@/api/testing/outbox-harness';
+
 import { getEntityKey, type OutboxItem } from './item';
 
 const OUTCOMES = [

@@ -1,6 +1,7 @@
-import { ApiError, buildResponseError } from '../http/api-error';
-import { createMemoryStore } from '../testing/memory-store';
-import { buildChange, OutboxHarness } from '../testing/outbox-harness';
+import { ApiError, buildResponseError } from '@/api/http/api-error';
+import { createMemoryStore } from '@/api/testing/memory-store';
+import { buildChange, OutboxHarness } from '@/api/testing/outbox-harness';
+
 import type { OutboxChange } from './item';
 
 const NETWORK_ERROR = new ApiError('network', 'offline');

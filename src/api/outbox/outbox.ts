@@ -1,7 +1,8 @@
-import { ApiError } from '../http/api-error';
-import { ObservableValue } from '../observable-value';
-import type { KeyValueStore } from '../storage/key-value-store';
-import { TaskQueue } from '../storage/task-queue';
+import { ApiError } from '@/api/http/api-error';
+import { ObservableValue } from '@/api/observable-value';
+import type { KeyValueStore } from '@/api/storage/key-value-store';
+import { TaskQueue } from '@/api/storage/task-queue';
+
 import { type Backoff, extendBackoff } from './backoff';
 import type { Clock } from './clock';
 import {
@@ -24,12 +25,12 @@ const PRIORITIES: OutboxPriority[] = ['normal', 'background'];
 
 type Items = readonly OutboxItem[];
 
-interface OutboxOptions {
+type OutboxOptions = {
   store: KeyValueStore;
   clock: Clock;
   /** Resolves once the server has accepted `item`. It must be safe to repeat. */
   sendItem(item: OutboxItem): Promise<void>;
-}
+};
 
 /** One account's persisted queue of writes. Each priority sends one item at a time, in order. */
 export class Outbox {

@@ -2,7 +2,7 @@ import { getEntityKey, getSyncState, type OutboxItem, SYNCED, type SyncState } f
 import type { OutboxResource } from './resource';
 
 /** Everything that waits in the outbox for one entity. */
-export interface PendingEntity<Payload = unknown> {
+export type PendingEntity<Payload = unknown> = {
   key: string;
   resource: string;
   id: string;
@@ -12,7 +12,7 @@ export interface PendingEntity<Payload = unknown> {
   payload: Payload | null;
   enqueuedAt: string;
   sync: SyncState;
-}
+};
 
 export type WithSync<Row> = Row & { sync: SyncState };
 

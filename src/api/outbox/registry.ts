@@ -2,10 +2,15 @@ import {
   contactRequestResource,
   leadResource,
   quoteStatusResource,
-} from '../leads/outbox-resources';
-import { languageResource } from '../profile/outbox-resource';
-import { quoteResource } from '../quotes/outbox-resource';
-import { attachmentResource, messageResource, ticketResource } from '../tickets/outbox-resources';
+} from '@/api/leads/outbox-resources';
+import { languageResource } from '@/api/profile/outbox-resource';
+import { quoteResource } from '@/api/quotes/outbox-resource';
+import {
+  attachmentResource,
+  messageResource,
+  ticketResource,
+} from '@/api/tickets/outbox-resources';
+
 import type { OutboxResource } from './resource';
 
 /** Every resource that is written through the outbox. */

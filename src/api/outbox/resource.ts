@@ -1,9 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { FileStore } from '../device/file-store';
-import { hasErrorCode } from '../http/api-error';
-import type { AccessTokenSource, ApiClient } from '../http/client';
-import type { ApiServices } from '../services';
+import type { FileStore } from '@/api/device/file-store';
+import { hasErrorCode } from '@/api/http/api-error';
+import type { AccessTokenSource, ApiClient } from '@/api/http/client';
+import type { ApiServices } from '@/api/services';
+
 import type { OutboxChange, OutboxItem, OutboxPriority } from './item';
 
 /** Stored with each item, so a name never changes. */
@@ -17,21 +18,21 @@ export type ResourceName =
   | 'ticket_message'
   | 'ticket_attachment';
 
-export interface SenderContext {
+export type SenderContext = {
   client: ApiClient;
   queryClient: QueryClient;
   services: ApiServices;
   fileStore: FileStore;
   /** For requests that do not go through `client`, such as file uploads. */
   tokens: AccessTokenSource;
-}
+};
 
 /**
  * How one kind of entity is written through the outbox. A sender must be safe to repeat, and puts
  * the server's row into the query cache before it resolves, so that the entity never leaves the
  * screen. `Payload` is stored as JSON and may be sent by a later release.
  */
-export interface OutboxResource<Payload = unknown> {
+export type OutboxResource<Payload = unknown> = {
   name: ResourceName;
   priority?: OutboxPriority;
   /** Keys, from `getEntityKey`, of the entities that the server must have first. */
@@ -43,7 +44,7 @@ export interface OutboxResource<Payload = unknown> {
   sendDelete?(context: SenderContext, id: string): Promise<void>;
   /** Frees what a discarded payload holds, such as a local file. */
   releasePayload?(context: SenderContext, payload: Payload): Promise<void>;
-}
+};
 
 export function buildSaveChange<Payload>(
   resource: OutboxResource<Payload>,

@@ -1,9 +1,10 @@
 import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
 
-import { readData } from '../http/client';
-import { buildSaveChange } from '../outbox/resource';
-import type { components } from '../schema';
-import { useAccount } from '../session/account';
+import { readData } from '@/api/http/client';
+import { buildSaveChange } from '@/api/outbox/resource';
+import type { components } from '@/api/schema';
+import { useAccount } from '@/api/session/account';
+
 import { languageResource } from './outbox-resource';
 import { buildProfileQuery, type Profile, PROFILE_KEY } from './queries';
 

@@ -1,5 +1,6 @@
-import { readData } from '../http/client';
-import type { OutboxResource } from '../outbox/resource';
+import { readData } from '@/api/http/client';
+import type { OutboxResource } from '@/api/outbox/resource';
+
 import { type Profile, PROFILE_KEY } from './queries';
 
 /** The language of the account's mail and push notifications. */

@@ -1,11 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { readData } from '@/api/http/client';
+import type { components } from '@/api/schema';
+import { useAccount } from '@/api/session/account';
+import { useSessionStore } from '@/api/session/session-provider';
 import { getWarsawDate } from '@/core/calendar';
-
-import { readData } from '../http/client';
-import type { components } from '../schema';
-import { useAccount } from '../session/account';
-import { useSessionStore } from '../session/session-provider';
 
 /** Needs no account. Fails with `not_found` until staff have written the notice. */
 export function usePrivacyNotice(): UseQueryResult<components['schemas']['PrivacyNotice']> {

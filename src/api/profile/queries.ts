@@ -1,8 +1,8 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 
-import { PINNED } from '../cache/persistence';
-import { type ApiClient, readData } from '../http/client';
-import type { components } from '../schema';
+import { PINNED } from '@/api/cache/persistence';
+import { type ApiClient, readData } from '@/api/http/client';
+import type { components } from '@/api/schema';
 
 export type Profile = components['schemas']['OwnProfile'];
 

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
-import { subscribeToResume } from '../connectivity';
-import type { SenderContext } from '../outbox/resource';
-import { useProfile } from '../profile/hooks';
-import { useAccount } from '../session/account';
+import { subscribeToResume } from '@/api/connectivity';
+import type { SenderContext } from '@/api/outbox/resource';
+import { useProfile } from '@/api/profile/hooks';
+import { useAccount } from '@/api/session/account';
 
 /** Asks for permission once, and gives the server the token now and at each resume. */
 function startRegistration({ client, services: { pushService } }: SenderContext): () => void {

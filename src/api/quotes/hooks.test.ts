@@ -1,11 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, cleanupAsync, waitFor } from '@testing-library/react-native';
 
+import { flushPromises } from '@/api/testing/manual-clock';
+import { TestDevice } from '@/api/testing/test-device';
 import { buildErrorResponse, FakeApi } from '@/testing/fake-api';
 import { buildQuote } from '@/testing/records';
 
-import { flushPromises } from '../testing/manual-clock';
-import { TestDevice } from '../testing/test-device';
 import { useDeleteQuote, useQuote, useQuotes, useSaveQuote } from './hooks';
 import { type Quote, quoteKeys, summarizeQuote } from './queries';
 

@@ -1,6 +1,7 @@
-import type { WithSync } from '../outbox/pending-entities';
-import type { RecordState } from '../record-state';
-import { useAccount } from '../session/account';
+import type { WithSync } from '@/api/outbox/pending-entities';
+import type { RecordState } from '@/api/record-state';
+import { useAccount } from '@/api/session/account';
+
 import { useQuote, useSaveQuote } from './hooks';
 import type { QuotePayload } from './outbox-resource';
 import type { Quote } from './queries';

@@ -1,6 +1,7 @@
-import { readData } from '../http/client';
-import { getEntityKey } from '../outbox/item';
-import { ignoreDeletedError, type OutboxResource } from '../outbox/resource';
+import { readData } from '@/api/http/client';
+import { getEntityKey } from '@/api/outbox/item';
+import { ignoreDeletedError, type OutboxResource } from '@/api/outbox/resource';
+
 import { cacheQuote, type Quote, removeCachedQuote } from './queries';
 
 /** The lead's name and city are not sent. They label the quote while it waits. */

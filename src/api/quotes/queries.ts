@@ -1,11 +1,11 @@
 import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
 
-import { PERSISTED, PINNED } from '../cache/persistence';
-import { setCachedData } from '../cache/set-cached-data';
-import { type ApiClient, readData } from '../http/client';
-import type { SenderContext } from '../outbox/resource';
-import { buildPagedQuery, type PagedQueryOptions, updateCachedLists } from '../paged-list';
-import type { components } from '../schema';
+import { PERSISTED, PINNED } from '@/api/cache/persistence';
+import { setCachedData } from '@/api/cache/set-cached-data';
+import { type ApiClient, readData } from '@/api/http/client';
+import type { SenderContext } from '@/api/outbox/resource';
+import { buildPagedQuery, type PagedQueryOptions, updateCachedLists } from '@/api/paged-list';
+import type { components } from '@/api/schema';
 
 export type Quote = components['schemas']['Quote'];
 export type QuoteSummary = components['schemas']['QuoteSummary'];

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { useStoredDraft } from '../drafts';
+import { useStoredDraft } from '@/api/drafts';
+
 import type { QuotePayload } from './outbox-resource';
 
 export type UnsavedQuote = QuotePayload & { id: string };

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
+import { useStoredDraft } from '@/api/drafts';
 import type { QuoteType } from '@/core/quotes/types';
-
-import { useStoredDraft } from '../drafts';
 
 // The wizard's own schema validates the values, which are unfinished by nature.
 const wizardDraftSchema = z.object({

@@ -1,8 +1,8 @@
-import { PERSISTED } from '../cache/persistence';
-import { readData } from '../http/client';
-import { buildPagedQuery, type PagedList, updateCachedLists, usePagedList } from '../paged-list';
-import type { components } from '../schema';
-import { useAccount } from '../session/account';
+import { PERSISTED } from '@/api/cache/persistence';
+import { readData } from '@/api/http/client';
+import { buildPagedQuery, type PagedList, updateCachedLists, usePagedList } from '@/api/paged-list';
+import type { components } from '@/api/schema';
+import { useAccount } from '@/api/session/account';
 
 type Schemas = components['schemas'];
 

@@ -1,11 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { PERSISTED } from '../cache/persistence';
-import { setCachedData } from '../cache/set-cached-data';
-import { readData } from '../http/client';
-import { buildPagedQuery, type PagedList, usePagedList } from '../paged-list';
-import type { components } from '../schema';
-import { useAccount } from '../session/account';
+import { PERSISTED } from '@/api/cache/persistence';
+import { setCachedData } from '@/api/cache/set-cached-data';
+import { readData } from '@/api/http/client';
+import { buildPagedQuery, type PagedList, usePagedList } from '@/api/paged-list';
+import type { components } from '@/api/schema';
+import { useAccount } from '@/api/session/account';
+
 import {
   buildRedemptionQuery,
   type PointsEntry,
@@ -72,12 +73,12 @@ export function useRedemption(id: string): UseQueryResult<Redemption> {
   return useQuery(buildRedemptionQuery(useAccount().client, id));
 }
 
-interface RedemptionActions {
+type RedemptionActions = {
   /** Safe to repeat with the same `body.id`. */
   redeemReward(body: components['schemas']['RedemptionCreate']): Promise<void>;
   cancelRedemption(id: string): Promise<void>;
   shipRedemption(id: string): Promise<void>;
-}
+};
 
 export function useRedemptionActions(): RedemptionActions {
   const { client, queryClient } = useAccount();

@@ -1,9 +1,9 @@
 import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
 
-import { type ApiClient, readData } from '../http/client';
-import { PROFILE_KEY } from '../profile/queries';
-import { REFERRALS_KEY } from '../referrals/hooks';
-import type { components } from '../schema';
+import { type ApiClient, readData } from '@/api/http/client';
+import { PROFILE_KEY } from '@/api/profile/queries';
+import { REFERRALS_KEY } from '@/api/referrals/hooks';
+import type { components } from '@/api/schema';
 
 type Schemas = components['schemas'];
 

@@ -1,16 +1,16 @@
 import { createContext, use } from 'react';
 
-import type { Outbox } from '../outbox/outbox';
-import type { SenderContext } from '../outbox/resource';
-import type { Profile } from '../profile/queries';
+import type { Outbox } from '@/api/outbox/outbox';
+import type { SenderContext } from '@/api/outbox/resource';
+import type { Profile } from '@/api/profile/queries';
 
 /** The signed-in account's client, cache and outbox. Nothing in it is shared with another account. */
-export interface Account extends SenderContext {
+export type Account = SenderContext & {
   id: string;
   outbox: Outbox;
   /** The profile at the time the account was opened. `useProfile` has the current one. */
   initialProfile: Profile;
-}
+};
 
 export const AccountContext = createContext<Account | null>(null);
 

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 
-import { isErrorKind } from '../http/api-error';
-import { type ApiClient, readData } from '../http/client';
-import type { components } from '../schema';
+import { isErrorKind } from '@/api/http/api-error';
+import { type ApiClient, readData } from '@/api/http/client';
+import type { components } from '@/api/schema';
+
 import { useSessionStore } from './session-provider';
 import type { SessionStore } from './session-store';
 
@@ -10,13 +11,13 @@ type Schemas = components['schemas'];
 
 export type LinkSignInResult = Schemas['LinkSignInResult'];
 
-interface AuthActions {
+type AuthActions = {
   register(registration: Schemas['Registration']): Promise<void>;
   signIn(credentials: Schemas['Credentials']): Promise<void>;
   requestLink(email: string): Promise<void>;
   signInWithLink(token: string): Promise<LinkSignInResult>;
   signOut(): Promise<void>;
-}
+};
 
 async function consumeLink(store: SessionStore, token: string): Promise<LinkSignInResult> {
   const session = store.session.get();

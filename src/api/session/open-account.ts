@@ -1,28 +1,29 @@
-import { CachePersister } from '../cache/cache-persister';
-import { createQueryClient } from '../cache/query-client';
-import { setCachedData } from '../cache/set-cached-data';
-import { buildCatalogQuery } from '../catalog';
-import { subscribeToResume } from '../connectivity';
-import { type AccessTokenSource, createApiClient } from '../http/client';
-import { buildInstallationListQuery } from '../installations/queries';
-import { prefetchLeads } from '../leads/queries';
-import { systemClock } from '../outbox/clock';
-import { Outbox } from '../outbox/outbox';
-import { getOutboxResource } from '../outbox/registry';
-import { type SenderContext, sendResourceItem } from '../outbox/resource';
-import { buildProfileQuery, type Profile } from '../profile/queries';
-import { buildQuoteListQuery } from '../quotes/queries';
-import type { ApiServices } from '../services';
-import { createAccountStore } from '../storage/key-value-store';
+import { CachePersister } from '@/api/cache/cache-persister';
+import { createQueryClient } from '@/api/cache/query-client';
+import { setCachedData } from '@/api/cache/set-cached-data';
+import { buildCatalogQuery } from '@/api/catalog';
+import { subscribeToResume } from '@/api/connectivity';
+import { type AccessTokenSource, createApiClient } from '@/api/http/client';
+import { buildInstallationListQuery } from '@/api/installations/queries';
+import { prefetchLeads } from '@/api/leads/queries';
+import { systemClock } from '@/api/outbox/clock';
+import { Outbox } from '@/api/outbox/outbox';
+import { getOutboxResource } from '@/api/outbox/registry';
+import { type SenderContext, sendResourceItem } from '@/api/outbox/resource';
+import { buildProfileQuery, type Profile } from '@/api/profile/queries';
+import { buildQuoteListQuery } from '@/api/quotes/queries';
+import type { ApiServices } from '@/api/services';
+import { createAccountStore } from '@/api/storage/key-value-store';
+
 import type { Account } from './account';
 
-export interface OpenAccount {
+export type OpenAccount = {
   account: Account;
   /** Stops all background work and keeps the stored data. */
   stop(): Promise<void>;
   /** Stops the account and removes what it has on the phone, except for its waiting items. */
   close(): Promise<void>;
-}
+};
 
 /** Fetches what must be on the phone before it loses its signal. */
 function prefetchOfflineData(account: Account): void {

@@ -9,9 +9,10 @@ import {
   useSyncExternalStore,
 } from 'react';
 
-import { createQueryClient } from '../cache/query-client';
-import { startConnectivityMonitor } from '../connectivity';
-import { useServices } from '../services';
+import { createQueryClient } from '@/api/cache/query-client';
+import { startConnectivityMonitor } from '@/api/connectivity';
+import { useServices } from '@/api/services';
+
 import { AccountContext } from './account';
 import { type Session, SessionStore } from './session-store';
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import type { TokenStore } from '../device/token-store';
-import type { ApiClient } from '../http/client';
-import { parseJson } from '../storage/parse-json';
-import type { TaskQueue } from '../storage/task-queue';
+import type { TokenStore } from '@/api/device/token-store';
+import type { ApiClient } from '@/api/http/client';
+import { parseJson } from '@/api/storage/parse-json';
+import type { TaskQueue } from '@/api/storage/task-queue';
 
 const revocationSchema = z.object({ revokedRefreshToken: z.string() });
 

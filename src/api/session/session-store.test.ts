@@ -1,13 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
+import { buildSaveChange } from '@/api/outbox/resource';
+import { quoteResource } from '@/api/quotes/outbox-resource';
+import { flushPromises } from '@/api/testing/manual-clock';
+import { TestDevice } from '@/api/testing/test-device';
 import { buildErrorResponse, FakeApi } from '@/testing/fake-api';
 import { buildProfile, buildQuote } from '@/testing/records';
-
-import { buildSaveChange } from '../outbox/resource';
-import { quoteResource } from '../quotes/outbox-resource';
-import { flushPromises } from '../testing/manual-clock';
-import { TestDevice } from '../testing/test-device';
 
 const device = new TestDevice();
 const marek = buildProfile({ id: 'marek' });

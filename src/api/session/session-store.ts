@@ -1,15 +1,16 @@
 import { z } from 'zod';
 
-import { setCachedData } from '../cache/set-cached-data';
-import { subscribeToResume } from '../connectivity';
-import { type ApiClient, createApiClient, readData } from '../http/client';
-import { ObservableValue } from '../observable-value';
-import { buildProfileQuery, type Profile } from '../profile/queries';
-import type { components } from '../schema';
-import type { ApiServices } from '../services';
-import { createAccountStore } from '../storage/key-value-store';
-import { parseJson } from '../storage/parse-json';
-import { TaskQueue } from '../storage/task-queue';
+import { setCachedData } from '@/api/cache/set-cached-data';
+import { subscribeToResume } from '@/api/connectivity';
+import { type ApiClient, createApiClient, readData } from '@/api/http/client';
+import { ObservableValue } from '@/api/observable-value';
+import { buildProfileQuery, type Profile } from '@/api/profile/queries';
+import type { components } from '@/api/schema';
+import type { ApiServices } from '@/api/services';
+import { createAccountStore } from '@/api/storage/key-value-store';
+import { parseJson } from '@/api/storage/parse-json';
+import { TaskQueue } from '@/api/storage/task-queue';
+
 import type { Account } from './account';
 import { type OpenAccount, openAccount } from './open-account';
 import { SessionRevoker } from './session-revoker';

@@ -1,4 +1,5 @@
-import { ApiError } from '../http/api-error';
+import { ApiError } from '@/api/http/api-error';
+
 import { TokenManager } from './token-manager';
 
 const UNAUTHENTICATED = new ApiError('unauthenticated', 'HTTP 401');

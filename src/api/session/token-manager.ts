@@ -1,15 +1,15 @@
-import { ApiError, isErrorKind } from '../http/api-error';
-import type { AccessTokenSource } from '../http/client';
-import type { components } from '../schema';
+import { ApiError, isErrorKind } from '@/api/http/api-error';
+import type { AccessTokenSource } from '@/api/http/client';
+import type { components } from '@/api/schema';
 
 export type TokenPair = components['schemas']['TokenPair'];
 
-interface TokenManagerOptions {
+type TokenManagerOptions = {
   requestTokens(refreshToken: string): Promise<TokenPair>;
   saveTokens(tokens: TokenPair): Promise<void>;
   /** Called when the server refuses the refresh token, and for no other failure. */
   onExpired(): Promise<void>;
-}
+};
 
 /** Holds one session's tokens and refreshes them once for all concurrent requests. */
 export class TokenManager implements AccessTokenSource {

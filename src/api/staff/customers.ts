@@ -1,15 +1,14 @@
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
+import { PERSISTED } from '@/api/cache/persistence';
+import { setCachedData } from '@/api/cache/set-cached-data';
+import { type ApiClient, readData } from '@/api/http/client';
+import { buildPagedQuery, type PagedList, usePagedList } from '@/api/paged-list';
+import { buildQuoteQuery, type Quote, quoteKeys, type QuoteSummary } from '@/api/quotes/queries';
+import type { components } from '@/api/schema';
+import { useAccount } from '@/api/session/account';
+import { buildTicketListQuery } from '@/api/tickets/queries';
 import type { TicketSummary } from '@/core/tickets/types';
-
-import { PERSISTED } from '../cache/persistence';
-import { setCachedData } from '../cache/set-cached-data';
-import { type ApiClient, readData } from '../http/client';
-import { buildPagedQuery, type PagedList, usePagedList } from '../paged-list';
-import { buildQuoteQuery, type Quote, quoteKeys, type QuoteSummary } from '../quotes/queries';
-import type { components } from '../schema';
-import { useAccount } from '../session/account';
-import { buildTicketListQuery } from '../tickets/queries';
 
 export type Customer = components['schemas']['Customer'];
 export type CustomerDetails = components['schemas']['PersonalDetails'];

@@ -1,33 +1,34 @@
-import { readData } from '../http/client';
+import type { LocalFile } from '@/api/device/local-file';
+import { readData } from '@/api/http/client';
 import {
   buildInstallationQuery,
   type Installation,
   installationKeys,
-} from '../installations/queries';
-import { uploadMedia } from '../media/upload';
-import { updateCachedLists } from '../paged-list';
-import type { LocalFile } from '../device/local-file';
-import type { components } from '../schema';
-import { type Account, useAccount } from '../session/account';
-import { ticketKeys } from '../tickets/queries';
+} from '@/api/installations/queries';
+import { uploadMedia } from '@/api/media/upload';
+import { updateCachedLists } from '@/api/paged-list';
+import type { components } from '@/api/schema';
+import { type Account, useAccount } from '@/api/session/account';
+import { ticketKeys } from '@/api/tickets/queries';
+
 import { customerKeys } from './customers';
 
 type Schemas = components['schemas'];
 
-interface DocumentUpload {
+type DocumentUpload = {
   /** Repeating an upload with the same ID adds the document once. */
   id: string;
   title: string;
   file: LocalFile;
   onProgress: (fraction: number) => void;
-}
+};
 
-interface InstallationEditor {
+type InstallationEditor = {
   createInstallation(fields: Schemas['InstallationUpdate'], customerId: string): Promise<void>;
   updateInstallation(fields: Schemas['InstallationUpdate']): Promise<void>;
   addDocument(upload: DocumentUpload): Promise<void>;
   removeDocument(documentId: string): Promise<void>;
-}
+};
 
 /** Puts the server's answer to a write into the detail query and the customer's list. */
 async function cacheInstallation(

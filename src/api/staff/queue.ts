@@ -1,25 +1,25 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { PERSISTED } from '../cache/persistence';
-import { readData } from '../http/client';
-import { buildPagedQuery, type PagedList, usePagedList } from '../paged-list';
-import type { components } from '../schema';
-import { useAccount } from '../session/account';
-import { ticketKeys } from '../tickets/queries';
+import { PERSISTED } from '@/api/cache/persistence';
+import { readData } from '@/api/http/client';
+import { buildPagedQuery, type PagedList, usePagedList } from '@/api/paged-list';
+import type { components } from '@/api/schema';
+import { useAccount } from '@/api/session/account';
+import { ticketKeys } from '@/api/tickets/queries';
 
 export type QueueTicket = components['schemas']['QueueTicket'];
 export type QueueCounts = components['schemas']['QueueCounts'];
 export type QueueView = components['schemas']['QueueView'];
 
-export interface QueueFilter {
+export type QueueFilter = {
   view: QueueView;
   category?: QueueTicket['category'];
-}
+};
 
-interface Queue extends PagedList<QueueTicket> {
+type Queue = PagedList<QueueTicket> & {
   /** Those of the previous filter until the new ones arrive. */
   counts: QueueCounts | undefined;
-}
+};
 
 const POLL_INTERVAL_MS = 15_000;
 

@@ -2,12 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 export type StoreEntry = [key: string, value: string];
 
-export interface KeyValueStore {
+export type KeyValueStore = {
   readAll(): Promise<StoreEntry[]>;
   write(entries: StoreEntry[]): Promise<void>;
   remove(keys: string[]): Promise<void>;
   clear(): Promise<void>;
-}
+};
 
 /** Returns the part of AsyncStorage that belongs to one account and one `namespace`. */
 export function createAccountStore(

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-import type { Clock } from '../outbox/clock';
+import type { Clock } from '@/api/outbox/clock';
 
 /** Resolves once every promise that does not wait for a timer or for I/O has settled. */
 export function flushPromises(): Promise<void> {

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '../storage/key-value-store';
+import type { KeyValueStore } from '@/api/storage/key-value-store';
 
 export function createMemoryStore(values = new Map<string, string>()): KeyValueStore {
   return {

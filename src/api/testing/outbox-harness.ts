@@ -1,6 +1,7 @@
-import { getEntityKey, type OutboxChange, type OutboxItem } from '../outbox/item';
-import { Outbox } from '../outbox/outbox';
-import type { KeyValueStore } from '../storage/key-value-store';
+import { getEntityKey, type OutboxChange, type OutboxItem } from '@/api/outbox/item';
+import { Outbox } from '@/api/outbox/outbox';
+import type { KeyValueStore } from '@/api/storage/key-value-store';
+
 import { flushPromises, ManualClock } from './manual-clock';
 
 /** Builds a change from a description such as `create quote:1`. */
@@ -26,11 +27,11 @@ function describeItem(item: OutboxItem): string {
   return `${item.action} ${getEntityKey(item)}`;
 }
 
-interface OpenRequest {
+type OpenRequest = {
   item: OutboxItem;
   resolve(): void;
   reject(error: Error): void;
-}
+};
 
 /** A running outbox whose requests stay open until the test answers them. */
 export class OutboxHarness {

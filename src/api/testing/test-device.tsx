@@ -3,13 +3,12 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { cleanupAsync, renderHook, type RenderHookResult } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 
+import { openExpoFileStore } from '@/api/device/file-store';
+import type { Profile } from '@/api/profile/queries';
+import { type Account, AccountContext } from '@/api/session/account';
+import { SessionStore } from '@/api/session/session-store';
 import { createFakeServices } from '@/testing/fake-services';
 import { buildSignInResult } from '@/testing/records';
-
-import { openExpoFileStore } from '../device/file-store';
-import type { Profile } from '../profile/queries';
-import { type Account, AccountContext } from '../session/account';
-import { SessionStore } from '../session/session-store';
 
 /** The data layer of one phone, whose storage outlives a restart of the app. */
 export class TestDevice {

@@ -2,12 +2,12 @@ import { act, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 
+import type { FileUploader } from '@/api/device/file-uploader';
+import { TestDevice } from '@/api/testing/test-device';
 import type { Ticket } from '@/core/tickets/types';
 import { buildErrorResponse, FakeApi } from '@/testing/fake-api';
 import { buildTicket, INSTALLATION, PHOTO_FILE } from '@/testing/service-records';
 
-import type { FileUploader } from '../device/file-uploader';
-import { TestDevice } from '../testing/test-device';
 import { useUploadPercent } from './attachment-upload';
 import { useSubmitReport, useTicket, useTickets } from './hooks';
 import type { AttachmentPayload } from './outbox-resources';

@@ -2,20 +2,19 @@ import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 
+import type { PickedMedia } from '@/api/device/media-picker';
+import { isErrorKind } from '@/api/http/api-error';
+import { readData } from '@/api/http/client';
+import type { Installation } from '@/api/installations/queries';
+import { useAllPendingEntities } from '@/api/outbox/hooks';
+import { buildSaveChange } from '@/api/outbox/resource';
+import { type PagedList, usePagedList } from '@/api/paged-list';
+import { useProfile } from '@/api/profile/hooks';
+import type { RecordState } from '@/api/record-state';
+import type { components } from '@/api/schema';
+import { type Account, useAccount } from '@/api/session/account';
 import type { Report } from '@/core/tickets/report';
 
-import type { PickedMedia } from '../device/media-picker';
-import { isErrorKind } from '../http/api-error';
-import { readData } from '../http/client';
-import type { Installation } from '../installations/queries';
-import { useAllPendingEntities } from '../outbox/hooks';
-import { buildSaveChange } from '../outbox/resource';
-import { type PagedList, usePagedList } from '../paged-list';
-import { useProfile } from '../profile/hooks';
-import type { RecordState } from '../record-state';
-import type { components } from '../schema';
-import { type Account, useAccount } from '../session/account';
-import { mergeTicket, mergeTicketList, type TicketListItem, type TicketView } from './ticket-view';
 import {
   type AttachmentPayload,
   attachmentResource,
@@ -23,6 +22,7 @@ import {
   ticketResource,
 } from './outbox-resources';
 import { buildTicketListQuery, buildTicketQuery, cacheTicket, ticketKeys } from './queries';
+import { mergeTicket, mergeTicketList, type TicketListItem, type TicketView } from './ticket-view';
 
 export type StatusChange = components['schemas']['TicketStatusChange'];
 
@@ -30,10 +30,10 @@ type TicketResult = RecordState & {
   ticket: TicketView | null;
 };
 
-interface ReportInput extends Omit<Report, 'installation_id'> {
+type ReportInput = Omit<Report, 'installation_id'> & {
   installation: Installation;
   files: PickedMedia[];
-}
+};
 
 /** The user's own tickets, including the unsent ones. Open tickets come first. */
 export function useTickets(): PagedList<TicketListItem> {

@@ -1,9 +1,9 @@
 import { focusManager } from '@tanstack/react-query';
 
+import { TestDevice } from '@/api/testing/test-device';
 import { FakeApi } from '@/testing/fake-api';
 import { type FakeWebSocket, installFakeWebSocket } from '@/testing/fake-web-socket';
 
-import { TestDevice } from '../testing/test-device';
 import { followTicket } from './live-channel';
 
 const device = new TestDevice();

@@ -1,9 +1,10 @@
 import ReconnectingWebSocket from 'partysocket/ws';
 import { useEffect, useState } from 'react';
 
-import { subscribeToResume, useIsOnline } from '../connectivity';
-import type { SenderContext } from '../outbox/resource';
-import { useAccount } from '../session/account';
+import { subscribeToResume, useIsOnline } from '@/api/connectivity';
+import type { SenderContext } from '@/api/outbox/resource';
+import { useAccount } from '@/api/session/account';
+
 import { installMessageEvent } from './message-event-polyfill';
 import { ticketKeys } from './queries';
 

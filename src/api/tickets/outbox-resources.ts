@@ -1,27 +1,27 @@
+import type { StoredFile } from '@/api/device/file-store';
+import { readData } from '@/api/http/client';
+import type { InstallationSummary } from '@/api/installations/queries';
+import { getEntityKey } from '@/api/outbox/item';
+import type { OutboxResource, SenderContext } from '@/api/outbox/resource';
 import type { Report } from '@/core/tickets/report';
 
-import type { StoredFile } from '../device/file-store';
-import { readData } from '../http/client';
-import type { InstallationSummary } from '../installations/queries';
-import { getEntityKey } from '../outbox/item';
-import type { OutboxResource, SenderContext } from '../outbox/resource';
 import { uploadAttachment } from './attachment-upload';
 import { cacheTicket } from './queries';
 
 /** The installation is not sent. It labels the ticket while it waits. */
 export type TicketPayload = Report & { installation: InstallationSummary };
 
-export interface MessagePayload {
+export type MessagePayload = {
   ticket_id: string;
   body: string;
-}
+};
 
-export interface AttachmentPayload {
+export type AttachmentPayload = {
   ticket_id: string;
   file: StoredFile;
   /** Null for a photo. */
   durationSeconds: number | null;
-}
+};
 
 export const ticketResource: OutboxResource<TicketPayload> = {
   name: 'ticket',

@@ -1,12 +1,11 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 
+import { PERSISTED, PINNED } from '@/api/cache/persistence';
+import { setCachedData } from '@/api/cache/set-cached-data';
+import { type ApiClient, readData } from '@/api/http/client';
+import type { SenderContext } from '@/api/outbox/resource';
+import { buildPagedQuery, type PagedQueryOptions, updateCachedLists } from '@/api/paged-list';
 import type { Ticket, TicketSummary } from '@/core/tickets/types';
-
-import { PERSISTED, PINNED } from '../cache/persistence';
-import { setCachedData } from '../cache/set-cached-data';
-import { type ApiClient, readData } from '../http/client';
-import type { SenderContext } from '../outbox/resource';
-import { buildPagedQuery, type PagedQueryOptions, updateCachedLists } from '../paged-list';
 
 /** Every write and every live event invalidates all keys under `all`. */
 export const ticketKeys = {

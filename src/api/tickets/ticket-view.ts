@@ -1,9 +1,9 @@
-import type { Ticket, TicketEvent, TicketSummary } from '@/core/tickets/types';
-
 import type { MediaSource } from '@/api/media/types';
 import { SYNCED, type SyncState } from '@/api/outbox/item';
 import { isEntityOf, type PendingEntity, type WithSync } from '@/api/outbox/pending-entities';
 import type { OutboxResource } from '@/api/outbox/resource';
+import type { Ticket, TicketEvent, TicketSummary } from '@/core/tickets/types';
+
 import {
   attachmentResource,
   messageResource,

@@ -8,10 +8,10 @@ import { Button } from '@/ui/primitives/button';
 
 import { NoticeScreen } from './notice-screen';
 
-interface CheckMailProps {
+type CheckMailProps = {
   email: string;
-  onChangeEmail(): void;
-}
+  onChangeEmail: () => void;
+};
 
 export function CheckMail({ email, onChangeEmail }: CheckMailProps): ReactElement {
   const { t } = useTranslation();

@@ -35,7 +35,7 @@ export function LinkScreen(): ReactElement {
   );
 }
 
-function LinkAttempt({ token, onRetry }: { token: string; onRetry(): void }): ReactElement {
+function LinkAttempt({ token, onRetry }: { token: string; onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { signInWithLink } = useAuth();
@@ -117,7 +117,7 @@ function LinkSuccess({ result }: { result: LinkSignInResult }): ReactElement {
   );
 }
 
-function LinkFailure({ error, onRetry }: { error: unknown; onRetry(): void }): ReactElement {
+function LinkFailure({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isSignedOut = useSession().status === 'signed_out';

@@ -7,7 +7,7 @@ import { Text } from '@/ui/primitives/text';
 import { IconTile } from '@/ui/primitives/tile';
 import type { Tone } from '@/ui/theme/tokens';
 
-interface NoticeScreenProps {
+type NoticeScreenProps = {
   icon: IconName;
   tone: Tone;
   title: string;
@@ -16,7 +16,7 @@ interface NoticeScreenProps {
   header?: ReactNode;
   /** The buttons. */
   children: ReactNode;
-}
+};
 
 /** A whole screen that reports one outcome and offers the next steps. */
 export function NoticeScreen({

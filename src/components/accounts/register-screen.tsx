@@ -7,6 +7,7 @@ import type { z } from 'zod';
 import { useAuth } from '@/api/session/auth';
 import { RegistrationCodeFields } from '@/components/referrals/registration-code-fields';
 import { SubmitButton, useFormSubmit } from '@/components/shared/form-submit';
+import { registrationSchema } from '@/core/accounts/account-forms';
 import { PASSWORD_LENGTH } from '@/core/limits';
 import { FormChoiceCards, FormTextField } from '@/ui/forms/form-fields';
 import { inputPresets } from '@/ui/forms/input-presets';
@@ -17,8 +18,6 @@ import { NavigationHeader } from '@/ui/layout/navigation-header';
 import { PageTitle } from '@/ui/layout/page-title';
 import { Screen } from '@/ui/layout/screen';
 import { Button } from '@/ui/primitives/button';
-
-import { registrationSchema } from '@/core/accounts/account-forms';
 
 type RegistrationValues = z.input<typeof registrationSchema>;
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAuth } from '@/api/session/auth';
 import { SubmitButton, useFormSubmit } from '@/components/shared/form-submit';
+import { linkRequestSchema } from '@/core/accounts/account-forms';
 import { FormTextField } from '@/ui/forms/form-fields';
 import { inputPresets } from '@/ui/forms/input-presets';
 import { NavigationHeader } from '@/ui/layout/navigation-header';
@@ -13,7 +14,6 @@ import { PageTitle } from '@/ui/layout/page-title';
 import { Screen } from '@/ui/layout/screen';
 
 import { CheckMail } from './check-mail';
-import { linkRequestSchema } from '@/core/accounts/account-forms';
 
 export function RequestLinkScreen(): ReactElement {
   const { t } = useTranslation();

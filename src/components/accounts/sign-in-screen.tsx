@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAuth } from '@/api/session/auth';
 import { SubmitButton, useFormSubmit } from '@/components/shared/form-submit';
+import { signInSchema } from '@/core/accounts/account-forms';
 import { FormTextField } from '@/ui/forms/form-fields';
 import { inputPresets } from '@/ui/forms/input-presets';
 import { focusNextField } from '@/ui/forms/return-key';
@@ -15,8 +16,6 @@ import { Screen } from '@/ui/layout/screen';
 import { Card } from '@/ui/primitives/card';
 import { ListRow } from '@/ui/primitives/list-row';
 import { IconTile } from '@/ui/primitives/tile';
-
-import { signInSchema } from '@/core/accounts/account-forms';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 type Mode = 'date' | 'time';
 
 /** Values are wall-clock text without a time zone: `YYYY-MM-DD` for a date, `HH:mm` for a time. */
-export interface DateTimePickerProps {
+export type DateTimePickerProps = {
   mode: Mode;
   value: string;
   minDate?: string;
@@ -16,7 +16,7 @@ export interface DateTimePickerProps {
   onChange: (value: string) => void;
   /** Called when a dialog has closed. The caller must then stop rendering the picker. */
   onClose: () => void;
-}
+};
 
 // The text is read and written in the device's zone, in which the picker also displays it.
 function parseValue(mode: Mode, value: string): Date {

@@ -6,12 +6,12 @@ import type { PdfViewerProps } from './pdf-viewer';
 import type { VideoPlayerProps } from './video-player';
 
 /** The views that are backed by native code. Each entry point provides its own. */
-export interface DeviceViews {
+export type DeviceViews = {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   ImageViewer: ComponentType<ImageViewerProps>;
   PdfViewer: ComponentType<PdfViewerProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
-}
+};
 
 export const DeviceViewsContext = createContext<DeviceViews | null>(null);
 

@@ -4,14 +4,14 @@ import type { ComponentProps, ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-export interface ImageViewerAction {
+export type ImageViewerAction = {
   label: string;
   onPress: () => void;
-}
+};
 
-interface HeaderButtonProps extends ImageViewerAction {
+type HeaderButtonProps = ImageViewerAction & {
   icon: ComponentProps<typeof MaterialCommunityIcons>['name'];
-}
+};
 
 function HeaderButton({ icon, label, onPress }: HeaderButtonProps): ReactElement {
   return (
@@ -26,10 +26,10 @@ function HeaderButton({ icon, label, onPress }: HeaderButtonProps): ReactElement
   );
 }
 
-export interface ImageViewerHeaderProps {
+export type ImageViewerHeaderProps = {
   closeAction: ImageViewerAction;
   shareAction?: ImageViewerAction;
-}
+};
 
 /** The viewer's backdrop is black in both colour schemes, so these buttons use no theme. */
 export function ImageViewerHeader({

@@ -3,11 +3,11 @@ import ImageViewing from 'react-native-image-viewing';
 
 import { ImageViewerHeader, type ImageViewerHeaderProps } from './image-viewer-header';
 
-export interface ImageViewerProps extends ImageViewerHeaderProps {
+export type ImageViewerProps = ImageViewerHeaderProps & {
   /** Local files, as returned by the file store. */
   uris: string[];
   initialIndex: number;
-}
+};
 
 /** A full-screen modal with swiping and zoom, open for as long as it is rendered. */
 export function NativeImageViewer({

@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-export interface PdfViewerProps {
+export type PdfViewerProps = {
   /** A local file, as returned by the file store. */
   uri: string;
   onError: () => void;
-}
+};
 
 const FIT_WIDTH = 0;
 

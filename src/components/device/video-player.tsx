@@ -4,13 +4,13 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-export interface VideoPlayerProps {
+export type VideoPlayerProps = {
   /** A local file, or a URL to stream with `headers`. Changing either restarts the video. */
   uri: string;
   headers?: Record<string, string>;
   accessibilityLabel: string;
   onError: () => void;
-}
+};
 
 /** Fills its parent and shows the platform's controls. */
 export function NativeVideoPlayer({

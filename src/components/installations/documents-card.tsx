@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { InstallationDocument } from '@/api/installations/queries';
 import { useIsDownloaded } from '@/api/media/hooks';
@@ -42,7 +43,7 @@ export function DocumentRow({
 type DocumentsCardProps = { installationId: string; documents: InstallationDocument[] };
 
 export function DocumentsCard({ installationId, documents }: DocumentsCardProps): ReactElement {
-  const { t } = useLocalizer();
+  const { t } = useTranslation();
 
   return (
     <ListCard>

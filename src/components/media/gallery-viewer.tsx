@@ -10,12 +10,12 @@ import { type ImageViewerAction, ImageViewerHeader } from '@/components/device/i
 
 import { MediaVideo } from './media-video';
 
-export interface GalleryItem {
+export type GalleryItem = {
   id: string;
   kind: 'image' | 'video';
   durationSeconds: number | null;
   source: MediaSource;
-}
+};
 
 type ViewerProps = { items: GalleryItem[]; openItem: GalleryItem; closeAction: ImageViewerAction };
 

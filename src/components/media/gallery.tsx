@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocalizer } from '@/ui/i18n/localizer';
@@ -49,7 +50,7 @@ export function Gallery<Item extends GalleryItem>({
   tileSize = DEFAULT_TILE_SIZE,
   renderOverlay,
 }: GalleryProps<Item>): ReactElement | null {
-  const { t } = useLocalizer();
+  const { t } = useTranslation();
   const styles = useStyles();
   const [openId, setOpenId] = useState<string | null>(null);
 

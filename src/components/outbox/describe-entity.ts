@@ -8,14 +8,14 @@ import { describeTicketEntity } from '@/components/tickets/describe-ticket-entit
 import type { Localizer } from '@/ui/i18n/localizer';
 import type { IconName } from '@/ui/primitives/icon';
 
-export interface EntityDescription {
+export type EntityDescription = {
   icon: IconName;
   title: string;
   /** What tells it apart from others of its kind. */
   details: string[];
   /** The screen on which it can be read and corrected. */
   href?: Href;
-}
+};
 
 function describeQuote(
   { id, action, payload }: PendingEntity<QuotePayload>,

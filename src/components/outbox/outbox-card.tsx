@@ -14,11 +14,11 @@ import { IconTile } from '@/ui/primitives/tile';
 import { describeEntity } from './describe-entity';
 import { SyncBadge } from './sync-badge';
 
-interface OutboxCardProps {
+type OutboxCardProps = {
   entity: PendingEntity;
-  onRetry(): Promise<void>;
-  onDiscard(): void;
-}
+  onRetry: () => Promise<void>;
+  onDiscard: () => void;
+};
 
 export function OutboxCard({ entity, onRetry, onDiscard }: OutboxCardProps): ReactElement {
   const localizer = useLocalizer();

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useProfile } from '@/api/profile/hooks';
 import { OutboxRow } from '@/components/outbox/outbox-row';
-import { useLocalizer } from '@/ui/i18n/localizer';
 import { NavigationHeader } from '@/ui/layout/navigation-header';
 import { Screen } from '@/ui/layout/screen';
 import { Section } from '@/ui/layout/section';
@@ -19,7 +19,7 @@ import { SignOutButton } from './sign-out-button';
 import { VerificationBanner } from './verification-banner';
 
 export function ProfileScreen(): ReactElement {
-  const { t } = useLocalizer();
+  const { t } = useTranslation();
   const profile = useProfile();
 
   return (

@@ -32,11 +32,11 @@ export function ProfileSummary({ profile }: { profile: Profile }): ReactElement 
   );
 }
 
-interface ContactRowProps {
+type ContactRowProps = {
   icon: IconName;
   label: string;
   value: string;
-}
+};
 
 function ContactRow({ icon, label, value }: ContactRowProps): ReactElement {
   return (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useCatalog } from '@/api/catalog';
 import type { PagedList } from '@/api/paged-list';
@@ -18,7 +19,7 @@ import { EmergencyBanner } from './emergency-banner';
 const SKELETON_HEIGHTS = [196, 54, 76, 148];
 
 function UnverifiedState({ email }: { email: string }): ReactElement {
-  const { t } = useLocalizer();
+  const { t } = useTranslation();
   const { mutateAsync } = useResendVerification();
   const runAction = useRunAction();
 

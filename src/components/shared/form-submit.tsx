@@ -9,13 +9,13 @@ import { Button } from '@/ui/primitives/button';
 
 import { useErrorMessage } from './error-message';
 
-export interface FormSubmit {
+export type FormSubmit = {
   /** Validates and sends the form. It never rejects, and ignores calls while it runs. */
-  submit(): Promise<void>;
+  submit: () => Promise<void>;
   isSubmitting: boolean;
   /** A failure that belongs to no field. */
   error: unknown;
-}
+};
 
 /**
  * Submits `form` through `send`. A refusal appears under the field that `fieldsByCode` or the
@@ -70,10 +70,10 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   return { submit, isSubmitting, error };
 }
 
-interface SubmitButtonProps {
+type SubmitButtonProps = {
   label: string;
   formSubmit: FormSubmit;
-}
+};
 
 /** A screen's footer: the form's failure, if any, and the button that submits or retries. */
 export function SubmitButton({ label, formSubmit }: SubmitButtonProps): ReactElement {

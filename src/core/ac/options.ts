@@ -17,18 +17,18 @@ import { toWatts, WATTS_PER_KW } from '@/core/units';
 /** Equivalent full-load hours of a cooling season, as in EN 14825. */
 export const COOLING_SEASON_HOURS = 350;
 
-interface CooledRoom {
+type CooledRoom = {
   name: string;
   loadW: number;
   indoorUnit: AcIndoorProduct;
-}
+};
 
-interface AcSystem {
+type AcSystem = {
   rooms: CooledRoom[];
   outdoorUnit: AcOutdoorProduct;
-}
+};
 
-export interface AcBrandOption extends AcSystem {
+export type AcBrandOption = AcSystem & {
   brand: string;
   system: AcDetails['system'];
   lines: PricedLine[];
@@ -36,7 +36,7 @@ export interface AcBrandOption extends AcSystem {
   systemPricePln: number;
   seasonElectricityKwh: number;
   seasonCostPln: number;
-}
+};
 
 /** Lists, per brand that can cool every room, each room with its smallest sufficient unit. */
 function listIndoorSets(rooms: readonly AcRoom[], catalog: Catalog): [string, CooledRoom[]][] {

@@ -95,10 +95,10 @@ export function groupByBrand<Item extends Product>(products: readonly Item[]): M
   return groupBy(products, (product) => product.brand);
 }
 
-export interface UnitSelection<Item> {
+export type UnitSelection<Item> = {
   product: Item;
   quantity: number;
-}
+};
 
 /** Selects the fewest identical units whose sizes add up to `requiredSize`, then the cheapest. */
 export function selectCoveringUnits<Item extends Product>(

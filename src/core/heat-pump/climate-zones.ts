@@ -1,16 +1,16 @@
 import { foldSearchText, matchesSearch } from '@/core/input/search';
 import type { ClimateZone } from '@/core/quotes/types';
 
-interface ZoneClimate {
+type ZoneClimate = {
   designTemperatureC: number;
   monthlyMeanTemperaturesC: readonly number[];
   cities: readonly string[];
-}
+};
 
-export interface City {
+export type City = {
   name: string;
   zone: ClimateZone;
-}
+};
 
 export const CLIMATE_ZONES: readonly ClimateZone[] = ['I', 'II', 'III', 'IV', 'V'];
 

@@ -14,11 +14,11 @@ const BIN_TEMPERATURES_C = Array.from(
 );
 
 /** The time that the outdoor temperature spends in one 1 K interval. */
-export interface TemperatureBin {
+export type TemperatureBin = {
   temperatureC: number;
   hoursByMonth: number[];
   annualHours: number;
-}
+};
 
 function distributeMonthHours(meanTemperatureC: number, monthIndex: number): number[] {
   const densities = BIN_TEMPERATURES_C.map((temperatureC) => {

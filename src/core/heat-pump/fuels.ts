@@ -6,7 +6,7 @@ import type { Fuel, Tariff } from '@/core/quotes/types';
 
 export type TradeUnit = 't' | 'm3' | 'kwh' | 'l' | 'gj';
 
-interface FuelProperties {
+type FuelProperties = {
   tradeUnit: TradeUnit;
   /** The energy price per trade unit. Electricity on G12w uses that tariff's prices instead. */
   priceKey: keyof EnergyPrices;
@@ -14,7 +14,7 @@ interface FuelProperties {
   seasonalEfficiency: number;
   /** Per kWh of fuel. Biomass counts as zero. */
   co2KgPerKwh: number;
-}
+};
 
 const COAL = {
   tradeUnit: 't',

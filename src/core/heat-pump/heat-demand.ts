@@ -19,7 +19,7 @@ const HEATING_BINS_BY_ZONE: Record<ClimateZone, readonly TemperatureBin[]> = {
   V: listHeatingBins(CLIMATE_BY_ZONE.V.monthlyMeanTemperaturesC),
 };
 
-export interface HeatDemand {
+export type HeatDemand = {
   requiredPowerW: number;
   bins: readonly TemperatureBin[];
   /** From area and building standard alone. */
@@ -28,7 +28,7 @@ export interface HeatDemand {
   calibrationFactor: number;
   spaceHeatKwh: number;
   hotWaterHeatKwh: number;
-}
+};
 
 export function estimateHeatDemand(inputs: HeatPumpInputs): HeatDemand {
   const bins = HEATING_BINS_BY_ZONE[inputs.climate_zone];

@@ -15,7 +15,7 @@ import { toWatts } from '@/core/units';
 
 export type HeatPumpBadge = 'best_match' | 'lowest_price' | 'lowest_running_cost' | 'quietest';
 
-export interface HeatPumpOption {
+export type HeatPumpOption = {
   product: HeatPumpProduct;
   /** At the water temperature of the chosen emitter, as is `outputW`. */
   scop: number;
@@ -23,7 +23,7 @@ export interface HeatPumpOption {
   annualRunningCostPln: number;
   isOversized: boolean;
   badges: HeatPumpBadge[];
-}
+};
 
 type RatedUnit = Omit<HeatPumpOption, 'badges'>;
 

@@ -22,11 +22,11 @@ const COLDEST_COP_TEMPERATURE_C = -7;
 const DERATING_PER_K = 0.025;
 
 /** A unit's certified figures at one water temperature. */
-export interface Rating {
+export type Rating = {
   outputW: number;
   scop: number;
   copPoints: readonly Point[];
-}
+};
 
 /** Radiators need water at 55 °C and underfloor heating at 35 °C. */
 export function getRatedOutputW(unit: HeatPumpProduct, emitter: Emitter): number {

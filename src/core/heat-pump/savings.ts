@@ -10,17 +10,17 @@ import { roundPln } from '@/core/money';
 import type { Fuel, Tariff } from '@/core/quotes/types';
 
 /** A year of heating: the heat that `fuel` delivers today, and the electricity that replaces it. */
-export interface FuelSwitch {
+export type FuelSwitch = {
   fuel: Fuel;
   heatKwh: number;
   electricityKwh: number;
-}
+};
 
-export interface HeatingCosts {
+export type HeatingCosts = {
   currentCostPln: number;
   heatPumpCostPln: number;
   savingsPln: number;
-}
+};
 
 export function compareHeatingCosts(
   { fuel, heatKwh, electricityKwh }: FuelSwitch,

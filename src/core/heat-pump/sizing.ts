@@ -4,11 +4,11 @@ import type { BuildingStandard } from '@/core/quotes/types';
 const HOT_WATER_POWER_W_PER_USER = 250;
 const OVERSIZE_RATIO = 1.5;
 
-interface House {
+type House = {
   heatedAreaM2: number;
   buildingStandard: BuildingStandard;
   hotWaterUserCount: number;
-}
+};
 
 export function calculateRequiredPowerW({
   heatedAreaM2,

@@ -30,12 +30,12 @@ import type {
 const MAX_ROOM_AREA_M2 = 500;
 const MAX_RADIATORS_PER_ROOM = 12;
 
-interface RoomPlan extends HeatingRoom {
+type RoomPlan = HeatingRoom & {
   loadW: number;
   pipeLengthM?: number;
   loopCount?: number;
   radiators?: RadiatorSelection;
-}
+};
 
 function planRooms(inputs: HeatingInputs, catalog: Catalog): RoomPlan[] {
   const radiators = listProducts(catalog, 'radiator');

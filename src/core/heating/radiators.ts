@@ -12,10 +12,10 @@ const OUTPUT_PERCENT_BY_WATER_TEMPERATURE: Record<WaterTemperatureC, number> = {
   75: 100,
 };
 
-export interface RadiatorSelection extends UnitSelection<RadiatorProduct> {
+export type RadiatorSelection = UnitSelection<RadiatorProduct> & {
   /** Of all the room's radiators together. */
   outputW: number;
-}
+};
 
 function calculateOutputW(radiator: RadiatorProduct, waterTemperatureC: WaterTemperatureC): number {
   return Math.floor(

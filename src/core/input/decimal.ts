@@ -1,7 +1,7 @@
-interface DecimalNotation {
+type DecimalNotation = {
   pattern: RegExp;
   groupSeparator: RegExp;
-}
+};
 
 const NOTATIONS: readonly DecimalNotation[] = [
   // 120,5 and 120.5. A bare leading or trailing separator occurs while the user types.

@@ -1,10 +1,10 @@
 const MIN_LEAD_COUNT = 3;
 const REQUEST_PRIORITY_PERIOD_MS = 14 * 24 * 60 * 60 * 1000;
 
-interface FeaturedLead {
+type FeaturedLead = {
   is_contact_request: boolean;
   updated_at: string;
-}
+};
 
 /**
  * Returns every contact request that was assigned or edited in the last 14 days, followed by

@@ -1,11 +1,11 @@
 import { normalizePhone } from '@/core/input/phone';
 import { matchesSearch } from '@/core/input/search';
 
-interface SearchableLead {
+type SearchableLead = {
   name: string;
   phone: string;
   city: string;
-}
+};
 
 /** Searches the same fields as the server, and reads a phone number in any notation. */
 export function matchesLeadSearch({ name, phone, city }: SearchableLead, search: string): boolean {

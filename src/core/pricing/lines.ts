@@ -2,12 +2,12 @@ import type { Product } from '@/core/catalog/types';
 import { sumBy } from '@/core/math';
 import { multiplyGrosze, toGrosze } from '@/core/money';
 
-export interface PricedLine {
+export type PricedLine = {
   product: Product;
   quantity: number;
   roomName: string | null;
   totalGrosze: number;
-}
+};
 
 /** A line that a system needs. It or its product is undefined when the catalog has none. */
 export type LineRequest =

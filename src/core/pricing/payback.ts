@@ -13,11 +13,11 @@ export function calculatePaybackYears(netPln: number, annualSavingsPln: number):
   return savingsGrosze > 0 ? roundToDecimals(toGrosze(netPln) / savingsGrosze, 2) : null;
 }
 
-export interface PaybackRange {
+export type PaybackRange = {
   minYears: number | null;
   /** Null beside a minimum means "or longer": the worse case saves nothing. */
   maxYears: number | null;
-}
+};
 
 export function calculatePaybackRange(
   netPln: number,

@@ -7,19 +7,19 @@ export const REDUCED_VAT_MAX_AREA_M2 = 300;
 const REDUCED_VAT_PERCENT = 8;
 const STANDARD_VAT_PERCENT = 23;
 
-export interface Price {
+export type Price = {
   lines: readonly PricedLine[];
   vatSurchargeGrosze: number;
   discountGrosze: number;
   grossGrosze: number;
   grossExcludingVatGrosze: number;
-}
+};
 
-interface PriceTerms {
+type PriceTerms = {
   /** Undefined when the calculator does not ask for it. */
   floorAreaM2?: number;
   discountPln?: number;
-}
+};
 
 /** Adds up `lines`, the standard VAT on the area above the limit, and a discount of at most both. */
 export function calculatePrice(

@@ -1,6 +1,6 @@
 import type { BatteryProduct } from '@/core/catalog/types';
-import { sumLinesGrosze } from '@/core/pricing/lines';
 import { toPln } from '@/core/money';
+import { sumLinesGrosze } from '@/core/pricing/lines';
 import {
   listStorageSystems,
   priceSystem,
@@ -15,20 +15,20 @@ import { isBatteryRule } from '@/core/subsidies/eligibility';
 import { listEligibleLines } from '@/core/subsidies/quote-draft';
 
 /** The prices are those of the battery and its installation, before any discount. */
-export interface BatteryOffer {
+export type BatteryOffer = {
   product: BatteryProduct;
   installedPricePln: number;
   /** Null when the battery qualifies for no battery programme. */
   programName: string | null;
   subsidyPln: number;
   priceAfterSubsidyPln: number;
-}
+};
 
-interface OfferContext {
+type OfferContext = {
   inputs: PvInputs;
   products: PvProducts;
   context: QuoteContext;
-}
+};
 
 /** Returns null when the catalog lacks a labor line of `system`. */
 export function priceBattery(

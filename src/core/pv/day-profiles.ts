@@ -12,10 +12,10 @@ const HOURLY_LOAD_WEIGHTS = [
 ];
 
 /** One hour's shares of the day's production and of the day's household load. */
-interface DaylightHour {
+type DaylightHour = {
   productionShare: number;
   householdLoadShare: number;
-}
+};
 
 function listDaylightHours(dayLengthH: number): DaylightHour[] {
   const productionWeights = Array.from({ length: HOURS_PER_DAY }, (_, hour) => {

@@ -4,14 +4,14 @@ import { splitHouseholdLoadByMonth } from '@/core/pv/day-profiles';
 import { calculateRequiredPeakPowerW } from '@/core/pv/sizing';
 import type { HeatPumpSnapshot, PvInputs, QuoteContext } from '@/core/quotes/types';
 
-export interface PvDemand {
+export type PvDemand = {
   /** The household's and the heat pump's consumption together, as is the monthly split. */
   annualConsumptionKwh: number;
   monthlyConsumptionKwh: number[];
   monthlyHeatPumpKwh: number[] | undefined;
   /** Null for a north roof. */
   requiredPowerW: number | null;
-}
+};
 
 export function estimatePvDemand(inputs: PvInputs, context: QuoteContext): PvDemand {
   const monthlyHeatPumpKwh = inputs.heat_pump

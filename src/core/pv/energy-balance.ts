@@ -11,29 +11,29 @@ const BATTERY_USABLE_SHARE = 0.85;
 /** How far a dull and a bright day's production lie from the month's mean, January first. */
 const DAILY_VARIABILITY = [0.85, 0.8, 0.65, 0.5, 0.4, 0.35, 0.35, 0.35, 0.5, 0.65, 0.85, 0.85];
 
-interface Site {
+type Site = {
   annualProductionKwh: number;
   /** The household's consumption, without a heat pump. */
   annualConsumptionKwh: number;
   /** Added to the household's consumption and spread evenly over the day. */
   monthlyHeatPumpKwh?: readonly number[];
-}
+};
 
 /** A dull, average or bright day of one month, before any battery. Energies are per day. */
-export interface TypicalDay {
+export type TypicalDay = {
   dayCount: number;
   loadKwh: number;
   directUseKwh: number;
   surplusKwh: number;
-}
+};
 
 /** Annual totals. Production equals self-consumed plus exported plus battery loss. */
-export interface EnergyBalance {
+export type EnergyBalance = {
   selfConsumedKwh: number;
   exportedKwh: number;
   importedKwh: number;
   batteryLossKwh: number;
-}
+};
 
 export function listTypicalDays(site: Site): TypicalDay[] {
   const monthlyProductionKwh = splitProductionByMonth(site.annualProductionKwh);

@@ -18,7 +18,7 @@ import type { PvInputs } from '@/core/quotes/types';
 import { toWatts, WATTS_PER_KW } from '@/core/units';
 
 /** The catalog's PV products. Inverters and batteries are in ascending order of size. */
-export interface PvProducts {
+export type PvProducts = {
   panels: PanelProduct[];
   inverters: InverterProduct[];
   hybridInvertersByBrand: Map<string, InverterProduct[]>;
@@ -26,25 +26,25 @@ export interface PvProducts {
   installation: LaborProduct | undefined;
   panelMounting: LaborProduct | undefined;
   batteryInstallation: LaborProduct | undefined;
-}
+};
 
-export interface PanelLayout {
+export type PanelLayout = {
   product: PanelProduct;
   panelCount: number;
   installedPowerW: number;
   roofAreaM2: number;
   annualProductionKwh: number;
-}
+};
 
-export interface PvSystem {
+export type PvSystem = {
   layout: PanelLayout;
   inverter: InverterProduct;
   battery: BatteryProduct | null;
-}
+};
 
-export interface StorageSystem extends PvSystem {
+export type StorageSystem = PvSystem & {
   battery: BatteryProduct;
-}
+};
 
 export function listPvProducts(catalog: Catalog): PvProducts {
   const inverters = listProducts(catalog, 'inverter').sort(compareByPower);

@@ -4,12 +4,12 @@ import type { EnergyBalance } from '@/core/pv/energy-balance';
 
 const MAX_REFUND_SHARE = 0.3;
 
-export interface NetBilling {
+export type NetBilling = {
   selfConsumptionSavingsPln: number;
   depositUsedPln: number;
   refundPln: number;
   savingsPln: number;
-}
+};
 
 /**
  * Values a year on G11. Exports earn a deposit that pays only the energy part of imports, and a

@@ -16,18 +16,18 @@ import { calculateNetBilling } from '@/core/pv/net-billing';
 import { selectPvSystem } from '@/core/pv/selection';
 import type { PvInputs, QuoteContext } from '@/core/quotes/types';
 
-export interface PanelOption extends PanelLayout {
+export type PanelOption = PanelLayout & {
   /** The whole installed system with this panel, before subsidies. */
   systemPricePln: number;
-}
+};
 
-export interface BatteryOption extends BatteryOffer {
+export type BatteryOption = BatteryOffer & {
   /** The preselected battery: the smallest that meets the suggestion, else the largest. */
   isSuggested: boolean;
   selfSufficiencyPercent: number;
   /** The savings of the whole system with this battery. */
   annualSavingsPln: number;
-}
+};
 
 /** Lists the panels by ascending system price. The first is preselected. */
 export function listPanelOptions(inputs: PvInputs, context: QuoteContext): PanelOption[] {

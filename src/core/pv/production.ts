@@ -19,11 +19,11 @@ const FACTORS_BY_ORIENTATION: Record<Orientation, readonly number[] | null> = {
   north: null,
 };
 
-interface PanelArray {
+type PanelArray = {
   installedPowerW: number;
   orientation: Orientation;
   tiltDegrees: number;
-}
+};
 
 /** Returns null for north, which the yield table does not cover. */
 export function estimateAnnualProductionKwh({

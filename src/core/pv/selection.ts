@@ -14,12 +14,12 @@ import {
 import { MAX_INSTALLED_POWER_W, suggestBatteryKwh } from '@/core/pv/sizing';
 import type { IndividualDesignReason, PvInputs, QuoteContext } from '@/core/quotes/types';
 
-export interface PricedSystem extends PvSystem {
+export type PricedSystem = PvSystem & {
   lines: PricedLine[];
   priceGrosze: number;
-}
+};
 
-export interface PvSelection {
+export type PvSelection = {
   demand: PvDemand;
   products: PvProducts;
   suggestedBatteryKwh: number;
@@ -30,7 +30,7 @@ export interface PvSelection {
   candidates: PricedSystem[];
   /** The candidate with the panel of `inputs.panel_id`, else the cheapest. */
   system: PricedSystem | undefined;
-}
+};
 
 export function selectPvSystem(inputs: PvInputs, context: QuoteContext): PvSelection {
   const demand = estimatePvDemand(inputs, context);

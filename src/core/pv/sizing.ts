@@ -15,10 +15,10 @@ const SIZING_YIELD_KWH_PER_KWP: Record<Orientation, number | null> = {
   north: null,
 };
 
-interface Demand {
+type Demand = {
   annualConsumptionKwh: number;
   orientation: Orientation;
-}
+};
 
 /** Returns the peak power that covers the consumption, rounded up to a watt; null for north. */
 export function calculateRequiredPeakPowerW({

@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { createDecimalField, createNullableField } from '@/core/input/fields';
 import { calculatePercentGrosze, toGrosze, toPln } from '@/core/money';
 
-export interface DiscountFormValues {
+export type DiscountFormValues = {
   unit: 'pln' | 'percent';
   value: string;
-}
+};
 
 /** Parses the form into a discount in PLN of at most `subtotalPln`. A blank value is no discount. */
 export function buildDiscountSchema(

@@ -1,9 +1,9 @@
 // The bounds are published gross installed prices in Poland in January 2027, in PLN.
 import { listAcBrandOptions } from '@/core/ac/options';
+import { listProducts } from '@/core/catalog/products';
 import { calculateHeatPumpQuote } from '@/core/heat-pump/quote';
 import { calculateHeatingQuote } from '@/core/heating/quote';
 import { listPanelOptions } from '@/core/pv/options';
-import { listProducts } from '@/core/catalog/products';
 import { buildContext, STARTER_CATALOG } from '@/core/testing/catalog';
 import {
   buildAcInputs,

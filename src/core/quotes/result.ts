@@ -22,20 +22,20 @@ type Assumptions = Pick<
 >;
 
 /** What decides the price and the subsidies of a system. */
-interface Order {
+type Order = {
   type: QuoteType;
   lines: readonly PricedLine[];
   floorAreaM2?: number;
   applicant?: Applicant;
-}
+};
 
-interface Design extends Order {
+type Design = Order & {
   sizeW: number;
   hasTaxRelief: boolean;
   /** Annual savings with the replaced energy's price multiplied by `priceFactor`; 0 if absent. */
   estimateSavingsPln?: (priceFactor: number) => number;
   co2AvoidedKg?: number;
-}
+};
 
 function recordAssumptions(context: QuoteContext): Assumptions {
   return {

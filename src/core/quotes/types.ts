@@ -46,7 +46,7 @@ export type QuoteRequest =
   | { type: 'ac'; inputs: AcInputs }
   | { type: 'heating'; inputs: HeatingInputs };
 
-export interface QuoteContext {
+export type QuoteContext = {
   catalog: Catalog;
   /** The Europe/Warsaw calendar date as YYYY-MM-DD. */
   today: string;
@@ -54,4 +54,4 @@ export interface QuoteContext {
   energyPriceOverrides?: EnergyPriceOverrides;
   /** Keeps a sufficient heat pump even when its brand now has a smaller sufficient one. */
   keepsSavedUnit?: boolean;
-}
+};

@@ -13,13 +13,13 @@ type TicketState = Pick<Ticket, 'status' | 'technician_name' | 'scheduled_at'>;
 
 export type StatusFields = Omit<components['schemas']['TicketStatusChange'], 'expected_status'>;
 
-export interface StatusValues {
+export type StatusValues = {
   status: TicketStatus;
   technician_name: string;
   visit_date: string;
   visit_time: string;
   note: string;
-}
+};
 
 const DEFAULT_VISIT_TIME = '09:00';
 

@@ -1,6 +1,6 @@
 import { findLabor } from '@/core/catalog/products';
-import { calculatePrice } from '@/core/pricing/price';
 import type { PricedLine } from '@/core/pricing/lines';
+import { calculatePrice } from '@/core/pricing/price';
 import { calculateSubsidies } from '@/core/subsidies/calculate-subsidies';
 import { buildSubsidyProgram, getStarterProduct, STARTER_CATALOG } from '@/core/testing/catalog';
 import { buildLine, buildQuoteDraft } from '@/core/testing/quotes';

@@ -11,17 +11,17 @@ import {
 } from '@/core/subsidies/quote-draft';
 import { WATTS_PER_KW } from '@/core/units';
 
-export interface Subsidies {
+export type Subsidies = {
   applied: AppliedSubsidy[];
   rejected: RejectedSubsidy[];
   totalGrosze: number;
-}
+};
 
-interface Grant {
+type Grant = {
   program: SubsidyProgram;
   uncappedGrosze: number;
   amountGrosze: number;
-}
+};
 
 /** A discount and a VAT surcharge are spread over the lines in proportion to their totals. */
 function calculateBaseGrosze(rule: SubsidyRule, draft: QuoteDraft): number {

@@ -8,16 +8,16 @@ import {
 } from '@/core/subsidies/quote-draft';
 import { toHundredths, toWatts } from '@/core/units';
 
-interface Requirement {
+type Requirement = {
   reason: SubsidyRejectionReason;
   isMet: (program: SubsidyProgram, draft: QuoteDraft) => boolean;
-}
+};
 
-export interface Rejection {
+export type Rejection = {
   reason: SubsidyRejectionReason;
   /** How many requirements were met before this one failed. */
   metRequirementCount: number;
-}
+};
 
 /** An absent or empty list places no restriction. */
 export function isAllowed<Value>(

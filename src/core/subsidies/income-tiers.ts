@@ -3,13 +3,13 @@ import { findMinBy } from '@/core/math';
 import type { BuildingStandard, IncomeTier } from '@/core/quotes/types';
 import { isAllowed } from '@/core/subsidies/eligibility';
 
-export interface IncomeTierTerms {
+export type IncomeTierTerms = {
   tier: IncomeTier;
   programName: string;
   incomeLimit: LocalizedText | null;
   percent: number;
   capPln: number;
-}
+};
 
 const FUNDED_TIERS: readonly IncomeTier[] = ['basic', 'raised', 'highest'];
 

@@ -6,17 +6,18 @@ import type { BuildingStandard, Fuel, IncomeTier, QuoteType } from '@/core/quote
 import { toWatts } from '@/core/units';
 
 /** A fact that a calculator does not ask for is absent, and then meets no rule that names it. */
-export interface Applicant {
+export type Applicant = {
   incomeTier?: IncomeTier;
   buildingStandard?: BuildingStandard;
   currentFuel?: Fuel;
-}
+};
 
 /** A priced quote before subsidies. */
-export interface QuoteDraft extends Price, Applicant {
-  type: QuoteType;
-  today: string;
-}
+export type QuoteDraft = Price &
+  Applicant & {
+    type: QuoteType;
+    today: string;
+  };
 
 const INSTALLED_CATEGORIES: Record<LaborTask, readonly ProductCategory[]> = {
   heat_pump_installation: ['heat_pump'],

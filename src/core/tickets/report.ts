@@ -40,16 +40,16 @@ export function isUrgent(category: TicketCategory): boolean {
   return category === 'no_heat' || category === 'leak';
 }
 
-interface Candidate {
+type Candidate = {
   name: string;
   sizeBytes: number;
   durationSeconds?: number;
-}
+};
 
-export interface AttachmentRefusal {
+export type AttachmentRefusal = {
   name: string;
   reason: 'tooLong' | 'tooLarge' | 'tooMany' | 'unreadable';
-}
+};
 
 function findRefusalReason(
   { sizeBytes, durationSeconds = 0 }: Candidate,

@@ -11,12 +11,12 @@ export const STATUS_ORDER: readonly TicketStatus[] = [
   'closed',
 ];
 
-export interface TimelineStep {
+export type TimelineStep = {
   status: TicketStatus;
   state: 'done' | 'current' | 'upcoming';
   /** Null for a step that was skipped or lies ahead. */
   reachedAt: string | null;
-}
+};
 
 type StatusFields = Pick<TicketSummary, 'status' | 'reopen_until'>;
 

@@ -6,20 +6,20 @@ import type { Catalog } from '@/core/catalog/types';
 export type FormatInput = (value: number) => string;
 
 /** The rules of one calculator's form. `Values` holds text as typed; `Inputs` is validated. */
-export interface QuoteForm<Values, Inputs> {
+export type QuoteForm<Values, Inputs> = {
   /** Some rules depend on other answers, so the schema is built for the current `values`. */
   buildSchema(values: Values, catalog: Catalog): z.ZodType<Inputs, Values>;
   toValues(inputs: Inputs, formatInput: FormatInput): Values;
-}
+};
 
-export interface Validation<Inputs> {
+export type Validation<Inputs> = {
   /** Null while any field is invalid. */
   inputs: Inputs | null;
   /** The top-level fields that have an error. */
   invalidFields: PropertyKey[];
   /** Equal for two validations exactly when they have the same errors. */
   errorSignature: string;
-}
+};
 
 export function validateValues<Values, Inputs>(
   form: QuoteForm<Values, Inputs>,

@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { type AccountSummary, useAccessActions, useAccounts } from '@/api/manage/access';
 import { useAccount } from '@/api/session/account';
+import { FilterBar, useListFilters } from '@/components/manage/parts/list-filters';
+import { ListScreen } from '@/components/manage/parts/list-screen';
+import { RecordCard } from '@/components/manage/parts/record-card';
 import { useRunAction } from '@/components/shared/use-run-action';
 import { ConfirmSheet } from '@/ui/feedback/confirm-sheet';
 import { useItemSheet } from '@/ui/feedback/use-item-sheet';
 import { useLocalizer } from '@/ui/i18n/localizer';
 import { Avatar } from '@/ui/primitives/tile';
 
-import { FilterBar, useListFilters } from '../parts/list-filters';
-import { ListScreen } from '../parts/list-screen';
-import { RecordCard } from '../parts/record-card';
-
 const ROLES = ['customer', 'sales', 'staff'] as const;
 
 export function AccountsScreen(): ReactElement {
-  const { t } = useLocalizer();
+  const { t } = useTranslation();
   const ownId = useAccount().id;
   const filters = useListFilters<AccountSummary['role']>();
   const accounts = useAccounts({ role: filters.group, search: filters.search });
@@ -83,7 +83,7 @@ function AccountCard({
 type AccountSheetProps = { account: AccountSummary; isOpen: boolean; onClose: () => void };
 
 function AccountSheet({ account, isOpen, onClose }: AccountSheetProps): ReactElement {
-  const { t } = useLocalizer();
+  const { t } = useTranslation();
   const { setAccountDisabled } = useAccessActions();
   const runAction = useRunAction();
   const action = account.is_disabled ? 'enable' : 'disable';

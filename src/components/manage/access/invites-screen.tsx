@@ -2,14 +2,13 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { type OpenInvite, useAccessActions, useInvites } from '@/api/manage/access';
+import { ListScreen } from '@/components/manage/parts/list-screen';
 import { useRunAction } from '@/components/shared/use-run-action';
 import { ConfirmSheet } from '@/ui/feedback/confirm-sheet';
 import { useLocalizer } from '@/ui/i18n/localizer';
 import { Card } from '@/ui/primitives/card';
 import { IconButton } from '@/ui/primitives/icon-button';
 import { ListRow } from '@/ui/primitives/list-row';
-
-import { ListScreen } from '../parts/list-screen';
 
 export function InvitesScreen(): ReactElement {
   const { t, formatDate } = useLocalizer();

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { type IssuedInvite, useAccessActions } from '@/api/manage/access';
 import { useServices } from '@/api/services';
@@ -27,7 +28,7 @@ export function NewInviteScreen(): ReactElement {
 }
 
 function InviteForm({ onCreated }: { onCreated: (invite: IssuedInvite) => void }): ReactElement {
-  const { t } = useLocalizer();
+  const { t } = useTranslation();
   const { createInvite } = useAccessActions();
   const form = useForm({
     resolver: zodResolver(inviteSchema),

@@ -3,9 +3,13 @@ import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import type { Content } from '@/api/content/hooks';
 import { useContentActions, useStaffContent } from '@/api/manage/content';
+import { EditorScreen } from '@/components/manage/parts/editor-screen';
+import { RecordGate } from '@/components/manage/parts/record-gate';
+import { useUpload } from '@/components/manage/parts/use-upload';
 import { NotFoundScreen } from '@/components/shared/not-found-screen';
 import {
   buildEmptyContentValues,
@@ -21,9 +25,6 @@ import { FormChips, FormSwitch, FormTextField } from '@/ui/forms/form-fields';
 import { useLocalizer } from '@/ui/i18n/localizer';
 import { Card } from '@/ui/primitives/card';
 
-import { EditorScreen } from '@/components/manage/parts/editor-screen';
-import { RecordGate } from '@/components/manage/parts/record-gate';
-import { useUpload } from '@/components/manage/parts/use-upload';
 import { CoverField } from './cover-field';
 import { DeleteContentButton } from './delete-content-button';
 import { FileField } from './file-field';
@@ -52,7 +53,7 @@ export function EditContentScreen(): ReactElement {
 type ContentFormProps = { content: Content | null; initialValues: ContentValues };
 
 function ContentForm({ content, initialValues }: ContentFormProps): ReactElement {
-  const { t } = useLocalizer();
+  const { t } = useTranslation();
   const { createContent, updateContent } = useContentActions();
   const upload = useUpload('knowledge_file');
   const [id] = useState(() => content?.id ?? randomUUID());

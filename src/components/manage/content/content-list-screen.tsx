@@ -5,6 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { ContentKind, ContentSummary } from '@/api/content/hooks';
 import { useStaffContentList } from '@/api/manage/content';
 import { CONTENT_COVERS } from '@/components/knowledge/content-covers';
+import { FilterBar, useListFilters } from '@/components/manage/parts/list-filters';
+import { ListScreen } from '@/components/manage/parts/list-screen';
+import { RecordCard } from '@/components/manage/parts/record-card';
 import { CONTENT_KINDS } from '@/core/manage/content-form';
 import { Sheet } from '@/ui/feedback/sheet';
 import { IllustrationTile } from '@/ui/illustrations/illustration';
@@ -12,10 +15,6 @@ import { ListCard } from '@/ui/primitives/card';
 import type { IconName } from '@/ui/primitives/icon';
 import { ListRow } from '@/ui/primitives/list-row';
 import { IconTile } from '@/ui/primitives/tile';
-
-import { FilterBar, useListFilters } from '../parts/list-filters';
-import { ListScreen } from '../parts/list-screen';
-import { RecordCard } from '../parts/record-card';
 
 const KIND_ICONS: Record<ContentKind, IconName> = {
   article: 'text-long',

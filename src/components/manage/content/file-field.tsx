@@ -2,6 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
 import type { MediaFile } from '@/api/media/types';
+import { usePickDocument } from '@/components/manage/parts/use-pick-document';
+import type { Upload } from '@/components/manage/parts/use-upload';
 import { useRunAction } from '@/components/shared/use-run-action';
 import type { ContentFields, ContentValues } from '@/core/manage/content-form';
 import { Field } from '@/ui/forms/field';
@@ -10,9 +12,6 @@ import { Button } from '@/ui/primitives/button';
 import { Card } from '@/ui/primitives/card';
 import { ListRow } from '@/ui/primitives/list-row';
 import { IconTile } from '@/ui/primitives/tile';
-
-import { usePickDocument } from '../parts/use-pick-document';
-import type { Upload } from '../parts/use-upload';
 
 const FILE_RULES = {
   video: { mimeTypes: ['video/mp4', 'video/quicktime'], maxMegabytes: 200, icon: 'play' as const },

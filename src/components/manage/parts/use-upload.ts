@@ -5,11 +5,11 @@ import type { MediaFile, MediaPurpose } from '@/api/media/types';
 import { uploadMedia } from '@/api/media/upload';
 import { useAccount } from '@/api/session/account';
 
-export interface Upload {
+export type Upload = {
   /** The share sent so far, or null while no file is being uploaded. */
   fraction: number | null;
-  uploadFile(file: LocalFile): Promise<MediaFile>;
-}
+  uploadFile: (file: LocalFile) => Promise<MediaFile>;
+};
 
 export function useUpload(purpose: MediaPurpose): Upload {
   const account = useAccount();

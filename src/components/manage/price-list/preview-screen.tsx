@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { LocalFile } from '@/api/device/local-file';
@@ -33,7 +34,7 @@ type PreviewScreenProps = {
 
 /** Lists the problems of a file or, when it has none, what importing it would change. */
 export function PreviewScreen({ preview, onChooseFile, onBack }: PreviewScreenProps): ReactElement {
-  const { t } = useLocalizer();
+  const { t } = useTranslation();
   const { importPriceList } = usePriceListActions();
   const runAction = useRunAction();
   const { issues, changes } = preview.report;

@@ -6,6 +6,7 @@ import {
   PRICE_LIST_MIME_TYPES,
   usePriceListActions,
 } from '@/api/manage/price-list';
+import { usePickDocument } from '@/components/manage/parts/use-pick-document';
 import { useRunAction } from '@/components/shared/use-run-action';
 import { NavigationHeader } from '@/ui/layout/navigation-header';
 import { PageTitle } from '@/ui/layout/page-title';
@@ -17,7 +18,6 @@ import { ListRow } from '@/ui/primitives/list-row';
 import { Text } from '@/ui/primitives/text';
 import { Tile } from '@/ui/primitives/tile';
 
-import { usePickDocument } from '../parts/use-pick-document';
 import { type Preview, PreviewScreen } from './preview-screen';
 
 const FORMATS = ['xlsx', 'csv'] as const;

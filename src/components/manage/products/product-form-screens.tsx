@@ -3,8 +3,12 @@ import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { useCatalogActions, useProduct } from '@/api/manage/catalog';
+import { EditorScreen } from '@/components/manage/parts/editor-screen';
+import { FormNumberField } from '@/components/manage/parts/fields';
+import { RecordGate } from '@/components/manage/parts/record-gate';
 import { NotFoundScreen } from '@/components/shared/not-found-screen';
 import {
   buildEmptyProductValues,
@@ -20,9 +24,6 @@ import { useLocalizer } from '@/ui/i18n/localizer';
 import { Section } from '@/ui/layout/section';
 import { Card } from '@/ui/primitives/card';
 
-import { EditorScreen } from '@/components/manage/parts/editor-screen';
-import { FormNumberField } from '@/components/manage/parts/fields';
-import { RecordGate } from '@/components/manage/parts/record-gate';
 import { SpecFields } from './spec-fields';
 
 export function NewProductScreen(): ReactElement {
@@ -50,7 +51,7 @@ export function EditProductScreen(): ReactElement {
 type ProductFormProps = { id: string; initialValues: ProductValues };
 
 function ProductForm({ id, initialValues }: ProductFormProps): ReactElement {
-  const { t } = useLocalizer();
+  const { t } = useTranslation();
   const { saveProduct } = useCatalogActions();
   const form = useForm<ProductValues, unknown, ProductFields>({
     resolver: zodResolver(productSchema),

@@ -2,6 +2,9 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { useProducts } from '@/api/manage/catalog';
+import { FilterBar, useListFilters } from '@/components/manage/parts/list-filters';
+import { ListScreen } from '@/components/manage/parts/list-screen';
+import { RecordCard } from '@/components/manage/parts/record-card';
 import type { Product, ProductCategory } from '@/core/catalog/types';
 import { POWER_UNITS, PRODUCT_CATEGORIES } from '@/core/manage/product-form';
 import { toWatts } from '@/core/units';
@@ -10,9 +13,6 @@ import { type Localizer, useLocalizer } from '@/ui/i18n/localizer';
 import { ListCard } from '@/ui/primitives/card';
 import { ListRow } from '@/ui/primitives/list-row';
 
-import { FilterBar, useListFilters } from '../parts/list-filters';
-import { ListScreen } from '../parts/list-screen';
-import { RecordCard } from '../parts/record-card';
 import { CategoryPicture } from './category-picture';
 
 function describeKind(product: Product, { t, formatPower, formatQuantity }: Localizer): string {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormNumberField } from '@/components/manage/parts/fields';
 import type { ProductCategory } from '@/core/catalog/types';
 import {
   LABOR_TASKS,
@@ -15,8 +16,6 @@ import { FormChoiceCards, FormSwitch, FormTextField } from '@/ui/forms/form-fiel
 import { Section } from '@/ui/layout/section';
 import { Card } from '@/ui/primitives/card';
 import { Grid } from '@/ui/primitives/grid';
-
-import { FormNumberField } from '../parts/fields';
 
 type SpecProps = { control: Control<ProductValues, unknown, ProductFields> };
 

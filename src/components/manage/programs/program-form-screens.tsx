@@ -5,6 +5,9 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useCatalogActions, useProgram } from '@/api/manage/catalog';
+import { EditorScreen } from '@/components/manage/parts/editor-screen';
+import { FormMultiChips } from '@/components/manage/parts/fields';
+import { RecordGate } from '@/components/manage/parts/record-gate';
 import { FormDateTimeField } from '@/components/shared/date-time-field';
 import type { SubsidyProgram } from '@/core/catalog/types';
 import { programSchema, toProgramValues } from '@/core/manage/program-form';
@@ -13,9 +16,6 @@ import { FormSwitch, FormTextField } from '@/ui/forms/form-fields';
 import { useLocalizer } from '@/ui/i18n/localizer';
 import { Card } from '@/ui/primitives/card';
 
-import { EditorScreen } from '@/components/manage/parts/editor-screen';
-import { FormMultiChips } from '@/components/manage/parts/fields';
-import { RecordGate } from '@/components/manage/parts/record-gate';
 import { AmountSection, BatterySection, EligibilitySection } from './rule-sections';
 
 export function NewProgramScreen(): ReactElement {

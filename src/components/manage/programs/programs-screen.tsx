@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { usePrograms } from '@/api/manage/catalog';
+import { ListScreen } from '@/components/manage/parts/list-screen';
+import { RecordCard } from '@/components/manage/parts/record-card';
 import { QuoteTypePicture } from '@/components/quotes/quote-visuals';
 import { getWarsawDate } from '@/core/calendar';
 import type { SubsidyProgram } from '@/core/catalog/types';
 import { getProgramStatus, type ProgramStatus } from '@/core/manage/program-form';
 import { useLocalizer } from '@/ui/i18n/localizer';
 import type { Tone } from '@/ui/theme/tokens';
-
-import { ListScreen } from '../parts/list-screen';
-import { RecordCard } from '../parts/record-card';
 
 const STATUS_TONES: Record<ProgramStatus, Tone> = {
   current: 'success',
@@ -20,7 +20,7 @@ const STATUS_TONES: Record<ProgramStatus, Tone> = {
 };
 
 export function ProgramsScreen(): ReactElement {
-  const { t } = useLocalizer();
+  const { t } = useTranslation();
 
   return (
     <ListScreen

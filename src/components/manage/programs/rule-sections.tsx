@@ -2,6 +2,11 @@ import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import {
+  FormLocalizedFields,
+  FormMultiChips,
+  FormNumberField,
+} from '@/components/manage/parts/fields';
 import { BUILDING_STANDARDS } from '@/core/building/standards';
 import { FUELS } from '@/core/heat-pump/fuels';
 import { PRODUCT_CATEGORIES } from '@/core/manage/product-form';
@@ -9,8 +14,6 @@ import { INCOME_TIERS, type ProgramFields, type ProgramValues } from '@/core/man
 import { FormChips } from '@/ui/forms/form-fields';
 import { Section } from '@/ui/layout/section';
 import { Text } from '@/ui/primitives/text';
-
-import { FormLocalizedFields, FormMultiChips, FormNumberField } from '../parts/fields';
 
 type SectionProps = { control: Control<ProgramValues, unknown, ProgramFields> };
 

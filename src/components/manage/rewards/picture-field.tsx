@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 
 import { useServices } from '@/api/services';
+import { usePickDocument } from '@/components/manage/parts/use-pick-document';
+import type { Upload } from '@/components/manage/parts/use-upload';
 import { RewardPicture } from '@/components/rewards/reward-picture';
 import { useRunAction } from '@/components/shared/use-run-action';
 import type { RewardFields, RewardValues } from '@/core/manage/reward-form';
@@ -12,9 +14,6 @@ import { Button } from '@/ui/primitives/button';
 import { Card } from '@/ui/primitives/card';
 import { Grid } from '@/ui/primitives/grid';
 import { IconButton } from '@/ui/primitives/icon-button';
-
-import { usePickDocument } from '../parts/use-pick-document';
-import type { Upload } from '../parts/use-upload';
 
 const PICTURE_MIME_TYPES = ['image/png', 'image/jpeg'];
 const PICTURE_MAX_MEGABYTES = 5;

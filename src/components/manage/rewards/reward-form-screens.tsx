@@ -7,14 +7,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useRewardActions, useStaffReward } from '@/api/manage/rewards';
 import type { Reward } from '@/api/rewards/queries';
-import { type RewardFields, rewardSchema, toRewardValues } from '@/core/manage/reward-form';
-import { FormSwitch } from '@/ui/forms/form-fields';
-import { Card } from '@/ui/primitives/card';
-
 import { EditorScreen } from '@/components/manage/parts/editor-screen';
 import { FormLocalizedFields, FormNumberField } from '@/components/manage/parts/fields';
 import { RecordGate } from '@/components/manage/parts/record-gate';
 import { useUpload } from '@/components/manage/parts/use-upload';
+import { type RewardFields, rewardSchema, toRewardValues } from '@/core/manage/reward-form';
+import { FormSwitch } from '@/ui/forms/form-fields';
+import { Card } from '@/ui/primitives/card';
+
 import { PictureField } from './picture-field';
 
 export function NewRewardScreen(): ReactElement {

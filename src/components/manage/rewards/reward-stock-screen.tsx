@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useStaffRewards } from '@/api/manage/rewards';
 import type { Reward } from '@/api/rewards/queries';
+import { ListScreen } from '@/components/manage/parts/list-screen';
+import { RecordCard } from '@/components/manage/parts/record-card';
 import { RewardPicture } from '@/components/rewards/reward-picture';
 import { useLocalizer } from '@/ui/i18n/localizer';
 
-import { ListScreen } from '@/components/manage/parts/list-screen';
-import { RecordCard } from '@/components/manage/parts/record-card';
-
 export function RewardStockScreen(): ReactElement {
-  const { t } = useLocalizer();
+  const { t } = useTranslation();
 
   return (
     <ListScreen

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { QUOTE_TYPE_VISUALS } from '@/components/quotes/quote-visuals';
-import { useLocalizer } from '@/ui/i18n/localizer';
 import { Illustration } from '@/ui/illustrations/illustration';
 import { Card } from '@/ui/primitives/card';
 import { Icon } from '@/ui/primitives/icon';
 import { ListRow } from '@/ui/primitives/list-row';
 
 export function AddSolarCard({ quoteId }: { quoteId: string }): ReactElement {
-  const { t } = useLocalizer();
+  const { t } = useTranslation();
   const { svg, color } = QUOTE_TYPE_VISUALS.pv;
 
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Customer } from '@/api/staff/customers';
 import { useInstallationEditor } from '@/api/staff/installations';
+import { CustomerGate } from '@/components/staff/customers/customer-gate';
 import { getWarsawDate } from '@/core/calendar';
 import {
   buildEmptyInstallationValues,
@@ -12,7 +13,6 @@ import {
 import { useShowToast } from '@/ui/feedback/toast';
 import { navigateBack } from '@/ui/layout/navigation-header';
 
-import { CustomerGate } from '../customers/customer-gate';
 import { InstallationForm } from './installation-form';
 
 export function NewInstallationScreen(): ReactElement {

@@ -4,6 +4,7 @@ import { SYNCED } from '@/api/outbox/item';
 import { useCustomerQuotes, useFetchQuote } from '@/api/staff/customers';
 import { QuoteRow } from '@/components/quotes/quote-row';
 import { useRunAction } from '@/components/shared/use-run-action';
+import { RecordList } from '@/components/staff/customers/record-list';
 import type { InstallationValues } from '@/core/staff/installation-form';
 import { Banner } from '@/ui/feedback/banner';
 import { Sheet } from '@/ui/feedback/sheet';
@@ -12,7 +13,6 @@ import { Card } from '@/ui/primitives/card';
 import { ListRow } from '@/ui/primitives/list-row';
 import { IconTile } from '@/ui/primitives/tile';
 
-import { RecordList } from '../customers/record-list';
 import { listQuoteEquipment } from './quote-equipment';
 
 export type Prefill = Pick<InstallationValues, 'type' | 'equipment'>;

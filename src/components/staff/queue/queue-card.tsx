@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { QueueTicket } from '@/api/staff/queue';
 import { CATEGORY_VISUALS, TicketStatusBadge } from '@/components/tickets/ticket-visuals';
@@ -56,7 +57,7 @@ export function QueueCard({ ticket }: { ticket: QueueTicket }): ReactElement {
 }
 
 function PreviewAuthor({ ticket }: { ticket: QueueTicket }): ReactElement | null {
-  const { t } = useLocalizer();
+  const { t } = useTranslation();
 
   // A customer who reopens a ticket without a message leaves the staff's note as its preview.
   if (ticket.has_customer_reply) {

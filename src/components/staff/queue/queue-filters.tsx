@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { QueueCounts, QueueFilter, QueueView } from '@/api/staff/queue';
@@ -6,7 +7,6 @@ import { CATEGORY_VISUALS } from '@/components/tickets/ticket-visuals';
 import { TICKET_CATEGORIES } from '@/core/tickets/report';
 import { Sheet } from '@/ui/feedback/sheet';
 import { type Choice, ChoiceCards } from '@/ui/forms/choice-cards';
-import { useLocalizer } from '@/ui/i18n/localizer';
 import { ChipGroup } from '@/ui/primitives/chip';
 import { IconButton } from '@/ui/primitives/icon-button';
 import { Row } from '@/ui/primitives/stack';
@@ -36,7 +36,7 @@ type QueueFiltersProps = {
 };
 
 export function QueueFilters({ filter, counts, onChange }: QueueFiltersProps): ReactElement {
-  const { t } = useLocalizer();
+  const { t } = useTranslation();
   const [isChoosingCategory, setIsChoosingCategory] = useState(false);
 
   function appendCount(label: string, count: number | undefined, separator = ' '): string {

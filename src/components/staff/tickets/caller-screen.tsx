@@ -2,11 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CustomerList } from '@/components/staff/customers/customer-list';
 import { NavigationHeader } from '@/ui/layout/navigation-header';
 import { PageTitle } from '@/ui/layout/page-title';
 import { ScreenFrame } from '@/ui/layout/screen';
-
-import { CustomerList } from '../customers/customer-list';
 
 /** The first step of a ticket on a caller's behalf. */
 export function CallerScreen(): ReactElement {

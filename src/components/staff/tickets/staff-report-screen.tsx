@@ -6,12 +6,11 @@ import { useInstallations } from '@/api/installations/hooks';
 import type { Customer } from '@/api/staff/customers';
 import { QuoteTypePicture } from '@/components/quotes/quote-visuals';
 import { PlaceholderScreen } from '@/components/shared/placeholder-screen';
+import { CustomerGate } from '@/components/staff/customers/customer-gate';
 import { ReportForm } from '@/components/tickets/report/report-form';
 import { EmptyState } from '@/ui/feedback/empty-state';
 import { NavigationHeader } from '@/ui/layout/navigation-header';
 import { Screen } from '@/ui/layout/screen';
-
-import { CustomerGate } from '../customers/customer-gate';
 
 /** A ticket on a caller's behalf. */
 export function StaffReportScreen(): ReactElement {

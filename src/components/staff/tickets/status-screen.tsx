@@ -4,9 +4,9 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { hasErrorCode } from '@/api/http/api-error';
 import { useChangeStatus } from '@/api/tickets/hooks';
 import type { TicketView } from '@/api/tickets/ticket-view';
-import { hasErrorCode } from '@/api/http/api-error';
 import { SubmitButton, useFormSubmit } from '@/components/shared/form-submit';
 import { TicketGate } from '@/components/tickets/detail/ticket-gate';
 import { buildStatusSchema, buildStatusValues, type StatusFields } from '@/core/staff/status-form';

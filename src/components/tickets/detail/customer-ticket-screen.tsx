@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCatalog } from '@/api/catalog';
-import { CallButton } from '@/components/shared/call-button';
 import { EmergencyBanner } from '@/components/service/emergency-banner';
+import { CallButton } from '@/components/shared/call-button';
+import { ReportButton } from '@/components/tickets/report-button';
 import { isUrgent } from '@/core/tickets/report';
 import { isOpen } from '@/core/tickets/status';
 import { Banner } from '@/ui/feedback/banner';
 
-import { ReportButton } from '../report-button';
 import { ResolutionCard } from './resolution-card';
 import { StatusTimeline } from './status-timeline';
 import { type LiveTicket, TicketGate } from './ticket-gate';

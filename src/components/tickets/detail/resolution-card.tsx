@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useChangeStatus } from '@/api/tickets/hooks';
 import type { TicketView } from '@/api/tickets/ticket-view';
 import { useRunAction } from '@/components/shared/use-run-action';
+import { openReportForm } from '@/components/tickets/report-button';
 import { canReopen } from '@/core/tickets/status';
 import { ConfirmSheet } from '@/ui/feedback/confirm-sheet';
 import { useLocalizer } from '@/ui/i18n/localizer';
@@ -11,8 +12,6 @@ import { Button } from '@/ui/primitives/button';
 import { Card } from '@/ui/primitives/card';
 import { Column } from '@/ui/primitives/stack';
 import { Text } from '@/ui/primitives/text';
-
-import { openReportForm } from '../report-button';
 
 /** Lets the customer close a resolved ticket, or reopen it in time. */
 export function ResolutionCard({ ticket }: { ticket: TicketView }): ReactElement {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { TicketView } from '@/api/tickets/ticket-view';
@@ -54,7 +55,7 @@ function StepRow({ step, isLast }: { step: TimelineStep; isLast: boolean }): Rea
 }
 
 export function StatusTimeline({ ticket }: { ticket: TicketView }): ReactElement {
-  const { t } = useLocalizer();
+  const { t } = useTranslation();
   const steps = buildTimeline(ticket.status, ticket.events);
 
   return (

@@ -6,11 +6,11 @@ import { useLiveTicket } from '@/api/tickets/live-channel';
 import type { TicketView } from '@/api/tickets/ticket-view';
 import { PlaceholderScreen } from '@/components/shared/placeholder-screen';
 
-export interface LiveTicket {
+export type LiveTicket = {
   ticket: TicketView;
   isLive: boolean;
-  refresh(): Promise<unknown>;
-}
+  refresh: () => Promise<unknown>;
+};
 
 /** Renders its screen with the ticket that the route's `id` names, and keeps that current. */
 export function TicketGate({

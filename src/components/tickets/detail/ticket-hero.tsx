@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
@@ -14,7 +15,7 @@ import { radii } from '@/ui/theme/tokens';
 const DOT_SIZE = 7;
 
 export function LiveBadge({ isLive }: { isLive: boolean }): ReactElement {
-  const { t } = useLocalizer();
+  const { t } = useTranslation();
   const styles = useStyles();
   const waitingKey = useIsOnline() ? 'connecting' : 'offline';
 

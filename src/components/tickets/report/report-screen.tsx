@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useCatalog } from '@/api/catalog';
 import { useInstallations } from '@/api/installations/hooks';
-import { CallButton } from '@/components/shared/call-button';
 import { InstallationsPlaceholder } from '@/components/service/installations-placeholder';
+import { CallButton } from '@/components/shared/call-button';
 import { NavigationHeader } from '@/ui/layout/navigation-header';
 import { Screen } from '@/ui/layout/screen';
 
