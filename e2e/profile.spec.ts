@@ -85,9 +85,12 @@ test('a revoked session returns to the welcome screen and says why', async ({
   const user = await createUser();
   const page = await openApp({ user, path: '/profile' });
   await expect(page.getByText(user.email)).toBeVisible();
+  // Offline, so that no background request discovers the revocation before the click.
+  await goOffline(page);
+  await page.getByRole('radio', { name: 'English' }).click();
   await queryDatabase('DELETE FROM auth_sessions WHERE profile_id = $1', [user.profile.id]);
 
-  await page.getByRole('radio', { name: 'English' }).click();
+  await goOnline(page);
 
   await expect(page.getByText(/Your session has ended/)).toBeVisible();
 });
