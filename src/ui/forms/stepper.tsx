@@ -27,7 +27,13 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Text variant="figure" align="center" accessibilityLiveRegion="polite" isTabular style={{ minWidth: 36 }}>
+      <Text
+        variant="figure"
+        align="center"
+        accessibilityLiveRegion="polite"
+        isTabular
+        style={{ minWidth: 36 }}
+      >
         {value}
       </Text>
       <IconButton
