@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select, true
+from sqlalchemy import ColumnElement, Select, bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
@@ -34,6 +34,7 @@ _SELECT_LEADS: Select[Any] = select(
         _QUOTE_COUNT.label("quote_count"),
     )
 )
+_SELECT_LEAD = _SELECT_LEADS.where(LeadRow.id == bindparam("lead_id"))
 
 _CONDITION_BY_FILTER: dict[LeadFilter, ColumnElement[bool]] = {
     LeadFilter.ALL: true(),
@@ -64,7 +65,7 @@ async def list_leads(
 
 
 async def fetch_lead(session: AsyncSession, user: Profile, lead_id: UUID) -> Lead:
-    lead = await session.scalar(_SELECT_LEADS.where(LeadRow.id == lead_id))
+    lead = await session.scalar(_SELECT_LEAD, {"lead_id": lead_id})
     if lead is None:
         return await raise_missing_row(session, LeadRow, lead_id)
 
