@@ -20,7 +20,7 @@ function createNativeProject(displayName, platform, testMatch) {
     preset: `jest-expo/${platform}`,
     testMatch,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/src/testing/library-mocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/jest.setup.ts'],
     clearMocks: true,
     modulePathIgnorePatterns,
     moduleNameMapper: {

@@ -1,6 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
 
-import { FakeApi } from '@/testing/fake-api';
+import { FakeApi } from '@/api/testing/fake-api';
 
 import { useCatalog } from './catalog';
 import { TestDevice } from './testing/test-device';

@@ -1,7 +1,7 @@
 import { act, cleanupAsync, waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
 
-import { FakeApi } from '@/testing/fake-api';
+import { FakeApi } from '@/api/testing/fake-api';
 
 import { useStoredDraft } from './drafts';
 import { TestDevice } from './testing/test-device';

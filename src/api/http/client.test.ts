@@ -1,4 +1,4 @@
-import { buildErrorResponse, FakeApi } from '@/testing/fake-api';
+import { buildErrorResponse, FakeApi } from '@/api/testing/fake-api';
 
 import { createApiClient, readData } from './client';
 

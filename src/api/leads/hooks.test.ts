@@ -1,8 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { FakeApi } from '@/api/testing/fake-api';
+import { buildProfile } from '@/api/testing/records';
 import { TestDevice } from '@/api/testing/test-device';
-import { FakeApi } from '@/testing/fake-api';
-import { buildProfile } from '@/testing/records';
 
 import { useLeads } from './hooks';
 

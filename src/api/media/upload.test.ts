@@ -1,8 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 
 import type { UploadRequest } from '@/api/device/file-uploader';
+import { buildErrorResponse, FakeApi } from '@/api/testing/fake-api';
 import { TestDevice } from '@/api/testing/test-device';
-import { buildErrorResponse, FakeApi } from '@/testing/fake-api';
 
 import { uploadMedia } from './upload';
 

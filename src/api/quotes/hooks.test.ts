@@ -1,10 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, cleanupAsync, waitFor } from '@testing-library/react-native';
 
+import { buildErrorResponse, FakeApi } from '@/api/testing/fake-api';
 import { flushPromises } from '@/api/testing/manual-clock';
+import { buildQuote } from '@/api/testing/records';
 import { TestDevice } from '@/api/testing/test-device';
-import { buildErrorResponse, FakeApi } from '@/testing/fake-api';
-import { buildQuote } from '@/testing/records';
 
 import { useDeleteQuote, useQuote, useQuotes, useSaveQuote } from './hooks';
 import { type Quote, quoteKeys, summarizeQuote } from './queries';

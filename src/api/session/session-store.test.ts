@@ -3,10 +3,10 @@ import { waitFor } from '@testing-library/react-native';
 
 import { buildSaveChange } from '@/api/outbox/resource';
 import { quoteResource } from '@/api/quotes/outbox-resource';
+import { buildErrorResponse, FakeApi } from '@/api/testing/fake-api';
 import { flushPromises } from '@/api/testing/manual-clock';
+import { buildProfile, buildQuote } from '@/api/testing/records';
 import { TestDevice } from '@/api/testing/test-device';
-import { buildErrorResponse, FakeApi } from '@/testing/fake-api';
-import { buildProfile, buildQuote } from '@/testing/records';
 
 const device = new TestDevice();
 const marek = buildProfile({ id: 'marek' });

@@ -3,9 +3,9 @@ import { act, waitFor } from '@testing-library/react-native';
 import { useSetQuoteStatus } from '@/api/leads/quote-hooks';
 import { SYNCED } from '@/api/outbox/item';
 import { summarizeQuote } from '@/api/quotes/queries';
+import { FakeApi } from '@/api/testing/fake-api';
+import { buildProfile, buildQuote } from '@/api/testing/records';
 import { TestDevice } from '@/api/testing/test-device';
-import { FakeApi } from '@/testing/fake-api';
-import { buildProfile, buildQuote } from '@/testing/records';
 
 import { useCustomerQuotes } from './customers';
 

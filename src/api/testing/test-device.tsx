@@ -7,8 +7,9 @@ import { openExpoFileStore } from '@/api/device/file-store';
 import type { Profile } from '@/api/profile/queries';
 import { type Account, AccountContext } from '@/api/session/account';
 import { SessionStore } from '@/api/session/session-store';
-import { createFakeServices } from '@/testing/fake-services';
-import { buildSignInResult } from '@/testing/records';
+
+import { createFakeServices } from './fake-services';
+import { buildSignInResult } from './records';
 
 /** The data layer of one phone, whose storage outlives a restart of the app. */
 export class TestDevice {

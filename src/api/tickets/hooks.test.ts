@@ -3,10 +3,10 @@ import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 
 import type { FileUploader } from '@/api/device/file-uploader';
+import { buildErrorResponse, FakeApi } from '@/api/testing/fake-api';
+import { buildTicket, INSTALLATION, PHOTO_FILE } from '@/api/testing/service-records';
 import { TestDevice } from '@/api/testing/test-device';
 import type { Ticket } from '@/core/tickets/types';
-import { buildErrorResponse, FakeApi } from '@/testing/fake-api';
-import { buildTicket, INSTALLATION, PHOTO_FILE } from '@/testing/service-records';
 
 import { useUploadPercent } from './attachment-upload';
 import { useSubmitReport, useTicket, useTickets } from './hooks';

@@ -1,8 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 
+import { FakeApi } from '@/api/testing/fake-api';
+import { type FakeWebSocket, installFakeWebSocket } from '@/api/testing/fake-web-socket';
 import { TestDevice } from '@/api/testing/test-device';
-import { FakeApi } from '@/testing/fake-api';
-import { type FakeWebSocket, installFakeWebSocket } from '@/testing/fake-web-socket';
 
 import { followTicket } from './live-channel';
 

@@ -1,11 +1,11 @@
 import { screen, waitFor } from 'expo-router/testing-library';
 
-import { FakeApi } from '@/testing/fake-api';
-import { createFakeServices } from '@/testing/fake-services';
-import { installFakeWebSocket } from '@/testing/fake-web-socket';
-import { buildProfile } from '@/testing/records';
-import { renderApp } from '@/testing/render-app';
-import { buildTicket } from '@/testing/service-records';
+import { FakeApi } from '@/api/testing/fake-api';
+import { createFakeServices } from '@/api/testing/fake-services';
+import { installFakeWebSocket } from '@/api/testing/fake-web-socket';
+import { buildProfile } from '@/api/testing/records';
+import { buildTicket } from '@/api/testing/service-records';
+import { renderApp } from '@/components/testing/render-app';
 
 const ticket = buildTicket();
 

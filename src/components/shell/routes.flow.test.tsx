@@ -1,10 +1,10 @@
 import { getMockContext, screen } from 'expo-router/testing-library';
 
-import { installFakeWebSocket } from '@/testing/fake-web-socket';
-import { buildProfile } from '@/testing/records';
-import { renderApp } from '@/testing/render-app';
-import { ROUTE_CASES } from '@/testing/route-cases';
-import { createShowcaseApi } from '@/testing/showcase-api';
+import { installFakeWebSocket } from '@/api/testing/fake-web-socket';
+import { buildProfile } from '@/api/testing/records';
+import { renderApp } from '@/components/testing/render-app';
+import { ROUTE_CASES } from '@/components/testing/route-cases';
+import { createShowcaseApi } from '@/components/testing/showcase-api';
 
 type RenderedNode = { type: string; children: (RenderedNode | string)[] | null };
 

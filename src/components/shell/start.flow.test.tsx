@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
-import { FakeApi } from '@/testing/fake-api';
-import { buildProfile } from '@/testing/records';
-import { renderApp } from '@/testing/render-app';
+import { FakeApi } from '@/api/testing/fake-api';
+import { buildProfile } from '@/api/testing/records';
+import { renderApp } from '@/components/testing/render-app';
 
 beforeEach(() => {
   new FakeApi().isReachable = false;

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
+import { FakeApi } from '@/api/testing/fake-api';
+import { buildProfile, buildQuote } from '@/api/testing/records';
+import { renderApp } from '@/components/testing/render-app';
 import { STARTER_CATALOG } from '@/core/testing/catalog';
-import { FakeApi } from '@/testing/fake-api';
-import { buildProfile, buildQuote } from '@/testing/records';
-import { renderApp } from '@/testing/render-app';
 
 const profile = buildProfile();
 

@@ -1,5 +1,5 @@
+import { buildQuote } from '@/api/testing/records';
 import type { QuoteSnapshot } from '@/core/quotes/types';
-import { buildQuote } from '@/testing/records';
 import { localizers } from '@/ui/i18n/localizer';
 
 import { describeAnnualFigure, describePayback, formatPayback } from './key-figures';

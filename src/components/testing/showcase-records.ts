@@ -1,7 +1,6 @@
 import type { components } from '@/api/schema';
-
-import { buildProfile } from './records';
-import { buildTicket, INSTALLATION, PHOTO_FILE } from './service-records';
+import { buildProfile } from '@/api/testing/records';
+import { buildTicket, INSTALLATION, PHOTO_FILE } from '@/api/testing/service-records';
 
 type Schemas = components['schemas'];
 

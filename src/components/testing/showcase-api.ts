@@ -1,11 +1,11 @@
 import type { Profile } from '@/api/profile/queries';
 import { summarizeQuote } from '@/api/quotes/queries';
+import { FakeApi } from '@/api/testing/fake-api';
+import { buildQuote, buildSignInResult } from '@/api/testing/records';
 import { calculateQuote } from '@/core/quotes/calculate-quote';
 import { buildContext, buildSubsidyProgram, STARTER_CATALOG } from '@/core/testing/catalog';
 import { buildAcInputs, buildHeatingInputs, buildPvInputs } from '@/core/testing/inputs';
 
-import { FakeApi } from './fake-api';
-import { buildQuote, buildSignInResult } from './records';
 import {
   ARTICLE,
   COMPANY,

@@ -5,10 +5,9 @@ import type { ReactElement, ReactNode } from 'react';
 import type { Profile } from '@/api/profile/queries';
 import { type ApiServices, ServicesContext } from '@/api/services';
 import { SessionStore } from '@/api/session/session-store';
+import { createFakeServices } from '@/api/testing/fake-services';
+import { buildSignInResult } from '@/api/testing/records';
 import { type DeviceViews, DeviceViewsContext } from '@/components/device/device-views';
-
-import { createFakeServices } from './fake-services';
-import { buildSignInResult } from './records';
 
 const EMPTY_VIEWS: DeviceViews = {
   DateTimePicker: () => null,

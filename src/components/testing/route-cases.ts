@@ -1,6 +1,6 @@
 import type { Profile } from '@/api/profile/queries';
+import { INSTALLATION } from '@/api/testing/service-records';
 
-import { INSTALLATION } from './service-records';
 import { SCHEDULED_TICKET } from './showcase-records';
 
 type RouteCase = [role: Profile['role'] | 'signed-out', path: string, expectedText: string];
