@@ -1,4 +1,5 @@
 import { describeBalance } from '@/components/quotes/texts/balance';
+import { listMonthLabels } from '@/components/quotes/texts/months';
 import type { PvDetails, QuoteSnapshot } from '@/core/quotes/types';
 import { calculateBarLayout } from '@/ui/charts/bar-layout';
 import type { Localizer } from '@/ui/i18n/localizer';
@@ -108,7 +109,7 @@ export function renderEnergyChart(details: PvDetails, { t, formatQuantity }: Loc
       color: colors.chartNeutral,
     },
   ];
-  const monthLabels = t('result.pv.monthLabels').split(' ');
+  const monthLabels = listMonthLabels(t);
   const step = WIDTH / monthLabels.length;
   const width = step / 2 - BAR_GAP;
 

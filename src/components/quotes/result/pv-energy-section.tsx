@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { listMonthLabels } from '@/components/quotes/texts/months';
 import { calculateSelfSufficiencyPercent } from '@/core/pv/energy-balance';
 import type { PvDetails } from '@/core/quotes/types';
 import { MonthlyChart } from '@/ui/charts/monthly-chart';
@@ -38,7 +39,7 @@ export function PvEnergySection({ details }: { details: PvDetails }): ReactEleme
               values: details.monthly_consumption_kwh,
             },
           ]}
-          monthLabels={t('result.pv.monthLabels').split(' ')}
+          monthLabels={listMonthLabels(t)}
           description={t('result.pv.chartDescription', { production, consumption })}
         />
       </Card>

@@ -100,7 +100,7 @@ export const result = {
     title: 'Your energy over a year',
     production: 'Production',
     consumption: 'Consumption',
-    monthLabels: 'J F M A M J J A S O N D',
+    monthLabels: ['J', 'F', 'M', 'A', 'M', 'J', 'J', 'A', 'S', 'O', 'N', 'D'],
     chartDescription:
       'By month: you produce {{production}} a year, mostly in summer, and use {{consumption}}.',
     selfSufficiency: 'Self-sufficiency',

@@ -42,7 +42,7 @@ export const result = {
     years_many: '{{years}}\u00A0lat',
     years_other: '{{years}}\u00A0roku',
     range: 'szacunkowo {{min}}–{{max}}',
-    openRange: 'w najlepszym razie {{min}}',
+    openRange: 'szacunkowo {{min}} lub więcej',
   },
   advice: {
     title: 'Co przyspieszy zwrot',
@@ -102,7 +102,7 @@ export const result = {
     title: 'Twoja energia w ciągu roku',
     production: 'Produkcja',
     consumption: 'Zużycie',
-    monthLabels: 'I II III IV V VI VII VIII IX X XI XII',
+    monthLabels: ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX', 'X', 'XI', 'XII'],
     chartDescription:
       'Według miesięcy: produkujesz {{production}} rocznie, głównie latem, a zużywasz {{consumption}}.',
     selfSufficiency: 'Samowystarczalność',
