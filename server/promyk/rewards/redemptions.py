@@ -27,6 +27,9 @@ async def redeem_reward(session: AsyncSession, customer: Profile, body: Redempti
     customer = await lock_points_balance(session, customer.id)
     if stored_redemption := await lock_row(session, RedemptionRow, body.id):
         check_redemption_access(customer, stored_redemption.user_id)
+        # The user may have corrected the address after a lost response.
+        if stored_redemption.status is RedemptionStatus.PENDING:
+            stored_redemption.address = body.address
         return
 
     reward = await session.get(RewardRow, body.reward_id, with_for_update={"key_share": True})

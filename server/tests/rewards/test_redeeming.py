@@ -93,6 +93,16 @@ async def test_a_retried_redemption_deducts_once(customer, customer_client, cred
     assert await get_stock(customer_client, reward) == 2
 
 
+async def test_a_retried_redemption_takes_the_corrected_address(
+    customer_client, reward, redemption_id
+):
+    response = await redeem_reward(
+        customer_client, reward, id=redemption_id, address="Polna 3\n26-600 Radom"
+    )
+
+    assert response.json()["address"] == "Polna 3\n26-600 Radom"
+
+
 async def test_replaying_another_customers_id_is_forbidden(
     other_customer_client, reward, redemption_id
 ):
