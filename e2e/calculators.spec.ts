@@ -69,8 +69,12 @@ test('choosing the grant battery adds its subsidy to the quote', async ({
   createUser,
   openApp,
 }) => {
-  const page = await openApp({ user: await createUser(), path: '/calculator/pv' });
-  await page.clock.setFixedTime('2027-01-10T12:00:00Z');
+  const page = await openApp({
+    user: await createUser(),
+    path: '/calculator/pv',
+    // A clock installed in a running page reads 1970 until its time is set.
+    beforeLoad: (blankPage) => blankPage.clock.setFixedTime('2027-01-10T12:00:00Z'),
+  });
   await fillField(page, 'Annual consumption', '4500');
   await finishPvSteps(page);
 

@@ -23,6 +23,10 @@ export async function overrideCatalog(page: Page, overrides: Partial<Catalog>): 
 
 /** Restarts the app late enough for its cached catalog to be revalidated. */
 export async function restartLater(page: Page): Promise<void> {
+  const url = page.url();
+
+  // A clock installed in a running page reads 1970 until its time is set.
+  await page.goto('about:blank');
   await page.clock.setSystemTime(Date.now() + 6 * 60_000);
-  await page.reload();
+  await page.goto(url);
 }
