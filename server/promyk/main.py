@@ -21,6 +21,7 @@ from promyk.errors import ErrorResponse, add_error_handlers
 from promyk.installations.router import router as installations_router
 from promyk.leads.router import router as leads_router
 from promyk.media.router import router as media_router
+from promyk.media.throttle import UploadThrottle
 from promyk.privacy.router import router as privacy_router
 from promyk.push.router import router as push_router
 from promyk.quotes.router import router as quotes_router
@@ -76,6 +77,7 @@ async def open_resources(app: FastAPI) -> AsyncIterator[None]:
         app.state.session_factory = session_factory
         app.state.rate_limiter = rate_limiter
         app.state.live_hub = live_hub
+        app.state.upload_throttle = UploadThrottle()
         yield
 
 

@@ -6,6 +6,7 @@ from typing import Any, BinaryIO
 
 from PIL import Image, ImageOps
 from PIL.JpegImagePlugin import JpegImageFile
+from PIL.WebPImagePlugin import WebPImageFile
 
 from promyk.errors import PayloadTooLargeError, UnsupportedMediaTypeError
 from promyk.media.storage import FileLocation
@@ -22,7 +23,8 @@ def check_pixel_count(width_px: int, height_px: int) -> None:
 
 def save_thumbnail(image: Image.Image, path: Path) -> None:
     image.thumbnail(THUMBNAIL_SIZE_PX)
-    image.convert("RGBA").save(path, "WEBP")
+    # Unless its plugin is imported, the first save imports all of Pillow's and stalls the process.
+    image.convert("RGBA").save(path, WebPImageFile.format)
 
 
 def decode_image(source: BinaryIO) -> Image.Image:

@@ -16,6 +16,7 @@ from promyk.media.policies import get_max_upload_bytes
 from promyk.media.schemas import FILE_KEY_PATTERN, MediaFile, UploadFields
 from promyk.media.service import fetch_readable_file
 from promyk.media.storage import get_file_location
+from promyk.media.throttle import UploadThrottle
 from promyk.media.uploads import save_upload
 from promyk.multipart import MULTIPART_OVERHEAD_BYTES, Uploader, describe_form, get_file_part
 from promyk.rate_limits.limiter import Limiter, RateLimit
@@ -56,10 +57,13 @@ async def upload_file(
 ) -> MediaFile:
     """Store a file to attach to a record. A repeated `upload_id` returns the stored file."""
     session_factory: SessionFactory = request.app.state.session_factory
+    throttle: UploadThrottle = request.app.state.upload_throttle
     set_body_limit(request, get_max_upload_bytes(user.role) + MULTIPART_OVERHEAD_BYTES)
     await limiter.count_attempt(UPLOADS_PER_USER, user.id)
 
-    async with request.form(max_files=1, max_fields=len(UploadFields.model_fields)) as form:
+    throttled_request = Request(request.scope, throttle.wrap_receive(request.receive))
+    field_count = len(UploadFields.model_fields)
+    async with throttled_request.form(max_files=1, max_fields=field_count) as form:
         file, fields = parse_upload_form(form)
         media_file = await save_upload(session_factory, settings, user, fields, file.file)
     return MediaFile.model_validate(media_file)
