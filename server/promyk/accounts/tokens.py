@@ -4,6 +4,7 @@ import hashlib
 import hmac
 import secrets
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -41,8 +42,13 @@ def derive_next_refresh_token(settings: Settings, refresh_token: str) -> str:
     return sign_text(settings, f"refresh:{refresh_token}")
 
 
+@cache
+def _load_key(secret: str) -> jwt.Key:
+    return jwt.Key.load(secret, JWT_ALGORITHM)
+
+
 def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+    return _load_key(settings.secret_key.get_secret_value())
 
 
 def encode_access_token(settings: Settings, profile_id: UUID, auth_session_id: UUID) -> str:

@@ -2,9 +2,6 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, false, true
-from sqlalchemy.orm import QueryableAttribute
-
 from promyk.accounts.models import Profile, Role
 from promyk.errors import ForbiddenError
 
@@ -17,11 +14,3 @@ def can_access_customer_record(user: Profile, customer_id: UUID | None) -> bool:
 def check_customer_record_access(user: Profile, customer_id: UUID | None) -> None:
     if not can_access_customer_record(user, customer_id):
         raise ForbiddenError("The record belongs to another customer, or email is not verified")
-
-
-def match_customer_records(
-    user: Profile, customer_id: QueryableAttribute[UUID | None]
-) -> ColumnElement[bool]:
-    if user.role is Role.STAFF:
-        return true()
-    return customer_id == user.id if user.is_email_verified else false()

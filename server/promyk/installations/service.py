@@ -4,8 +4,8 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from promyk.accounts.models import Profile
-from promyk.customers.access import check_customer_record_access, match_customer_records
+from promyk.accounts.models import Profile, Role
+from promyk.customers.access import can_access_customer_record, check_customer_record_access
 from promyk.customers.service import fetch_customer
 from promyk.errors import ConflictError, ErrorCode, NotFoundError
 from promyk.installations.models import DocumentRow, InstallationRow
@@ -17,31 +17,32 @@ from promyk.installations.schemas import (
 )
 from promyk.media.models import MediaFileRow, MediaPurpose
 from promyk.media.service import attach_file, release_files
-from promyk.pagination import Page, PageRequest, fetch_page
+from promyk.pagination import Page, PagedSelect, PageRequest
 from promyk.tombstones.service import lock_row
 
 MAX_DOCUMENT_COUNT = 100
 
 _SELECT_INSTALLATIONS = select(InstallationRow).options(joinedload(InstallationRow.documents))
 _SELECT_INSTALLATION = _SELECT_INSTALLATIONS.where(InstallationRow.id == bindparam("id"))
+_INSTALLATION_LIST = PagedSelect(
+    _SELECT_INSTALLATIONS,
+    item_schema=Installation,
+    sort_keys=(InstallationRow.installed_on, InstallationRow.id),
+)
+_CUSTOMER_LIST = _INSTALLATION_LIST.where(InstallationRow.customer_id == bindparam("customer_id"))
 
 
 async def list_installations(
     session: AsyncSession, user: Profile, customer_id: UUID | None, page_request: PageRequest
 ) -> Page[Installation]:
-    statement = _SELECT_INSTALLATIONS.where(
-        match_customer_records(user, InstallationRow.customer_id)
-    )
-    if customer_id is not None:
-        statement = statement.where(InstallationRow.customer_id == customer_id)
+    if customer_id is None and user.role is Role.STAFF:
+        return await _INSTALLATION_LIST.fetch_page(session, page_request)
 
-    return await fetch_page(
-        session,
-        statement,
-        page_request,
-        item_schema=Installation,
-        sort_keys=(InstallationRow.installed_on, InstallationRow.id),
-    )
+    customer_id = customer_id or user.id
+    if not can_access_customer_record(user, customer_id):
+        return Page(items=[], next_cursor=None)
+
+    return await _CUSTOMER_LIST.fetch_page(session, page_request, customer_id=customer_id)
 
 
 async def fetch_installation(

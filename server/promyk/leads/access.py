@@ -1,4 +1,4 @@
-from sqlalchemy import ColumnElement, true
+from sqlalchemy import ColumnElement, bindparam, true
 
 from promyk.accounts.models import Profile, Role
 from promyk.errors import ForbiddenError
@@ -10,5 +10,6 @@ def check_lead_access(user: Profile, lead: LeadRow) -> None:
         raise ForbiddenError(f"Lead {lead.id} is not assigned to this user")
 
 
-def match_accessible_leads(user: Profile) -> ColumnElement[bool]:
-    return true() if user.role is Role.STAFF else LeadRow.sales_id == user.id
+def match_accessible_leads(role: Role) -> ColumnElement[bool]:
+    """The statement takes the parameter `user_id`."""
+    return true() if role is Role.STAFF else LeadRow.sales_id == bindparam("user_id")

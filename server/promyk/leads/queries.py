@@ -1,3 +1,4 @@
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -9,7 +10,7 @@ from promyk.accounts.models import Profile, Role
 from promyk.leads.access import check_lead_access, match_accessible_leads
 from promyk.leads.models import LeadRow
 from promyk.leads.schemas import Lead, LeadFilter, Salesperson
-from promyk.pagination import Page, PageRequest, fetch_page
+from promyk.pagination import Page, PagedSelect, PageRequest, fetch_page
 from promyk.quotes.models import QuoteRow
 from promyk.search import match_search
 from promyk.tombstones.service import raise_missing_row
@@ -43,6 +44,15 @@ _CONDITION_BY_FILTER: dict[LeadFilter, ColumnElement[bool]] = {
 }
 
 
+@cache
+def _build_lead_list(role: Role, lead_filter: LeadFilter) -> PagedSelect[Lead]:
+    return PagedSelect(
+        _SELECT_LEADS.where(match_accessible_leads(role), _CONDITION_BY_FILTER[lead_filter]),
+        item_schema=Lead,
+        sort_keys=(LeadRow.created_at, LeadRow.id),
+    )
+
+
 async def list_leads(
     session: AsyncSession,
     user: Profile,
@@ -50,18 +60,11 @@ async def list_leads(
     search: str,
     page_request: PageRequest,
 ) -> Page[Lead]:
-    statement = _SELECT_LEADS.where(
-        match_accessible_leads(user),
-        _CONDITION_BY_FILTER[lead_filter],
-        match_search(LeadRow.search_text, search),
-    )
-    return await fetch_page(
-        session,
-        statement,
-        page_request,
-        item_schema=Lead,
-        sort_keys=(LeadRow.created_at, LeadRow.id),
-    )
+    lead_list = _build_lead_list(user.role, lead_filter)
+    if search:
+        lead_list = lead_list.where(match_search(LeadRow.search_text, search))
+
+    return await lead_list.fetch_page(session, page_request, user_id=user.id)
 
 
 async def fetch_lead(session: AsyncSession, user: Profile, lead_id: UUID) -> Lead:

@@ -1,6 +1,6 @@
 from typing import Literal
 
-from sqlalchemy import ColumnElement, true
+from sqlalchemy import ColumnElement, bindparam, true
 
 from promyk.accounts.models import Profile, Role
 from promyk.errors import ForbiddenError
@@ -21,9 +21,10 @@ def check_quote_access(user: Profile, quote: QuoteRow, action: QuoteAction) -> N
         raise ForbiddenError(f"Action {action} on quote {quote.id} is not allowed for this user")
 
 
-def match_readable_quotes(user: Profile) -> ColumnElement[bool]:
-    if user.role is Role.STAFF:
+def match_readable_quotes(role: Role) -> ColumnElement[bool]:
+    """The statement takes the parameter `user_id`."""
+    if role is Role.STAFF:
         return true()
-    if user.role is Role.SALES:
-        return QuoteRow.sales_id == user.id
-    return QuoteRow.owner_id == user.id
+    if role is Role.SALES:
+        return QuoteRow.sales_id == bindparam("user_id")
+    return QuoteRow.owner_id == bindparam("user_id")

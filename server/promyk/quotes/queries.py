@@ -1,4 +1,5 @@
 from datetime import datetime, time
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -10,7 +11,7 @@ from promyk.accounts.models import Profile, Role
 from promyk.clock import BUSINESS_TIME_ZONE, get_business_date
 from promyk.leads.access import check_lead_access
 from promyk.leads.models import LeadRow
-from promyk.pagination import Page, PageRequest, fetch_page
+from promyk.pagination import Page, PagedSelect, PageRequest
 from promyk.quotes.access import check_quote_access, match_readable_quotes
 from promyk.quotes.models import QuoteRow, SalesTotals
 from promyk.quotes.schemas.quote import Quote, QuoteSummary, SalesSummary
@@ -59,25 +60,28 @@ _SELECT_QUOTE = (
 )
 
 
+@cache
+def _build_quote_list(role: Role) -> PagedSelect[QuoteSummary]:
+    statement = _SELECT_WITHOUT_LEAD if role is Role.CUSTOMER else _SELECT_WITH_LEAD
+    return PagedSelect(
+        statement.where(match_readable_quotes(role)),
+        item_schema=QuoteSummary,
+        sort_keys=(QuoteRow.created_at, QuoteRow.id),
+    )
+
+
 async def list_quotes(
     session: AsyncSession, user: Profile, lead_id: UUID | None, page_request: PageRequest
 ) -> Page[QuoteSummary]:
-    statement = _SELECT_WITHOUT_LEAD if user.role is Role.CUSTOMER else _SELECT_WITH_LEAD
-    statement = statement.where(match_readable_quotes(user))
+    quote_list = _build_quote_list(user.role)
 
     if lead_id is not None:
         # A lead that is still in the app's outbox is unknown here and has no quotes.
         if lead := await session.get(LeadRow, lead_id):
             check_lead_access(user, lead)
-        statement = statement.where(QuoteRow.lead_id == lead_id)
+        quote_list = quote_list.where(QuoteRow.lead_id == lead_id)
 
-    return await fetch_page(
-        session,
-        statement,
-        page_request,
-        item_schema=QuoteSummary,
-        sort_keys=(QuoteRow.created_at, QuoteRow.id),
-    )
+    return await quote_list.fetch_page(session, page_request, user_id=user.id)
 
 
 async def fetch_quote(session: AsyncSession, user: Profile, quote_id: UUID) -> Quote:

@@ -6,9 +6,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle, joinedload
 
 from promyk.accounts.models import Profile
-from promyk.customers.access import check_customer_record_access, match_customer_records
+from promyk.customers.access import can_access_customer_record, check_customer_record_access
 from promyk.errors import NotFoundError
-from promyk.pagination import Page, PageRequest, fetch_page
+from promyk.pagination import Page, PagedSelect, PageRequest
 from promyk.tickets.models import TicketRow
 from promyk.tickets.schemas import TicketSummary
 
@@ -25,6 +25,11 @@ _SELECT_TICKET = (
 )
 _SUMMARY_COLUMNS = [getattr(TicketRow, name) for name in TicketSummary.model_fields]
 _SELECT_SUMMARIES: Select[Any] = select(Bundle("ticket", *_SUMMARY_COLUMNS, TicketRow.is_open))
+_TICKET_LIST = PagedSelect(
+    _SELECT_SUMMARIES.where(TicketRow.customer_id == bindparam("customer_id")),
+    item_schema=TicketSummary,
+    sort_keys=(TicketRow.is_open, TicketRow.number),
+)
 
 
 def check_ticket_access(user: Profile, ticket: TicketRow | None) -> TicketRow:
@@ -44,13 +49,7 @@ async def fetch_ticket(session: AsyncSession, user: Profile, ticket_id: UUID) ->
 async def list_tickets(
     session: AsyncSession, user: Profile, customer_id: UUID, page_request: PageRequest
 ) -> Page[TicketSummary]:
-    statement = _SELECT_SUMMARIES.where(
-        TicketRow.customer_id == customer_id, match_customer_records(user, TicketRow.customer_id)
-    )
-    return await fetch_page(
-        session,
-        statement,
-        page_request,
-        item_schema=TicketSummary,
-        sort_keys=(TicketRow.is_open, TicketRow.number),
-    )
+    if not can_access_customer_record(user, customer_id):
+        return Page(items=[], next_cursor=None)
+
+    return await _TICKET_LIST.fetch_page(session, page_request, customer_id=customer_id)
