@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import type { QuoteContext, QuoteSnapshot } from '@/core/quotes/types';
@@ -11,7 +11,6 @@ type WizardFormOptions<Values extends FieldValues, Snapshot extends QuoteSnapsho
   definition: WizardDefinition<Values, Snapshot>;
   context: QuoteContext;
   initialValues: Values;
-  onChange: (values: Values) => void;
 };
 
 type WizardForm<Values extends FieldValues, Snapshot extends QuoteSnapshot> = {
@@ -25,7 +24,6 @@ export function useWizardForm<Values extends FieldValues, Snapshot extends Quote
   definition,
   context,
   initialValues,
-  onChange,
 }: WizardFormOptions<Values, Snapshot>): WizardForm<Values, Snapshot> {
   const [values, setValues] = useState(initialValues);
   const form = useForm<Values, unknown, Snapshot['inputs']>({
@@ -37,19 +35,21 @@ export function useWizardForm<Values extends FieldValues, Snapshot extends Quote
       ),
   });
 
-  const handleChange = useEffectEvent((changedValues: Values) => {
-    // react-hook-form mutates nested values in place, which would hide the change from React.
-    const copiedValues = structuredClone(changedValues);
-
-    setValues(copiedValues);
-    onChange(copiedValues);
-  });
-
   useEffect(
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: (formState) => handleChange(formState.values),
+        callback: (event) => {
+          // react-hook-form mutates nested values in place, which would hide the change from React.
+          const copiedValues = structuredClone(event.values);
+
+          if (event.type === 'change') {
+            // A bound field renders its own value, so pricing need not delay the keystroke.
+            startTransition(() => setValues(copiedValues));
+          } else {
+            setValues(copiedValues);
+          }
+        },
       }),
     [form],
   );

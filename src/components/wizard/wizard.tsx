@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -43,8 +43,13 @@ export function Wizard<Values extends FieldValues, Snapshot extends QuoteSnapsho
     definition,
     context,
     initialValues: initialProgress.values,
-    onChange: (values) => onProgress?.({ values, stepIndex }),
   });
+
+  const reportValues = useEffectEvent((values: Values) => {
+    if (values !== initialProgress.values) onProgress?.({ values, stepIndex });
+  });
+
+  useEffect(() => reportValues(state.values), [state.values]);
 
   const step = steps[stepIndex];
   if (!step) throw new RangeError(`stepIndex ${stepIndex} is outside the ${type} wizard`);
