@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '@/api/profile/hooks';
 import { TabBar } from '@/ui/layout/tab-bar';
 
-import { TAB_ROUTE_NAMES, TABS_BY_ROLE } from './tabs';
+import { PRELOADED_ROUTE_NAMES, TAB_ROUTE_NAMES, TABS_BY_ROLE } from './tabs';
+import { useShouldPreload } from './use-should-preload';
 
 export function TabsLayout(): ReactElement {
   const { t } = useTranslation();
   const tabs = TABS_BY_ROLE[useProfile().role];
+  const preloadedNames = useShouldPreload() ? PRELOADED_ROUTE_NAMES : [];
 
   function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
     return (
@@ -25,7 +27,7 @@ export function TabsLayout(): ReactElement {
     <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       {TAB_ROUTE_NAMES.map((name) => (
         <Tabs.Protected key={name} guard={tabs.some((tab) => tab.name === name)}>
-          <Tabs.Screen name={name} />
+          <Tabs.Screen name={name} options={{ lazy: !preloadedNames.includes(name) }} />
         </Tabs.Protected>
       ))}
     </Tabs>

@@ -29,6 +29,9 @@ export const TABS_BY_ROLE: Record<Profile['role'], TabDefinition[]> = {
   staff: [TICKETS, CUSTOMERS, REWARDS, MANAGE],
 };
 
+/** Swipeable rows are slow to mount, so these tabs render before they are opened. */
+export const PRELOADED_ROUTE_NAMES = [QUOTES.name, LEADS.name];
+
 export const TAB_ROUTE_NAMES = [
   ...new Set(Object.values(TABS_BY_ROLE).flatMap((tabs) => tabs.map((tab) => tab.name))),
 ];
