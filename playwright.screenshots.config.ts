@@ -7,15 +7,20 @@ const LANGUAGES = ['pl', 'en'] as const;
 const THEMES = ['light', 'dark'] as const;
 const SCREEN_WIDTHS = [390, 320] as const;
 
+const VARIANTS: DeviceOptions[] = [
+  ...LANGUAGES.flatMap((language) =>
+    THEMES.flatMap((theme) =>
+      SCREEN_WIDTHS.map((screenWidth) => ({ language, theme, screenWidth })),
+    ),
+  ),
+  { language: 'en', theme: 'light', screenWidth: 430 },
+];
+
 export default defineConfig<DeviceOptions>({
   ...baseConfig,
   testMatch: 'screenshots/*.scenes.ts',
-  projects: LANGUAGES.flatMap((language) =>
-    THEMES.flatMap((theme) =>
-      SCREEN_WIDTHS.map((screenWidth) => ({
-        name: `${language}-${theme}-${screenWidth}`,
-        use: { language, theme, screenWidth },
-      })),
-    ),
-  ),
+  projects: VARIANTS.map((variant) => ({
+    name: `${variant.language}-${variant.theme}-${variant.screenWidth}`,
+    use: variant,
+  })),
 });

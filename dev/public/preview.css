@@ -75,6 +75,12 @@ div[aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone detaches an inactive tab. The navigator's web version only stacks it behind. */
+div[style*='z-index: -1'] {
+  visibility: hidden;
+}
+
 /* A phone applies `thumbColor` in both states. react-native-web paints a checked thumb teal. */
 div:has(+ input[role='switch']:checked) {
   background-color: white !important;

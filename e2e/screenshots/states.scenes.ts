@@ -1,8 +1,10 @@
-// The loading, error and empty states of each route that reads from the API.
+// The loading, error, empty and offline states of each route that reads from the API.
 import { emptyReads, suspendReads, transformReads } from '../support/api-state';
+import { goOffline } from '../support/device';
 import { getButton } from '../support/locators';
 import { scene } from '../support/scene';
-import type { TestUser } from '../support/users';
+import { waitForStoredCatalog } from '../support/storage';
+import { getDemoUser, type TestUser } from '../support/users';
 
 type Role = TestUser['profile']['role'];
 type RouteCase = [name: string, role: Role, path: string];
@@ -26,6 +28,12 @@ const LIST_ROUTES: RouteCase[] = [
   ['content', 'staff', '/manage/content'],
   ['invites', 'staff', '/manage/invites'],
   ['accounts', 'staff', '/manage/accounts'],
+];
+
+const HOME_ROUTES: RouteCase[] = [
+  ['home', 'customer', '/'],
+  ['sales-home', 'sales', '/'],
+  ['manage', 'staff', '/manage'],
 ];
 
 const DETAIL_ROUTES: RouteCase[] = [
@@ -64,6 +72,39 @@ for (const routeCase of [...LIST_ROUTES, ...DETAIL_ROUTES]) {
     await page.getByText(t('common.loadFailed.title')).waitFor({ state: 'hidden' });
     await page.getByRole('heading').nth(1).waitFor();
     await capture(page, `state-${name}-empty`);
+  });
+}
+
+for (const [name, role, path] of HOME_ROUTES) {
+  scene(`states of ${name}`, async ({ createUser, openApp, capture }) => {
+    const reads = new AbortController();
+    const page = await openApp({
+      user: await createUser({ role }),
+      path,
+      beforeLoad: (newPage) => suspendReads(newPage, reads.signal),
+    });
+    await waitForStoredCatalog(page);
+    await capture(page, `state-${name}-loading`, { fullHeight: true });
+
+    reads.abort();
+    await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
+    await capture(page, `state-${name}-error`, { fullHeight: true });
+  });
+}
+
+// A list shows what the phone stored before the restart. A detail route's record was never opened.
+for (const [name, role, path] of [...HOME_ROUTES, ...LIST_ROUTES, ...DETAIL_ROUTES]) {
+  scene(`${name} after an offline restart`, async ({ openApp, capture }) => {
+    const page = await openApp({ user: await getDemoUser(role), path });
+    const skeleton = page.getByRole('progressbar').first();
+    await waitForStoredCatalog(page);
+    await skeleton.waitFor({ state: 'hidden' });
+
+    await goOffline(page);
+    await page.reload();
+    await page.getByRole('button').first().waitFor();
+    await skeleton.waitFor({ state: 'hidden' });
+    await capture(page, `state-${name}-offline`);
   });
 }
 

@@ -6,8 +6,9 @@ import { getUrl } from './stack';
 import type { TestUser } from './users';
 import { CREDENTIALS_STORAGE_KEY } from '../../dev/browser/test-hooks';
 
-// An iPhone 14 and a first-generation iPhone SE.
+// An iPhone 15 Pro Max, an iPhone 14 and a first-generation iPhone SE.
 const SCREENS = {
+  430: { height: 932, insets: { top: 59, bottom: 34 } },
   390: { height: 844, insets: { top: 47, bottom: 34 } },
   320: { height: 568, insets: { top: 20, bottom: 0 } },
 };

@@ -5,9 +5,9 @@ export type Range = {
 };
 
 // The server enforces the same limits.
-export const EMAIL_MAX_LENGTH = 254;
-export const PERSON_NAME_MAX_LENGTH = 100;
-export const CODE_MAX_LENGTH = 32;
+export const MAX_EMAIL_LENGTH = 254;
+export const MAX_PERSON_NAME_LENGTH = 100;
+export const MAX_CODE_LENGTH = 32;
 export const PASSWORD_LENGTH: Range = { min: 8, max: 128 };
 
 export const AREA_M2: Range = { min: 5, max: 2000 };

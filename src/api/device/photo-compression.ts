@@ -2,7 +2,7 @@ import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipula
 
 import { type LocalFile, replaceExtension } from './local-file';
 
-const PHOTO_MAX_BYTES = 2_000_000;
+const MAX_PHOTO_BYTES = 2_000_000;
 
 // Tried in order until the photo fits. The first keeps a rating plate legible.
 const ENCODINGS = [
@@ -36,14 +36,14 @@ export async function compressPhoto(
       const { uri } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: quality });
       const sizeBytes = await getSizeBytes(uri);
 
-      if (sizeBytes <= PHOTO_MAX_BYTES) {
+      if (sizeBytes <= MAX_PHOTO_BYTES) {
         const name = replaceExtension(photo.name, 'jpg');
 
         return { uri, name, mimeType: 'image/jpeg', sizeBytes };
       }
     }
 
-    throw new Error(`Photo "${photo.name}" exceeds ${PHOTO_MAX_BYTES} bytes at the lowest quality`);
+    throw new Error(`Photo "${photo.name}" exceeds ${MAX_PHOTO_BYTES} bytes at the lowest quality`);
   } finally {
     // A decoded 48-megapixel photo holds about 200 MB until it is released.
     images.forEach((image) => image.release());

@@ -14,7 +14,7 @@ export type PriceListReport = Schemas['PriceListReport'];
 export type PriceListChange = Schemas['PriceListChange'];
 export type PriceListIssue = Schemas['PriceListIssue'];
 
-export const PRICE_LIST_MAX_MEGABYTES = 5;
+export const MAX_PRICE_LIST_MEGABYTES = 5;
 
 const MIME_TYPES: Record<PriceListFormat, string> = {
   csv: 'text/csv',

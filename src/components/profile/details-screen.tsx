@@ -13,7 +13,6 @@ import { FormLeaveGuard } from '@/ui/forms/leave-guard';
 import { focusNextField } from '@/ui/forms/return-key';
 import { useLocalizer } from '@/ui/i18n/localizer';
 import { navigateBack, NavigationHeader } from '@/ui/layout/navigation-header';
-import { PageTitle } from '@/ui/layout/page-title';
 import { Screen } from '@/ui/layout/screen';
 import { Text } from '@/ui/primitives/text';
 
@@ -36,10 +35,9 @@ export function DetailsScreen(): ReactElement {
   return (
     <Screen
       gap={16}
-      header={<NavigationHeader />}
+      header={<NavigationHeader title={t('profile.details.title')} />}
       footer={<SubmitButton label={t('common.save')} formSubmit={formSubmit} />}
     >
-      <PageTitle title={t('profile.details.title')} />
       <FormTextField
         {...inputPresets.name}
         {...focusNextField(form, 'phone')}

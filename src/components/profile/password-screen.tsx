@@ -17,8 +17,8 @@ import { inputPresets } from '@/ui/forms/input-presets';
 import { FormLeaveGuard } from '@/ui/forms/leave-guard';
 import { focusNextField } from '@/ui/forms/return-key';
 import { navigateBack, NavigationHeader } from '@/ui/layout/navigation-header';
-import { PageTitle } from '@/ui/layout/page-title';
 import { Screen } from '@/ui/layout/screen';
+import { Text } from '@/ui/primitives/text';
 
 type PasswordValues = { current_password: string; new_password: string };
 
@@ -64,10 +64,10 @@ export function PasswordScreen(): ReactElement {
   return (
     <Screen
       gap={16}
-      header={<NavigationHeader />}
+      header={<NavigationHeader title={t('profile.password.title')} />}
       footer={<SubmitButton label={t('profile.password.save')} formSubmit={formSubmit} />}
     >
-      <PageTitle title={t('profile.password.title')} subtitle={t('profile.password.subtitle')} />
+      <Text color="textMuted">{t('profile.password.subtitle')}</Text>
       {needsCurrent && (
         <FormTextField
           {...inputPresets.currentPassword}

@@ -9,10 +9,10 @@ import {
   newPasswordField,
   phoneField,
 } from '@/core/input/fields';
-import { CODE_MAX_LENGTH, PERSON_NAME_MAX_LENGTH } from '@/core/limits';
+import { MAX_CODE_LENGTH, MAX_PERSON_NAME_LENGTH } from '@/core/limits';
 
 const registrationFields = {
-  full_name: createRequiredTextField({ max: PERSON_NAME_MAX_LENGTH }),
+  full_name: createRequiredTextField({ max: MAX_PERSON_NAME_LENGTH }),
   phone: phoneField,
   email: emailField,
   password: newPasswordField,
@@ -25,7 +25,7 @@ export const registrationSchema = z.discriminatedUnion('role', [
       role: z.literal('customer'),
       // The field is hidden for a customer, so its text neither blocks the form nor is sent.
       invite_code: z.string().transform(() => null),
-      referral_code: createOptionalTextField({ max: CODE_MAX_LENGTH }),
+      referral_code: createOptionalTextField({ max: MAX_CODE_LENGTH }),
       referral_consent: z.boolean(),
     })
     .refine((values) => values.referral_code === '' || values.referral_consent, {
@@ -35,7 +35,7 @@ export const registrationSchema = z.discriminatedUnion('role', [
   z.object({
     ...registrationFields,
     role: z.literal('sales'),
-    invite_code: createRequiredTextField({ max: CODE_MAX_LENGTH }),
+    invite_code: createRequiredTextField({ max: MAX_CODE_LENGTH }),
     referral_code: z.string().transform(() => null),
     referral_consent: z.boolean().transform(() => null),
   }),
@@ -46,6 +46,6 @@ export const signInSchema = z.object({ email: emailField, password: currentPassw
 export const linkRequestSchema = z.object({ email: emailField });
 
 export const profileDetailsSchema = z.object({
-  full_name: createRequiredTextField({ max: PERSON_NAME_MAX_LENGTH }),
+  full_name: createRequiredTextField({ max: MAX_PERSON_NAME_LENGTH }),
   phone: phoneField,
 });

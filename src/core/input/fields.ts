@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { isAmbiguousDecimal, parseDecimal } from '@/core/input/decimal';
 import { encodeFieldError } from '@/core/input/field-error';
 import { normalizePhone } from '@/core/input/phone';
-import { EMAIL_MAX_LENGTH, PASSWORD_LENGTH, type Range } from '@/core/limits';
+import { MAX_EMAIL_LENGTH, PASSWORD_LENGTH, type Range } from '@/core/limits';
 
 /** A schema that takes the text of an input. Its messages come from `encodeFieldError`. */
 type Field<Value> = z.ZodType<Value, string>;
@@ -64,7 +64,7 @@ export function createNullableField<Value>(field: Field<Value>): Field<Value | n
 
 export const emailField: Field<string> = requiredText
   .toLowerCase()
-  .max(EMAIL_MAX_LENGTH, encodeFieldError('tooLong', { max: EMAIL_MAX_LENGTH }))
+  .max(MAX_EMAIL_LENGTH, encodeFieldError('tooLong', { max: MAX_EMAIL_LENGTH }))
   .pipe(z.email(encodeFieldError('invalidEmail')));
 
 export const phoneField: Field<string> = requiredText.transform(

@@ -7,19 +7,19 @@ import {
   emailField,
   phoneField,
 } from '@/core/input/fields';
-import { PERSON_NAME_MAX_LENGTH } from '@/core/limits';
+import { MAX_PERSON_NAME_LENGTH } from '@/core/limits';
 
 // The server enforces the same limits.
-const CITY_MAX_LENGTH = 100;
-const NOTES_MAX_LENGTH = 2000;
+const MAX_CITY_LENGTH = 100;
+const MAX_NOTES_LENGTH = 2000;
 
 export const contactRequestFormSchema = z.object({
-  city: createOptionalTextField({ max: CITY_MAX_LENGTH }),
-  notes: createOptionalTextField({ max: NOTES_MAX_LENGTH }),
+  city: createOptionalTextField({ max: MAX_CITY_LENGTH }),
+  notes: createOptionalTextField({ max: MAX_NOTES_LENGTH }),
 });
 
 export const leadFormSchema = contactRequestFormSchema.extend({
-  name: createRequiredTextField({ max: PERSON_NAME_MAX_LENGTH }),
+  name: createRequiredTextField({ max: MAX_PERSON_NAME_LENGTH }),
   phone: phoneField,
   email: createNullableField(emailField),
 });

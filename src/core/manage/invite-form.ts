@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { createRequiredTextField } from '@/core/input/fields';
-import { PERSON_NAME_MAX_LENGTH } from '@/core/limits';
+import { MAX_PERSON_NAME_LENGTH } from '@/core/limits';
 
 export const inviteSchema = z.object({
-  label: createRequiredTextField({ max: PERSON_NAME_MAX_LENGTH }),
+  label: createRequiredTextField({ max: MAX_PERSON_NAME_LENGTH }),
   valid_days: z.int(),
 });

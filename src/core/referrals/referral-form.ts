@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import { consentField, createRequiredTextField, phoneField } from '@/core/input/fields';
-import { PERSON_NAME_MAX_LENGTH } from '@/core/limits';
+import { MAX_PERSON_NAME_LENGTH } from '@/core/limits';
 
 export const referralSchema = z.object({
-  friend_name: createRequiredTextField({ max: PERSON_NAME_MAX_LENGTH }),
+  friend_name: createRequiredTextField({ max: MAX_PERSON_NAME_LENGTH }),
   friend_phone: phoneField,
   consent: consentField,
 });

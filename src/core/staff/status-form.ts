@@ -4,8 +4,8 @@ import type { components } from '@/api/schema';
 import { addToDate, getWarsawDate, getWarsawTime, parseWarsawTime } from '@/core/calendar';
 import { encodeFieldError } from '@/core/input/field-error';
 import { createOptionalTextField } from '@/core/input/fields';
-import { PERSON_NAME_MAX_LENGTH } from '@/core/limits';
-import { TICKET_TEXT_MAX_LENGTH } from '@/core/tickets/report';
+import { MAX_PERSON_NAME_LENGTH } from '@/core/limits';
+import { MAX_TICKET_TEXT_LENGTH } from '@/core/tickets/report';
 import { STATUS_ORDER } from '@/core/tickets/status';
 import type { Ticket, TicketStatus } from '@/core/tickets/types';
 
@@ -59,7 +59,7 @@ export function buildStatusSchema(
       technician_name: z.string().trim(),
       visit_date: z.string(),
       visit_time: z.string(),
-      note: createOptionalTextField({ max: TICKET_TEXT_MAX_LENGTH }),
+      note: createOptionalTextField({ max: MAX_TICKET_TEXT_LENGTH }),
     })
     .transform(({ status, technician_name, visit_date, visit_time, note }, context) => {
       const visit = status === 'scheduled' ? parseWarsawTime(visit_date, visit_time) : null;
@@ -73,8 +73,8 @@ export function buildStatusSchema(
         });
       }
 
-      if (hasNewTechnician && technician_name.length > PERSON_NAME_MAX_LENGTH) {
-        const message = encodeFieldError('tooLong', { max: PERSON_NAME_MAX_LENGTH });
+      if (hasNewTechnician && technician_name.length > MAX_PERSON_NAME_LENGTH) {
+        const message = encodeFieldError('tooLong', { max: MAX_PERSON_NAME_LENGTH });
 
         context.addIssue({ code: 'custom', path: ['technician_name'], message });
       }

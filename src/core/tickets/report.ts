@@ -7,13 +7,13 @@ import { BYTES_PER_MEGABYTE } from '@/core/units';
 import type { TicketCategory } from './types';
 
 // The server enforces the same limits.
-export const TICKET_TEXT_MAX_LENGTH = 2000;
-export const DESCRIPTION_MIN_LENGTH = 10;
-export const ATTACHMENT_MAX_COUNT = 5;
-export const VIDEO_MAX_SECONDS = 60;
-export const VIDEO_MAX_MEGABYTES = 50;
+export const MAX_TICKET_TEXT_LENGTH = 2000;
+export const MIN_DESCRIPTION_LENGTH = 10;
+export const MAX_ATTACHMENT_COUNT = 5;
+export const MAX_VIDEO_SECONDS = 60;
+export const MAX_VIDEO_MEGABYTES = 50;
 
-const VIDEO_MAX_BYTES = VIDEO_MAX_MEGABYTES * BYTES_PER_MEGABYTE;
+const MAX_VIDEO_BYTES = MAX_VIDEO_MEGABYTES * BYTES_PER_MEGABYTE;
 
 export const TICKET_CATEGORIES: readonly TicketCategory[] = [
   'no_heat',
@@ -29,8 +29,8 @@ export const reportSchema = z.object({
   installation_id: z.uuid(CHOICE_REQUIRED),
   category: z.enum(TICKET_CATEGORIES, CHOICE_REQUIRED),
   description: createRequiredTextField({
-    min: DESCRIPTION_MIN_LENGTH,
-    max: TICKET_TEXT_MAX_LENGTH,
+    min: MIN_DESCRIPTION_LENGTH,
+    max: MAX_TICKET_TEXT_LENGTH,
   }),
 });
 
@@ -56,10 +56,10 @@ function findRefusalReason(
   attachedCount: number,
 ): AttachmentRefusal['reason'] | null {
   // Rounded, because a camera that stops at the limit overshoots it by a few frames.
-  if (Math.round(durationSeconds) > VIDEO_MAX_SECONDS) return 'tooLong';
-  if (sizeBytes > VIDEO_MAX_BYTES) return 'tooLarge';
+  if (Math.round(durationSeconds) > MAX_VIDEO_SECONDS) return 'tooLong';
+  if (sizeBytes > MAX_VIDEO_BYTES) return 'tooLarge';
 
-  return attachedCount >= ATTACHMENT_MAX_COUNT ? 'tooMany' : null;
+  return attachedCount >= MAX_ATTACHMENT_COUNT ? 'tooMany' : null;
 }
 
 /** Splits picked files into those that fit beside `attachedCount` others, and the rest. */

@@ -5,7 +5,7 @@ import { Text } from '@/ui/primitives/text';
 
 type PageTitleProps = { title: string; eyebrow?: string; subtitle?: string; action?: ReactNode };
 
-/** The large title at the start of a tab, a form or a wizard step. */
+/** The large title at the start of a tab, a wizard step or a signed-out form. */
 export function PageTitle({ title, eyebrow, subtitle, action }: PageTitleProps): ReactElement {
   return (
     <Column gap={4} style={{ paddingTop: 6 }}>

@@ -40,10 +40,10 @@ function InviteForm({ onCreated }: { onCreated: (invite: IssuedInvite) => void }
   return (
     <Screen
       gap={16}
-      header={<NavigationHeader />}
+      header={<NavigationHeader title={t('manage.invites.add')} />}
       footer={<SubmitButton label={t('manage.invites.create')} formSubmit={formSubmit} />}
     >
-      <PageTitle title={t('manage.invites.add')} subtitle={t('manage.invites.emptyMessage')} />
+      <Text color="textMuted">{t('manage.invites.emptyMessage')}</Text>
       <FormTextField
         control={form.control}
         name="label"

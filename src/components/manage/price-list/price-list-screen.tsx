@@ -2,14 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  PRICE_LIST_MAX_MEGABYTES,
+  MAX_PRICE_LIST_MEGABYTES,
   PRICE_LIST_MIME_TYPES,
   usePriceListActions,
 } from '@/api/manage/price-list';
 import { usePickDocument } from '@/components/manage/parts/use-pick-document';
 import { useRunAction } from '@/components/shared/use-run-action';
 import { NavigationHeader } from '@/ui/layout/navigation-header';
-import { PageTitle } from '@/ui/layout/page-title';
 import { Screen } from '@/ui/layout/screen';
 import { Button } from '@/ui/primitives/button';
 import { Card } from '@/ui/primitives/card';
@@ -32,7 +31,7 @@ export function PriceListScreen(): ReactElement {
 
   function chooseFile(): Promise<void> {
     return runAction(async () => {
-      const file = await pickDocument(PRICE_LIST_MIME_TYPES, PRICE_LIST_MAX_MEGABYTES);
+      const file = await pickDocument(PRICE_LIST_MIME_TYPES, MAX_PRICE_LIST_MEGABYTES);
 
       if (file) setPreview({ file, report: await previewPriceList(file) });
     });
@@ -46,10 +45,10 @@ export function PriceListScreen(): ReactElement {
 
   return (
     <Screen
-      header={<NavigationHeader />}
+      header={<NavigationHeader title={t('priceList.title')} />}
       footer={<Button label={t('priceList.choose')} icon="tray-arrow-up" onPress={chooseFile} />}
     >
-      <PageTitle title={t('priceList.title')} subtitle={t('priceList.subtitle')} />
+      <Text color="textMuted">{t('priceList.subtitle')}</Text>
       <Card>
         <Step name="export" number={1} />
         <Grid gap={8}>

@@ -16,7 +16,7 @@ import { Grid } from '@/ui/primitives/grid';
 import { IconButton } from '@/ui/primitives/icon-button';
 
 const PICTURE_MIME_TYPES = ['image/png', 'image/jpeg'];
-const PICTURE_MAX_MEGABYTES = 5;
+const MAX_PICTURE_MEGABYTES = 5;
 
 type PictureFieldProps = {
   control: Control<RewardValues, unknown, RewardFields>;
@@ -48,7 +48,7 @@ export function PictureField({ control, rewardId, upload }: PictureFieldProps): 
 
   // A photo is converted to JPEG, while a file keeps a transparent background.
   async function chooseFile(): Promise<void> {
-    const file = await pickDocument(PICTURE_MIME_TYPES, PICTURE_MAX_MEGABYTES);
+    const file = await pickDocument(PICTURE_MIME_TYPES, MAX_PICTURE_MEGABYTES);
 
     setFailure(null);
     if (file) field.onChange((await upload.uploadFile(file)).file_key);

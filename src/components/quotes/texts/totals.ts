@@ -1,4 +1,4 @@
-import { TAX_RELIEF_MAX_BASE_PLN, TAX_RELIEF_PERCENT } from '@/core/pricing/tax-relief';
+import { MAX_TAX_RELIEF_BASE_PLN, TAX_RELIEF_PERCENT } from '@/core/pricing/tax-relief';
 import type { CombinedInvestment, QuoteSnapshot } from '@/core/quotes/types';
 import type { Localizer } from '@/ui/i18n/localizer';
 
@@ -46,7 +46,7 @@ export function describeTaxRelief(
     label: t('result.equipment.taxRelief'),
     caption: t('result.equipment.taxReliefTerms', {
       percent: TAX_RELIEF_PERCENT,
-      limit: formatMoney(TAX_RELIEF_MAX_BASE_PLN),
+      limit: formatMoney(MAX_TAX_RELIEF_BASE_PLN),
     }),
     value: formatRoundedMoney(snapshot.tax_relief_pln),
     valueColor: 'textMuted',

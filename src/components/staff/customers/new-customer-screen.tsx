@@ -15,8 +15,8 @@ import { FormLeaveGuard } from '@/ui/forms/leave-guard';
 import { focusNextField } from '@/ui/forms/return-key';
 import { TRANSLATED_ERROR_TYPE } from '@/ui/forms/use-field-error-text';
 import { NavigationHeader } from '@/ui/layout/navigation-header';
-import { PageTitle } from '@/ui/layout/page-title';
 import { Screen } from '@/ui/layout/screen';
+import { Text } from '@/ui/primitives/text';
 
 export function NewCustomerScreen(): ReactElement {
   const { t } = useTranslation();
@@ -52,10 +52,10 @@ export function NewCustomerScreen(): ReactElement {
   return (
     <Screen
       gap={16}
-      header={<NavigationHeader />}
+      header={<NavigationHeader title={t('staff.newCustomer.title')} />}
       footer={<SubmitButton label={t('staff.customers.add')} formSubmit={formSubmit} />}
     >
-      <PageTitle title={t('staff.newCustomer.title')} subtitle={t('staff.newCustomer.subtitle')} />
+      <Text color="textMuted">{t('staff.newCustomer.subtitle')}</Text>
       <FormTextField
         {...inputPresets.name}
         {...fieldProps}

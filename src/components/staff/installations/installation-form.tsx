@@ -17,9 +17,9 @@ import { FormChips, FormTextField } from '@/ui/forms/form-fields';
 import { FormLeaveGuard } from '@/ui/forms/leave-guard';
 import { focusNextField } from '@/ui/forms/return-key';
 import { NavigationHeader } from '@/ui/layout/navigation-header';
-import { PageTitle } from '@/ui/layout/page-title';
 import { Screen } from '@/ui/layout/screen';
 import { ChipGroup } from '@/ui/primitives/chip';
+import { Text } from '@/ui/primitives/text';
 
 import { EquipmentFields } from './equipment-fields';
 import { type Prefill, QuotePrefill } from './quote-prefill';
@@ -62,10 +62,10 @@ export function InstallationForm({
   return (
     <Screen
       gap={16}
-      header={<NavigationHeader />}
+      header={<NavigationHeader title={title} />}
       footer={<SubmitButton label={t('staff.installation.save')} formSubmit={formSubmit} />}
     >
-      <PageTitle title={title} subtitle={customer?.full_name} />
+      {customer && <Text variant="heading">{customer.full_name}</Text>}
       {customer && (
         <QuotePrefill
           customerId={customer.id}

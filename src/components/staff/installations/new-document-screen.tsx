@@ -10,7 +10,7 @@ import { useInstallationEditor } from '@/api/staff/installations';
 import { SubmitButton, useFormSubmit } from '@/components/shared/form-submit';
 import { useRunAction } from '@/components/shared/use-run-action';
 import {
-  DOCUMENT_MAX_BYTES,
+  MAX_DOCUMENT_BYTES,
   DOCUMENT_MIME_TYPES,
   documentSchema,
   suggestDocumentTitle,
@@ -21,10 +21,10 @@ import { FormTextField } from '@/ui/forms/form-fields';
 import { FormLeaveGuard } from '@/ui/forms/leave-guard';
 import { useLocalizer } from '@/ui/i18n/localizer';
 import { navigateBack, NavigationHeader } from '@/ui/layout/navigation-header';
-import { PageTitle } from '@/ui/layout/page-title';
 import { Screen } from '@/ui/layout/screen';
 import { Card } from '@/ui/primitives/card';
 import { ListRow } from '@/ui/primitives/list-row';
+import { Text } from '@/ui/primitives/text';
 import { IconTile } from '@/ui/primitives/tile';
 
 /** Each pick has its own ID, so that a retry adds the file once and another file is not a retry. */
@@ -43,7 +43,7 @@ export function NewDocumentScreen(): ReactElement {
   const { isSubmitted } = useFormState({ control: form.control });
   const formSubmit = useFormSubmit(form, saveDocument);
 
-  const isTooLarge = picked !== null && picked.file.sizeBytes > DOCUMENT_MAX_BYTES;
+  const isTooLarge = picked !== null && picked.file.sizeBytes > MAX_DOCUMENT_BYTES;
 
   function getFileError(): string | undefined {
     if (isTooLarge) return t('staff.documents.tooLarge');
@@ -85,10 +85,10 @@ export function NewDocumentScreen(): ReactElement {
   return (
     <Screen
       gap={16}
-      header={<NavigationHeader />}
+      header={<NavigationHeader title={t('staff.documents.newTitle')} />}
       footer={<SubmitButton label={submitLabel} formSubmit={formSubmit} />}
     >
-      <PageTitle title={t('staff.documents.newTitle')} subtitle={t('staff.documents.subtitle')} />
+      <Text color="textMuted">{t('staff.documents.subtitle')}</Text>
       <Field
         label={t('staff.documents.file')}
         isRequired

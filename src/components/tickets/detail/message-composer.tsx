@@ -4,7 +4,7 @@ import { TextInput, useWindowDimensions } from 'react-native';
 
 import { useSendMessage } from '@/api/tickets/hooks';
 import { useRunAction } from '@/components/shared/use-run-action';
-import { TICKET_TEXT_MAX_LENGTH } from '@/core/tickets/report';
+import { MAX_TICKET_TEXT_LENGTH } from '@/core/tickets/report';
 import { FieldError } from '@/ui/forms/field';
 import { LeaveGuard } from '@/ui/forms/leave-guard';
 import { IconButton } from '@/ui/primitives/icon-button';
@@ -30,7 +30,7 @@ export function MessageComposer({ ticketId }: { ticketId: string }): ReactElemen
   // A multiline input keeps its grown height on iOS after it is cleared from code.
   const emptyHeight = sizes.touchTarget + LINE_HEIGHT * (fontScale - 1);
   const body = text.trim();
-  const isTooLong = body.length > TICKET_TEXT_MAX_LENGTH;
+  const isTooLong = body.length > MAX_TICKET_TEXT_LENGTH;
 
   async function submitMessage(): Promise<void> {
     if (isSendingRef.current) return;
@@ -43,7 +43,7 @@ export function MessageComposer({ ticketId }: { ticketId: string }): ReactElemen
   return (
     <>
       {isTooLong && (
-        <FieldError message={t('validation.tooLong', { max: TICKET_TEXT_MAX_LENGTH })} />
+        <FieldError message={t('validation.tooLong', { max: MAX_TICKET_TEXT_LENGTH })} />
       )}
       <Row gap={10} align="flex-end">
         <TextInput

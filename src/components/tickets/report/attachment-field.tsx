@@ -8,11 +8,11 @@ import { Gallery } from '@/components/media/gallery';
 import type { GalleryItem } from '@/components/media/gallery-viewer';
 import { useRunAction } from '@/components/shared/use-run-action';
 import {
-  ATTACHMENT_MAX_COUNT,
+  MAX_ATTACHMENT_COUNT,
   type AttachmentRefusal,
   checkAttachments,
-  VIDEO_MAX_MEGABYTES,
-  VIDEO_MAX_SECONDS,
+  MAX_VIDEO_MEGABYTES,
+  MAX_VIDEO_SECONDS,
 } from '@/core/tickets/report';
 import { Banner } from '@/ui/feedback/banner';
 import { Field } from '@/ui/forms/field';
@@ -26,9 +26,9 @@ import { PickerButtons } from './picker-buttons';
 
 const TILE_SIZE = 83;
 const LIMITS = {
-  maxCount: ATTACHMENT_MAX_COUNT,
-  maxSeconds: VIDEO_MAX_SECONDS,
-  maxMegabytes: VIDEO_MAX_MEGABYTES,
+  maxCount: MAX_ATTACHMENT_COUNT,
+  maxSeconds: MAX_VIDEO_SECONDS,
+  maxMegabytes: MAX_VIDEO_MEGABYTES,
 };
 
 function toGalleryItem(file: PickedMedia): GalleryItem {
@@ -59,7 +59,7 @@ export function AttachmentField({
   const runAction = useRunAction();
   const [refusals, setRefusals] = useState<AttachmentRefusal[]>([]);
   const [isDenied, setIsDenied] = useState(false);
-  const freeCount = ATTACHMENT_MAX_COUNT - files.length;
+  const freeCount = MAX_ATTACHMENT_COUNT - files.length;
 
   function addFiles(result: MediaPickResult): void {
     setIsDenied(result.status === 'denied');
@@ -127,7 +127,7 @@ export function AttachmentField({
           <PickerButtons
             isBusy={isPicking}
             onTakePhoto={() => openPicker(() => mediaPicker.takePhoto())}
-            onRecordVideo={() => openPicker(() => mediaPicker.recordVideo(VIDEO_MAX_SECONDS))}
+            onRecordVideo={() => openPicker(() => mediaPicker.recordVideo(MAX_VIDEO_SECONDS))}
             onOpenLibrary={() =>
               openPicker(() =>
                 mediaPicker.pickFromLibrary({ includeVideos: true, maxCount: freeCount }),

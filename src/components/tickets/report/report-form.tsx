@@ -15,7 +15,7 @@ import {
 import { EmergencyBanner } from '@/components/service/emergency-banner';
 import { SubmitButton, useFormSubmit } from '@/components/shared/form-submit';
 import {
-  DESCRIPTION_MIN_LENGTH,
+  MIN_DESCRIPTION_LENGTH,
   isUrgent,
   type Report,
   reportSchema,
@@ -113,7 +113,7 @@ export function ReportForm({
         name="description"
         label={t('tickets.report.description')}
         placeholder={t('tickets.report.descriptionPlaceholder')}
-        hint={t('tickets.report.descriptionHint', { min: DESCRIPTION_MIN_LENGTH })}
+        hint={t('tickets.report.descriptionHint', { min: MIN_DESCRIPTION_LENGTH })}
         isRequired
         multiline
       />

@@ -43,7 +43,7 @@ export const referrals = {
     filter: {
       submitted: 'New',
       contacted: 'Contacted',
-      contracted: 'Contracted',
+      contracted: 'Signed',
       rejected: 'Rejected',
     },
     action: {
