@@ -230,3 +230,24 @@ test('the next page is requested with the cursor of the last one', async () => {
     expect(result.current.items.map(({ id }) => id)).toEqual(['first', 'second']),
   );
 });
+
+test('a quote that was never opened on this phone opens after an offline restart', async () => {
+  await waitFor(() => expect(api.getRequests(`GET /quotes/${storedQuote.id}`)).toHaveLength(1));
+  await flushPromises();
+  setOnline(false);
+
+  await device.restart();
+
+  const { result } = device.renderHook(() => useQuote(storedQuote.id));
+  expect(result.current.quote?.snapshot).toEqual(snapshot);
+});
+
+test('an unchanged quote is not downloaded again at the next start', async () => {
+  await waitFor(() => expect(api.getRequests(`GET /quotes/${storedQuote.id}`)).toHaveLength(1));
+  await flushPromises();
+
+  await device.restart();
+  await flushPromises();
+
+  expect(api.getRequests(`GET /quotes/${storedQuote.id}`)).toHaveLength(1);
+});

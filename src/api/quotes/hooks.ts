@@ -77,7 +77,7 @@ export function useQuotes({ leadId }: { leadId?: string } = {}): PagedList<WithS
   return { ...list, items, refresh };
 }
 
-/** Works offline for an unsent quote and for any quote that was saved or opened on this phone. */
+/** Works offline for an unsent quote, the newest page, and any quote opened on this phone. */
 export function useQuote(id: string, { isOnServer = true } = {}): QuoteResult {
   const account = useAccount();
   const entity = usePendingEntities(quoteResource).find((candidate) => candidate.id === id);

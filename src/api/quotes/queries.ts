@@ -1,10 +1,10 @@
-import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient, UseQueryOptions } from '@tanstack/react-query';
 
 import { PERSISTED, PINNED } from '@/api/cache/persistence';
 import { setCachedData } from '@/api/cache/set-cached-data';
 import { type ApiClient, readData } from '@/api/http/client';
 import type { SenderContext } from '@/api/outbox/resource';
-import { buildPagedQuery, type PagedQueryOptions, updateCachedLists } from '@/api/paged-list';
+import { buildPagedQuery, type Page, type PagedQueryOptions, updateCachedLists } from '@/api/paged-list';
 import type { components } from '@/api/schema';
 
 export type Quote = components['schemas']['Quote'];
@@ -39,6 +39,21 @@ export function buildQuoteQuery(client: ApiClient, id: string): UseQueryOptions<
     queryFn: () =>
       readData(client.GET('/quotes/{quote_id}', { params: { path: { quote_id: id } } })),
   };
+}
+
+/** Stores the first page of the list and each of its quotes that is missing or has changed. */
+export async function prefetchQuotes({ client, queryClient }: SenderContext): Promise<void> {
+  await queryClient.prefetchInfiniteQuery(buildQuoteListQuery(client));
+
+  const list = queryClient.getQueryData<InfiniteData<Page<QuoteSummary>>>(quoteKeys.list());
+  const outdatedQuotes = (list?.pages[0]?.items ?? []).filter(
+    ({ id, updated_at }) =>
+      queryClient.getQueryData<Quote>(quoteKeys.detail(id))?.updated_at !== updated_at,
+  );
+
+  await Promise.all(
+    outdatedQuotes.map(({ id }) => queryClient.prefetchQuery(buildQuoteQuery(client, id))),
+  );
 }
 
 export function summarizeQuote({ snapshot, ...fields }: Quote): QuoteSummary {

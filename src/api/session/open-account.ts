@@ -11,7 +11,7 @@ import { Outbox } from '@/api/outbox/outbox';
 import { getOutboxResource } from '@/api/outbox/registry';
 import { type SenderContext, sendResourceItem } from '@/api/outbox/resource';
 import { buildProfileQuery, type Profile } from '@/api/profile/queries';
-import { buildQuoteListQuery } from '@/api/quotes/queries';
+import { prefetchQuotes } from '@/api/quotes/queries';
 import type { ApiServices } from '@/api/services';
 import { createAccountStore } from '@/api/storage/key-value-store';
 
@@ -30,7 +30,10 @@ function prefetchOfflineData(account: Account): void {
   const { client, queryClient, initialProfile } = account;
 
   void queryClient.prefetchQuery(buildCatalogQuery(client));
-  void queryClient.prefetchInfiniteQuery(buildQuoteListQuery(client));
+
+  if (initialProfile.role !== 'staff') {
+    void prefetchQuotes(account);
+  }
 
   if (initialProfile.role === 'sales') {
     void prefetchLeads(account);

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
@@ -7,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { PreferencesProvider } from '@/api/preferences';
 import { SessionProvider, useSession } from '@/api/session/session-provider';
+import { SheetProvider } from '@/ui/feedback/sheet-provider';
 import { ToastProvider } from '@/ui/feedback/toast';
 
 import { AppearanceProvider } from './appearance-provider';
@@ -21,9 +21,9 @@ export function RootLayout(): ReactElement {
           <SessionProvider>
             <AppearanceProvider>
               <ToastProvider>
-                <BottomSheetModalProvider>
+                <SheetProvider>
                   <SessionStack />
-                </BottomSheetModalProvider>
+                </SheetProvider>
               </ToastProvider>
             </AppearanceProvider>
           </SessionProvider>

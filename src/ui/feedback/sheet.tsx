@@ -16,6 +16,7 @@ import { Text } from '@/ui/primitives/text';
 import { createStyles } from '@/ui/theme/theme';
 import { radii, spacing } from '@/ui/theme/tokens';
 
+import { useHideScreenFromTalkBack } from './sheet-provider';
 import { useShowToast } from './toast';
 
 type SheetProps = { isOpen: boolean; title: string; onClose: () => void; children: ReactNode };
@@ -98,6 +99,8 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
 /** VoiceOver skips only the siblings of a modal view, and this one is the navigator's sibling. */
 function ModalContainer({ children }: { children?: ReactNode }): ReactElement {
   const styles = useStyles();
+
+  useHideScreenFromTalkBack();
 
   return (
     <View accessibilityViewIsModal collapsable={false} style={styles.container}>
