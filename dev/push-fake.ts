@@ -13,7 +13,7 @@ type GatewayNotification = {
   data: Record<string, unknown>;
 };
 
-function subscribe(handlers: Set<PushHandler>, handler: PushHandler): () => void {
+function addHandler(handlers: Set<PushHandler>, handler: PushHandler): () => void {
   handlers.add(handler);
 
   return () => handlers.delete(handler);
@@ -43,7 +43,7 @@ export class PushFake implements PushService {
   }
 
   onNotification(handler: PushHandler): () => void {
-    return subscribe(this.notificationHandlers, handler);
+    return addHandler(this.notificationHandlers, handler);
   }
 
   onNotificationTap(handler: PushHandler): () => void {
@@ -52,7 +52,7 @@ export class PushFake implements PushService {
       this.pendingTap = null;
     }
 
-    return subscribe(this.tapHandlers, handler);
+    return addHandler(this.tapHandlers, handler);
   }
 
   fireNotification(notification: PushNotification): void {

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { fillField, getButton, getVisibleText } from './support/locators';
 import { waitForStoredText } from './support/storage';
+import { setStarterCatalogDate } from './support/clock';
 import { expect, test } from './support/test';
 import { expectData } from './support/users';
 import { answerHeatPumpSteps, chooseOption, pressNext, pressSeeQuote } from './support/wizard';
@@ -72,8 +73,7 @@ test('choosing the grant battery adds its subsidy to the quote', async ({
   const page = await openApp({
     user: await createUser(),
     path: '/calculator/pv',
-    // A clock installed in a running page reads 1970 until its time is set.
-    beforeLoad: (blankPage) => blankPage.clock.setFixedTime('2027-01-10T12:00:00Z'),
+    beforeLoad: setStarterCatalogDate,
   });
   await fillField(page, 'Annual consumption', '4500');
   await finishPvSteps(page);

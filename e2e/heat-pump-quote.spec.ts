@@ -2,6 +2,7 @@ import { saveSubsidyProgram, saveHeatPump } from './support/catalog';
 import { fillField, getVisibleText } from './support/locators';
 import { blockApi } from './support/network';
 import { waitForStoredCatalog } from './support/storage';
+import { setStarterCatalogDate } from './support/clock';
 import { expect, test } from './support/test';
 import {
   answerHeatPumpSteps,
@@ -123,7 +124,7 @@ test('tells a gas-heated house why it gets no Czyste Powietrze', async ({
   createUser,
   openApp,
 }) => {
-  const page = await openApp({ user: await createUser() });
+  const page = await openApp({ user: await createUser(), beforeLoad: setStarterCatalogDate });
 
   await answerHeatPumpSteps(page, { fuel: 'natural_gas' });
   await pressSeeQuote(page);
@@ -137,7 +138,7 @@ test('keeps calculating after a restart while the server is unreachable', async 
   createUser,
   openApp,
 }) => {
-  const page = await openApp({ user: await createUser() });
+  const page = await openApp({ user: await createUser(), beforeLoad: setStarterCatalogDate });
   await waitForStoredCatalog(page);
   await blockApi(page);
   await page.reload();

@@ -35,7 +35,7 @@ test.beforeEach(async ({ createUser, openApp }) => {
 });
 
 /** Returns the number of attachments of each ticket on the server. */
-async function getStoredFileCounts(): Promise<number[]> {
+async function fetchAttachmentCounts(): Promise<number[]> {
   const { items } = await expectData(customer.api.GET('/tickets'));
   const tickets = await Promise.all(items.map(({ id }) => fetchTicket(customer, id)));
 
@@ -54,7 +54,7 @@ test('a report with three photos becomes a new ticket with three thumbnails', as
   await getButton(page, 'Send report').click();
 
   await expect(getCurrentStep(page)).toContainText('New');
-  await expect.poll(getStoredFileCounts).toEqual([3]);
+  await expect.poll(fetchAttachmentCounts).toEqual([3]);
   await expect(page.getByText('Waiting to send')).toHaveCount(0);
   await expect(getAttachmentTiles(page).locator('img')).toHaveCount(3);
 });
@@ -64,12 +64,12 @@ test('an offline report waits, and is sent once back online', async () => {
   await fillReport(page);
   await getButton(page, 'Send report').click();
   await expect(page.getByRole('heading', { name: 'Waiting to send' })).toBeVisible();
-  expect(await getStoredFileCounts()).toEqual([]);
+  expect(await fetchAttachmentCounts()).toEqual([]);
 
   await goOnline(page);
 
   await expect(page.getByRole('heading', { name: /^Request \d+$/ })).toBeVisible();
-  expect(await getStoredFileCounts()).toEqual([0]);
+  expect(await fetchAttachmentCounts()).toEqual([0]);
 });
 
 test('an app stopped during the second of three uploads ends with one ticket and three files', async () => {
@@ -98,7 +98,7 @@ test('an app stopped during the second of three uploads ends with one ticket and
   await goOnline(page);
 
   await expect(page.getByText('Waiting to send')).toHaveCount(0);
-  expect(await getStoredFileCounts()).toEqual([3]);
+  expect(await fetchAttachmentCounts()).toEqual([3]);
 });
 
 test('the text reaches the company while its video is still uploading', async () => {
@@ -108,7 +108,7 @@ test('the text reaches the company while its video is still uploading', async ()
   await getButton(page, 'Send report').click();
 
   await expect(page.getByText('1 file will follow')).toBeVisible();
-  expect(await getStoredFileCounts()).toEqual([0]);
+  expect(await fetchAttachmentCounts()).toEqual([0]);
 });
 
 test('a sent video plays', async () => {
@@ -129,7 +129,7 @@ test('a refused report keeps its text and is sent on retry', async () => {
   await getButton(page, 'View').click();
   await getButton(page, 'Try again').click();
 
-  await expect.poll(getStoredFileCounts).toEqual([0]);
+  await expect.poll(fetchAttachmentCounts).toEqual([0]);
 });
 
 test('an urgent category shows the emergency phone after an offline restart', async () => {
@@ -175,7 +175,7 @@ test('a removed photo is not sent', async () => {
 
   await getCurrentStep(page).waitFor();
   await expect(page.getByText('Waiting to send')).toHaveCount(0);
-  expect(await getStoredFileCounts()).toEqual([2]);
+  expect(await fetchAttachmentCounts()).toEqual([2]);
 });
 
 test('denied photo access is explained, and the text-only report still works', async () => {
@@ -187,7 +187,7 @@ test('denied photo access is explained, and the text-only report still works', a
 
   await getButton(page, 'Send report').click();
 
-  await expect.poll(getStoredFileCounts).toEqual([0]);
+  await expect.poll(fetchAttachmentCounts).toEqual([0]);
 });
 
 test('a 61-second video is refused with the limit', async () => {

@@ -4,9 +4,11 @@ import { findAccessibilityViolations } from './support/accessibility';
 import { goOffline, goOnline } from './support/device';
 import { getButton, getField } from './support/locators';
 import {
+  fetchCheapestReward,
   getBalance,
   moveToFrontOfQueue,
   redeemCheapestReward,
+  restockReward,
   setPointsBalance,
 } from './support/rewards';
 import { expect, test as baseTest } from './support/test';
@@ -17,6 +19,7 @@ const test = baseTest.extend<{ customer: TestUser }>({
     const customer = await createUser({ full_name: `Customer ${generatePhone()}` });
 
     await setPointsBalance(customer, 800);
+    await restockReward((await fetchCheapestReward(customer)).id);
     await provide(customer);
   },
 });

@@ -4,6 +4,8 @@ import { STARTER_CATALOG } from '@/core/testing/catalog';
 
 import { fillField, getButton, getVisibleText } from './support/locators';
 import { createHeatPumpQuote, listQuotes } from './support/quotes';
+import { setStarterCatalogDate } from './support/clock';
+import { waitForStoredCatalog } from './support/storage';
 import { expect, test } from './support/test';
 import type { TestUser } from './support/users';
 import { answerHeatPumpSteps, pressNext, pressSeeQuote } from './support/wizard';
@@ -31,11 +33,12 @@ test('a saved quote reopens on another phone with the same figures', async ({
 
   await getButton(page, 'Save').click();
   await expect.poll(() => listSizesW(user)).toEqual([11_500]);
-  const otherPhone = await openApp({ user, path: '/quotes' });
-  await otherPhone.getByRole('button', { name: /11\.5/ }).click();
+  const otherPage = await openApp({ user, path: '/quotes' });
+  await waitForStoredCatalog(otherPage);
+  await otherPage.getByRole('button', { name: /11\.5/ }).click();
 
-  await expect(otherPhone.getByText(gross)).toBeVisible();
-  await expect(otherPhone.getByText('Prices have changed')).toBeHidden();
+  await expect(otherPage.getByText(gross)).toBeVisible();
+  await expect(otherPage.getByText('Prices have changed')).toBeHidden();
 });
 
 test('going back from a saved result returns to Home', async ({ createUser, openApp }) => {
@@ -116,7 +119,11 @@ test("the user's own coal price changes the heating cost", async ({ createUser, 
 test("a stale quote can be updated to today's prices", async ({ createUser, openApp }) => {
   const user = await createUser();
   const quote = await createHeatPumpQuote(user, { ...STARTER_CATALOG, subsidy_programs: [] });
-  const page = await openApp({ user, path: `/quotes/${quote.id}` });
+  const page = await openApp({
+    user,
+    path: `/quotes/${quote.id}`,
+    beforeLoad: setStarterCatalogDate,
+  });
   await expect(page.getByText('Prices have changed')).toBeVisible();
 
   await page.getByRole('button', { name: 'Update' }).click();

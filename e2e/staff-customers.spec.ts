@@ -45,7 +45,7 @@ async function submitDocument(page: Page, file: typeof PDF_FILE) {
   await getButton(page, 'Add document').click();
 }
 
-test('search ignores diacritics and opens an accessible customer screen', async ({ openApp }) => {
+test('search ignores diacritics and opens the customer', async ({ openApp }) => {
   const name = customer.profile.full_name;
   const page = await openApp({ user: staff, path: '/customers' });
 
@@ -54,6 +54,12 @@ test('search ignores diacritics and opens an accessible customer screen', async 
   await page.getByRole('button', { name }).click();
 
   await expect(page.getByText(customer.email)).toBeVisible();
+});
+
+test('the customer screen has no accessibility violations', async ({ openApp }) => {
+  const page = await openApp({ user: staff, path: `/staff/customers/${customer.profile.id}` });
+  await page.getByText(customer.email).waitFor();
+
   expect(await findAccessibilityViolations(page)).toEqual([]);
 });
 

@@ -18,13 +18,19 @@ test.beforeEach(async ({ createUser }) => {
   installation = await createInstallation(staff, customer);
 });
 
-test('staff start on an accessible queue, without Home and Quotes', async ({ openApp }) => {
+test('staff start on the queue, without Home and Quotes', async ({ openApp }) => {
   const page = await openApp({ user: staff });
 
   await expect(getQueueCards(page).first()).toBeVisible();
 
   await expect(page.getByRole('tab', { name: 'Tickets' })).toHaveAttribute('aria-selected', 'true');
   await expect(page.getByRole('tab', { name: /Home|Quotes/ })).toHaveCount(0);
+});
+
+test('the queue has no accessibility violations', async ({ openApp }) => {
+  const page = await openApp({ user: staff });
+  await getQueueCards(page).first().waitFor();
+
   expect(await findAccessibilityViolations(page)).toEqual([]);
 });
 
@@ -35,8 +41,8 @@ test('an urgent ticket comes before a newer one', async ({ openApp }) => {
 
   await page.getByRole('searchbox').fill(customer.profile.full_name);
 
-  await expect(getQueueCards(page)).toContainText(['Leak', 'Noise']);
   await expect(getQueueCards(page)).toHaveCount(2);
+  await expect(getQueueCards(page)).toContainText(['Leak', 'Noise']);
 });
 
 test('search finds a closed ticket by its number', async ({ openApp }) => {

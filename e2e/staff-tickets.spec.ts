@@ -23,6 +23,12 @@ test('a ticket shows whom to call and where to go', async ({ openApp }) => {
 
   await expect(getButton(page, `Call ${customer.profile.full_name}`)).toBeVisible();
   await expect(page.getByText(/ul\. Polna 4, Łódź\s+Under warranty/)).toBeVisible();
+});
+
+test('a ticket has no accessibility violations', async ({ openApp }) => {
+  const page = await openApp({ user: staff, path: `/tickets/${ticketId}` });
+  await getButton(page, `Call ${customer.profile.full_name}`).waitFor();
+
   expect(await findAccessibilityViolations(page)).toEqual([]);
 });
 
@@ -72,8 +78,8 @@ test('a status that a colleague has just changed is reported, and the note is ke
 }) => {
   const page = await openApp({ user: staff, path: `/staff/tickets/${ticketId}/status` });
   await getButton(page, SAVE_LABEL).waitFor();
-  // Without the live channel, only the server's refusal reveals the change.
-  await page.routeWebSocket(/\/live$/, (socket) => socket.close());
+  // With a silent live channel, only the server's refusal reveals the change.
+  await page.routeWebSocket(/\/live$/, () => {});
   await page.reload();
   await getField(page, 'Note for the customer').fill('We will call you today.');
   await changeStatus(staff, ticketId, { expected_status: 'new', status: 'in_progress' });

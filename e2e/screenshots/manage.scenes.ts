@@ -1,5 +1,6 @@
 import { fillField } from '../support/locators';
-import { buildCsvFile, overrideCatalog } from '../support/manage';
+import { overrideCatalog } from '../support/catalog';
+import { buildCsvFile } from '../support/price-list';
 import { blockApi } from '../support/network';
 import { scene } from '../support/scene';
 import { denyMediaAccess, pickFiles } from '../support/stand-ins';

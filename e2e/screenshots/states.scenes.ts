@@ -1,5 +1,5 @@
 // The loading, error, empty and offline states of each route that reads from the API.
-import { emptyReads, suspendReads, transformReads } from '../support/api-state';
+import { stubEmptyResponses, suspendReads, transformReads } from '../support/api-state';
 import { goOffline } from '../support/device';
 import { getButton } from '../support/locators';
 import { scene } from '../support/scene';
@@ -67,7 +67,7 @@ for (const routeCase of [...LIST_ROUTES, ...DETAIL_ROUTES]) {
 
     if (!LIST_ROUTES.includes(routeCase)) return;
 
-    await emptyReads(page);
+    await stubEmptyResponses(page);
     await retryButton.click();
     await page.getByText(t('common.loadFailed.title')).waitFor({ state: 'hidden' });
     await page.getByRole('heading').nth(1).waitFor();

@@ -41,7 +41,7 @@ export function transformReads(page: Page, transform: (body: object) => object):
 }
 
 /** Answers like a database without rows: lists have no items, and the queue counts are zero. */
-export function emptyReads(page: Page): Promise<void> {
+export function stubEmptyResponses(page: Page): Promise<void> {
   return transformReads(page, (body) => {
     if ('next_cursor' in body) return EMPTY_PAGE;
     if ('by_view' in body) return { ...body, urgent: 0, by_view: {}, by_category: {} };

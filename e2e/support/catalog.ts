@@ -1,6 +1,10 @@
-import type { HeatPumpProduct, SubsidyProgram } from '@/core/catalog/types';
+import type { Page } from '@playwright/test';
+
+import type { Catalog, HeatPumpProduct, SubsidyProgram } from '@/core/catalog/types';
 import { STARTER_CATALOG } from '@/core/testing/catalog';
 
+import { restartWithStaleCache } from './clock';
+import { getUrl } from './stack';
 import { expectData, type TestUser } from './users';
 
 /**
@@ -52,4 +56,15 @@ export async function saveSubsidyProgram(
       body,
     }),
   );
+}
+
+/** Restarts the app with a changed catalog. The real one is shared by all specs. */
+export async function overrideCatalog(page: Page, overrides: Partial<Catalog>): Promise<void> {
+  await page.route(`${getUrl('api')}/catalog`, async (route) => {
+    const headers = { ...route.request().headers(), 'if-none-match': '' };
+    const response = await route.fetch({ headers });
+
+    await route.fulfill({ response, json: { ...(await response.json()), ...overrides } });
+  });
+  await restartWithStaleCache(page);
 }

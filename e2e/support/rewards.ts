@@ -43,6 +43,11 @@ export async function fetchCheapestReward(user: TestUser): Promise<Schemas['Rewa
   return reward;
 }
 
+/** Call it before each redemption, so that a long-lived stack never runs out. */
+export async function restockReward(rewardId: string): Promise<void> {
+  await queryDatabase('UPDATE rewards SET stock = stock + 1 WHERE id = $1', [rewardId]);
+}
+
 export async function redeemCheapestReward(customer: TestUser): Promise<Schemas['Redemption']> {
   const reward = await fetchCheapestReward(customer);
   const body = {
@@ -52,8 +57,7 @@ export async function redeemCheapestReward(customer: TestUser): Promise<Schemas[
     address: 'Lipowa 8/2\n95-100 Zgierz',
   };
 
-  // Every run on a long-lived stack takes an item.
-  await queryDatabase('UPDATE rewards SET stock = stock + 1 WHERE id = $1', [reward.id]);
+  await restockReward(reward.id);
   return expectData(customer.api.POST('/redemptions', { body }));
 }
 

@@ -5,7 +5,7 @@ from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-DEFAULT_BODY_LIMIT_BYTES = 1024 * 1024
+DEFAULT_MAX_BODY_BYTES = 1024 * 1024
 BODY_LIMIT_SCOPE_KEY = "promyk.body_limit_bytes"
 
 
@@ -15,7 +15,7 @@ def set_body_limit(request: Request, limit_bytes: int) -> None:
 
 
 def check_body_size(scope: Scope, size_bytes: int) -> None:
-    limit_bytes = scope.get(BODY_LIMIT_SCOPE_KEY, DEFAULT_BODY_LIMIT_BYTES)
+    limit_bytes = scope.get(BODY_LIMIT_SCOPE_KEY, DEFAULT_MAX_BODY_BYTES)
     if size_bytes > limit_bytes:
         # FastAPI turns any other exception raised while it reads the body into a 400.
         raise HTTPException(413, f"The request body exceeds {limit_bytes} bytes")

@@ -71,20 +71,20 @@ async def session_factory(app):
 def insert_rows(session_factory):
     """Commit model instances in the given order."""
 
-    async def insert(*rows):
+    async def _insert_rows(*rows):
         async with session_factory.begin() as session:
             for row in rows:
                 session.add(row)
                 await session.flush()
 
-    return insert
+    return _insert_rows
 
 
 @pytest.fixture
 def create_profile(insert_rows):
     """Create a verified customer without a password, unless the overrides say otherwise."""
 
-    async def create(**overrides):
+    async def _create_profile(**overrides):
         defaults = {
             "role": Role.CUSTOMER,
             "full_name": "Jan Nowak",
@@ -96,7 +96,7 @@ def create_profile(insert_rows):
         await insert_rows(profile)
         return profile
 
-    return create
+    return _create_profile
 
 
 @pytest.fixture
@@ -104,7 +104,7 @@ async def create_client(app, settings, session_factory):
     """Create an HTTP client, signed in with a new session if a profile is given."""
     async with AsyncExitStack() as exit_stack:
 
-        async def create(profile=None):
+        async def _create_client(profile=None):
             client = AsyncClient(transport=ASGITransport(app), base_url="https://api.example.com")
             if profile is not None:
                 async with session_factory.begin() as session:
@@ -112,7 +112,7 @@ async def create_client(app, settings, session_factory):
                 client.headers["Authorization"] = f"Bearer {tokens.access_token}"
             return await exit_stack.enter_async_context(client)
 
-        yield create
+        yield _create_client
 
 
 @pytest.fixture
@@ -120,13 +120,13 @@ async def deliver_mail(settings, session_factory, monkeypatch):
     """Run the mail task against an SMTP sink. Returns all messages so far, newest first."""
     inbox = Inbox()
 
-    async def deliver():
+    async def _deliver_mail():
         await send_pending_mail(settings)
         return list(inbox.messages)
 
     async with open_smtp_server(inbox, port=0) as server:
         monkeypatch.setattr(settings, "smtp_port", server.sockets[0].getsockname()[1])
-        yield deliver
+        yield _deliver_mail
 
 
 @pytest.fixture

@@ -5,7 +5,7 @@ import pytest
 from typer.testing import CliRunner
 
 from promyk.cli import app as cli_app
-from tests.accounts.helpers import EMAIL, PASSWORD, log_in, register
+from tests.accounts.helpers import EMAIL, PASSWORD, log_in, register_account
 
 STAFF_ARGUMENTS = ["--email", EMAIL, "--full-name", "Zofia Żak", "--phone", "600 000 009"]
 
@@ -14,11 +14,11 @@ STAFF_ARGUMENTS = ["--email", EMAIL, "--full-name", "Zofia Żak", "--phone", "60
 def run_command(settings, session_factory):
     runner = CliRunner(env={"DATABASE_URL": str(settings.database_url)})
 
-    async def run(*arguments):
+    async def _run_command(*arguments):
         # A command starts its own event loop.
         return await asyncio.to_thread(runner.invoke, cli_app, arguments)
 
-    return run
+    return _run_command
 
 
 def test_export_openapi_needs_no_settings():
@@ -35,7 +35,7 @@ async def test_create_staff_makes_a_verified_staff_account(run_command, anonymou
 
 
 async def test_create_staff_refuses_a_taken_email(run_command, anonymous_client):
-    await register(anonymous_client)
+    await register_account(anonymous_client)
 
     result = await run_command("create-staff", *STAFF_ARGUMENTS, "--password", PASSWORD)
 
@@ -51,6 +51,6 @@ async def test_create_staff_names_an_invalid_argument(run_command):
 async def test_create_invite_prints_a_code_that_admits_a_salesperson(run_command, anonymous_client):
     invite_code = (await run_command("create-invite")).stdout.strip()
 
-    response = await register(anonymous_client, role="sales", invite_code=invite_code)
+    response = await register_account(anonymous_client, role="sales", invite_code=invite_code)
 
     assert response.status_code == 201

@@ -14,7 +14,7 @@ from httpx import AsyncClient, TransportError
 
 from dev.postgres import create_database_if_missing, drop_database, get_database_url
 from dev.settings import REDIS_URL
-from tests.accounts.helpers import PASSWORD, build_headers, log_in, register
+from tests.accounts.helpers import PASSWORD, build_headers, log_in, register_account
 from tests.helpers import wait_until
 from tests.media.files import upload_file
 from tests.quotes.builders import create_quote, list_quote_ids
@@ -51,7 +51,7 @@ def create_environment(settings, tmp_path):
     """Create an empty database and media directory, and return the settings that name them."""
     database_names = []
 
-    def create():
+    def _create_environment():
         name = f"promyk_test_{uuid4().hex}"
         database_names.append(name)
         create_database_if_missing(name)
@@ -67,7 +67,7 @@ def create_environment(settings, tmp_path):
             "MAIL_SENDER": "no-reply@example.com",
         }
 
-    yield create
+    yield _create_environment
 
     for name in database_names:
         drop_database(name)
@@ -108,7 +108,7 @@ async def test_an_empty_database_becomes_a_company_that_survives_a_restore(creat
     async with serve_api(original) as client:
         await sign_in(client, email=STAFF_EMAIL)
         file_key = await upload_file(client, purpose="reward_image")
-        await register(client, role="sales", invite_code=invite_code)
+        await register_account(client, role="sales", invite_code=invite_code)
         await sign_in(client)
         quote = await create_quote(client)
 

@@ -22,7 +22,7 @@ async def fetch_names(session_factory, create_profile):
     for index, name in enumerate("ABC"):
         await create_profile(id=UUID(int=index), full_name=name, created_at=created_at)
 
-    async def fetch(cursor=None, limit=2, descending=True):
+    async def _fetch_names(cursor=None, limit=2, descending=True):
         async with session_factory() as session:
             page = await fetch_page(
                 session,
@@ -34,7 +34,7 @@ async def fetch_names(session_factory, create_profile):
             )
         return [item.full_name for item in page.items], page.next_cursor
 
-    return fetch
+    return _fetch_names
 
 
 @pytest.mark.parametrize(

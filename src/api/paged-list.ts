@@ -56,7 +56,7 @@ export function usePagedList<Row>(options: PagedQueryOptions<Row>): PagedList<Ro
   const [isRefreshing, setIsRefreshing] = useState(false);
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
 
-  function refresh(): void {
+  function refreshList(): void {
     setIsRefreshing(true);
     void refetch().finally(() => setIsRefreshing(false));
   }
@@ -72,7 +72,7 @@ export function usePagedList<Row>(options: PagedQueryOptions<Row>): PagedList<Ro
     isLoading: data === undefined && isFetching,
     error: data === undefined ? error : null,
     isRefreshing,
-    refresh,
+    refresh: refreshList,
     hasNextPage,
     isFetchingNextPage,
     fetchNextPage: fetchNextPageOnce,

@@ -49,7 +49,7 @@ class DemoFiles:
     settings: Settings
     staff: Profile
 
-    async def attach(
+    async def attach_document(
         self, file_name: str, purpose: MediaPurpose, name: str, customer: Profile
     ) -> MediaFileRow:
         fields = UploadFields(purpose=purpose, name=name)

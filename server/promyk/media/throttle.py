@@ -15,7 +15,7 @@ class UploadThrottle:
         self._available_at_seconds = 0.0
 
     def reserve_bytes(self, byte_count: int, now_seconds: float) -> float:
-        """Return the delay in seconds until the chunks reserved earlier have had their time."""
+        """Return the delay in seconds until the earlier reservations end."""
         start_seconds = max(now_seconds, self._available_at_seconds)
         self._available_at_seconds = start_seconds + byte_count / self._bytes_per_second
         return start_seconds - now_seconds

@@ -28,7 +28,7 @@ from promyk.tickets.schemas import QueueCounts, QueueTicket, QueueView
 
 PREVIEW_LENGTH = 140
 # Counting stops here, so that its cost does not grow with the table.
-COUNT_LIMIT = 1000
+MAX_QUEUE_COUNT = 1000
 TICKET_NUMBER = re.compile(r"#?([0-9]{4,8})")
 
 _SORT_KEYS = (TicketRow.is_urgent, TicketRow.customer_activity_at, TicketRow.number)
@@ -97,7 +97,7 @@ async def list_queue(
 def build_count(name: str, *filters: ColumnElement[bool]) -> Label[int]:
     # The ordering makes the planner read the filter's index and not scan the table.
     rows = select(literal(1)).select_from(TicketRow).where(*filters).order_by(*_SORT_KEYS)
-    return select(func.count()).select_from(rows.limit(COUNT_LIMIT).subquery()).label(name)
+    return select(func.count()).select_from(rows.limit(MAX_QUEUE_COUNT).subquery()).label(name)
 
 
 @cache
@@ -114,7 +114,7 @@ async def count_queue(
 ) -> QueueCounts:
     counts = (await session.execute(select_counts(view, category))).mappings().one()
     return QueueCounts(
-        count_limit=COUNT_LIMIT,
+        count_limit=MAX_QUEUE_COUNT,
         urgent=counts["urgent"],
         by_view={name: counts[name] for name in QueueView},
         by_category={name: counts[name] for name in TicketCategory},

@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import update
 
 from promyk.accounts.models import Profile
-from tests.accounts.helpers import EMAIL, get_link_token, register, request_magic_link
+from tests.accounts.helpers import EMAIL, get_link_token, register_account, request_magic_link
 
 
 @pytest.fixture
@@ -13,7 +13,7 @@ def client(anonymous_client):
 @pytest.fixture
 async def registration(client):
     """The response body of registering EMAIL, whose address is still unverified."""
-    return (await register(client)).json()
+    return (await register_account(client)).json()
 
 
 @pytest.fixture
@@ -23,19 +23,19 @@ async def verification_token(registration, deliver_mail):
 
 @pytest.fixture
 def fetch_magic_token(client, deliver_mail):
-    async def fetch(email=EMAIL):
+    async def _fetch_magic_token(email=EMAIL):
         await request_magic_link(client, email)
         return get_link_token((await deliver_mail())[0])
 
-    return fetch
+    return _fetch_magic_token
 
 
 @pytest.fixture
 def disable_account(session_factory):
-    async def disable():
+    async def _disable_account():
         async with session_factory.begin() as session:
             await session.execute(
                 update(Profile).where(Profile.email == EMAIL).values(is_disabled=True)
             )
 
-    return disable
+    return _disable_account

@@ -7,7 +7,7 @@ PASSWORD = "correct horse"
 NEW_PASSWORD = "battery staple"
 
 
-async def register(client, **overrides):
+async def register_account(client, **overrides):
     body = {
         "email": EMAIL,
         "password": PASSWORD,
@@ -22,7 +22,7 @@ async def log_in(client, email=EMAIL, password=PASSWORD):
     return await client.post("/auth/login", json={"email": email, "password": password})
 
 
-async def refresh(client, tokens):
+async def refresh_tokens(client, tokens):
     return await client.post("/auth/refresh", json={"refresh_token": tokens["refresh_token"]})
 
 

@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import select
 
 from promyk.accounts.models import Invite
-from tests.accounts.helpers import register
+from tests.accounts.helpers import register_account
 from tests.helpers import advance_clock, get_error
 
 
@@ -13,7 +13,7 @@ async def invite(staff_client):
 
 
 async def register_with_invite(client, invite):
-    return await register(client, role="sales", invite_code=invite["code"])
+    return await register_account(client, role="sales", invite_code=invite["code"])
 
 
 async def list_labels(staff_client):

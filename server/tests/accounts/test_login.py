@@ -1,6 +1,6 @@
 import pytest
 
-from tests.accounts.helpers import PASSWORD, get_profile, log_in, register
+from tests.accounts.helpers import PASSWORD, get_profile, log_in, register_account
 from tests.helpers import get_error
 
 
@@ -31,7 +31,7 @@ async def test_an_account_without_a_password_accepts_none(client, customer, pass
 
 
 async def test_composed_and_decomposed_letters_are_the_same_password(client):
-    await register(client, password="kr\u00f3lewna")
+    await register_account(client, password="kr\u00f3lewna")
 
     assert (await log_in(client, password="kro\u0301lewna")).status_code == 200
 

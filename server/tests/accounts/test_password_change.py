@@ -7,7 +7,7 @@ from tests.accounts.helpers import (
     consume_link,
     get_profile,
     log_in,
-    refresh,
+    refresh_tokens,
     set_password,
 )
 from tests.helpers import advance_clock, get_error
@@ -57,7 +57,7 @@ async def test_a_link_allows_only_one_reset(client, link_tokens):
 
 async def test_a_link_allows_no_reset_after_15_minutes(client, link_tokens):
     with advance_clock(minutes=15):
-        tokens = (await refresh(client, link_tokens)).json()
+        tokens = (await refresh_tokens(client, link_tokens)).json()
         response = await set_password(client, tokens)
 
     assert get_error(response) == (422, "wrong_password")

@@ -8,7 +8,7 @@ from promyk.accounts.models import AuthSession, EmailLink, Role
 from promyk.accounts.tasks import delete_expired_credentials
 from promyk.accounts.tokens import load_signing_key
 from promyk.errors import ForbiddenError
-from tests.accounts.helpers import get_profile, log_in, refresh
+from tests.accounts.helpers import get_profile, log_in, refresh_tokens
 from tests.helpers import advance_clock, count_rows, get_error
 
 
@@ -54,28 +54,28 @@ async def test_a_token_without_an_expiry_is_refused(client, registration, settin
 
 async def test_refresh_replaces_an_expired_access_token(client, registration):
     with advance_clock(hours=1):
-        tokens = (await refresh(client, registration)).json()
+        tokens = (await refresh_tokens(client, registration)).json()
         response = await get_profile(client, tokens)
 
     assert response.status_code == 200
 
 
 async def test_a_refresh_token_survives_a_lost_response(client, registration):
-    await refresh(client, registration)
+    await refresh_tokens(client, registration)
 
-    assert (await refresh(client, registration)).status_code == 200
+    assert (await refresh_tokens(client, registration)).status_code == 200
 
 
 async def test_a_refresh_token_is_refused_once_its_successor_is_used(client, registration):
-    successor = (await refresh(client, registration)).json()
-    await refresh(client, successor)
+    successor = (await refresh_tokens(client, registration)).json()
+    await refresh_tokens(client, successor)
 
-    assert get_error(await refresh(client, registration)) == (401, "unauthenticated")
+    assert get_error(await refresh_tokens(client, registration)) == (401, "unauthenticated")
 
 
 async def test_concurrent_refreshes_return_the_same_successor(client, registration):
     first, second = await asyncio.gather(
-        refresh(client, registration), refresh(client, registration)
+        refresh_tokens(client, registration), refresh_tokens(client, registration)
     )
 
     assert first.json()["refresh_token"] == second.json()["refresh_token"]
@@ -83,18 +83,18 @@ async def test_concurrent_refreshes_return_the_same_successor(client, registrati
 
 async def test_a_session_expires_after_90_idle_days(client, registration):
     with advance_clock(days=90):
-        assert (await refresh(client, registration)).status_code == 401
+        assert (await refresh_tokens(client, registration)).status_code == 401
 
 
 async def test_refreshing_extends_the_session(client, registration):
     with advance_clock(days=60):
-        tokens = (await refresh(client, registration)).json()
+        tokens = (await refresh_tokens(client, registration)).json()
 
     with advance_clock(days=120):
-        assert (await refresh(client, tokens)).status_code == 200
+        assert (await refresh_tokens(client, tokens)).status_code == 200
 
 
-@pytest.mark.parametrize("use_tokens", [get_profile, refresh])
+@pytest.mark.parametrize("use_tokens", [get_profile, refresh_tokens])
 async def test_logout_revokes_both_tokens(client, registration, use_tokens):
     await log_out(client, registration)
 
@@ -115,7 +115,7 @@ async def test_logout_is_idempotent(client, registration):
     assert (await log_out(client, registration)).status_code == 204
 
 
-@pytest.mark.parametrize("use_tokens", [get_profile, refresh])
+@pytest.mark.parametrize("use_tokens", [get_profile, refresh_tokens])
 async def test_disabling_an_account_ends_its_access(
     client, registration, disable_account, use_tokens
 ):

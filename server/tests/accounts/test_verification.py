@@ -10,7 +10,7 @@ from tests.accounts.helpers import (
     get_link_token,
     get_profile,
     log_in,
-    refresh,
+    refresh_tokens,
     set_password,
 )
 from tests.helpers import advance_clock
@@ -47,7 +47,7 @@ async def test_verifying_while_signed_in_survives_a_lost_response(
 ):
     await consume_link(client, verification_token, build_headers(registration))
 
-    assert (await refresh(client, registration)).status_code == 200
+    assert (await refresh_tokens(client, registration)).status_code == 200
 
 
 async def test_verifying_while_signed_out_removes_the_password(client, verification_token):
@@ -86,7 +86,7 @@ async def test_an_expired_access_token_leaves_the_link_usable(
 ):
     with advance_clock(hours=1):
         stale = await consume_link(client, verification_token, build_headers(registration))
-        tokens = (await refresh(client, registration)).json()
+        tokens = (await refresh_tokens(client, registration)).json()
         retried = await consume_link(client, verification_token, build_headers(tokens))
 
     assert (stale.status_code, retried.status_code) == (401, 200)

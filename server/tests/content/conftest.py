@@ -5,10 +5,10 @@ from tests.content.builders import build_content
 
 @pytest.fixture
 def post_content(staff_client):
-    async def post(**overrides):
+    async def _post_content(**overrides):
         return await staff_client.post("/staff/content", json=build_content(**overrides))
 
-    return post
+    return _post_content
 
 
 @pytest.fixture

@@ -5,11 +5,11 @@ from promyk.content.service import seed_content
 
 @pytest.fixture
 def run_seed(session_factory):
-    async def run():
+    async def _run_seed():
         async with session_factory.begin() as session:
             return await seed_content(session)
 
-    return run
+    return _run_seed
 
 
 @pytest.mark.parametrize("language", ["pl", "en"])

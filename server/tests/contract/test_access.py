@@ -25,7 +25,7 @@ async def send_matrix(clients, operations, records, roll_back_requests, create_p
     # The last staff account could not be deleted.
     await create_profile(role=Role.STAFF)
 
-    async def send(caller):
+    async def _send_matrix(caller):
         results = []
         for case in build_access_matrix(records):
             async with roll_back_requests():
@@ -33,7 +33,7 @@ async def send_matrix(clients, operations, records, roll_back_requests, create_p
             results.append((case, response))
         return results
 
-    return send
+    return _send_matrix
 
 
 def test_every_operation_is_in_the_access_matrix(operations, records):

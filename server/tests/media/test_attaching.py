@@ -13,7 +13,7 @@ from tests.media.files import upload_file
 
 
 @pytest.fixture
-def attach(session_factory, staff):
+def attach_media_file(session_factory, staff):
     async def attach_as_staff(file_key, purpose=MediaPurpose.REWARD_IMAGE, **options):
         async with session_factory.begin() as session:
             await attach_file(session, staff, file_key, purpose, **options)
@@ -27,8 +27,8 @@ async def reward_image_key(staff_client):
 
 
 @pytest.fixture
-async def released_key(session_factory, attach, reward_image_key):
-    await attach(reward_image_key)
+async def released_key(session_factory, attach_media_file, reward_image_key):
+    await attach_media_file(reward_image_key)
     async with session_factory.begin() as session:
         await release_files(session, MediaFileRow.file_key == reward_image_key)
     return reward_image_key
@@ -60,45 +60,45 @@ async def test_an_unattached_reward_image_is_private(customer_client, reward_ima
 
 @pytest.mark.parametrize("purpose", [MediaPurpose.REWARD_IMAGE, MediaPurpose.KNOWLEDGE_FILE])
 async def test_any_signed_in_user_reads_an_attached_shared_file(
-    staff_client, salesperson_client, attach, purpose
+    staff_client, salesperson_client, attach_media_file, purpose
 ):
     file_key = await upload_file(staff_client, purpose=purpose.value)
 
-    await attach(file_key, purpose)
+    await attach_media_file(file_key, purpose)
 
     assert (await salesperson_client.get(f"/media/{file_key}")).status_code == 200
 
 
-async def test_a_shared_file_needs_a_session(anonymous_client, attach, reward_image_key):
-    await attach(reward_image_key)
+async def test_a_shared_file_needs_a_session(anonymous_client, attach_media_file, reward_image_key):
+    await attach_media_file(reward_image_key)
 
     assert (await anonymous_client.get(f"/media/{reward_image_key}")).status_code == 401
 
 
-async def test_only_the_uploader_attaches_a_file(customer_client, attach):
+async def test_only_the_uploader_attaches_a_file(customer_client, attach_media_file):
     file_key = await upload_file(customer_client)
 
     with pytest.raises(ForbiddenError):
-        await attach(file_key, MediaPurpose.TICKET_ATTACHMENT)
+        await attach_media_file(file_key, MediaPurpose.TICKET_ATTACHMENT)
 
 
-async def test_a_document_cannot_become_a_shared_file(staff_client, attach):
+async def test_a_document_cannot_become_a_shared_file(staff_client, attach_media_file):
     file_key = await upload_file(staff_client, purpose="document")
 
     with pytest.raises(InvalidInputError):
-        await attach(file_key, MediaPurpose.REWARD_IMAGE)
+        await attach_media_file(file_key, MediaPurpose.REWARD_IMAGE)
 
 
-async def test_a_record_can_require_a_kind(attach, reward_image_key):
+async def test_a_record_can_require_a_kind(attach_media_file, reward_image_key):
     with pytest.raises(InvalidInputError):
-        await attach(reward_image_key, kinds=[MediaKind.VIDEO])
+        await attach_media_file(reward_image_key, kinds=[MediaKind.VIDEO])
 
 
-async def test_a_file_belongs_to_one_record(attach, reward_image_key):
-    await attach(reward_image_key)
+async def test_a_file_belongs_to_one_record(attach_media_file, reward_image_key):
+    await attach_media_file(reward_image_key)
 
     with pytest.raises(ConflictError):
-        await attach(reward_image_key)
+        await attach_media_file(reward_image_key)
 
 
 async def test_a_released_file_is_unreadable_at_once(staff_client, released_key):
@@ -118,16 +118,16 @@ async def test_an_unattached_file_lasts_30_days(settings, reward_image_key, day_
     assert is_stored(settings, reward_image_key) is expected
 
 
-async def test_an_attached_file_is_never_purged(settings, attach, reward_image_key):
-    await attach(reward_image_key)
+async def test_an_attached_file_is_never_purged(settings, attach_media_file, reward_image_key):
+    await attach_media_file(reward_image_key)
 
     await purge_after(settings, 400)
 
     assert is_stored(settings, reward_image_key)
 
 
-async def test_a_purged_key_asks_for_a_new_upload(settings, attach, reward_image_key):
+async def test_a_purged_key_asks_for_a_new_upload(settings, attach_media_file, reward_image_key):
     await purge_after(settings, 31)
 
     with pytest.raises(InvalidInputError, match="upload the file again"):
-        await attach(reward_image_key)
+        await attach_media_file(reward_image_key)

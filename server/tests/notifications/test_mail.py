@@ -13,23 +13,23 @@ from tests.helpers import advance_clock, count_rows
 
 @pytest.fixture
 def queue_test_mail(session_factory, customer):
-    async def queue(subject="Subject", paragraph="Text"):
+    async def _queue_test_mail(subject="Subject", paragraph="Text"):
         async with session_factory.begin() as session:
             queue_mail_to_profile(session, customer, MailContent(subject, [paragraph]))
 
-    return queue
+    return _queue_test_mail
 
 
 @pytest.fixture
 def deliver_with_reply(deliver_mail, monkeypatch):
     """Run the mail task while the sink answers RCPT TO with the given reply."""
 
-    async def deliver(reply):
+    async def _deliver_with_reply(reply):
         with monkeypatch.context() as patch:
             patch.setattr(Inbox, "handle_RCPT", AsyncMock(return_value=reply), raising=False)
             await deliver_mail()
 
-    return deliver
+    return _deliver_with_reply
 
 
 async def test_a_sent_mail_leaves_no_row(queue_test_mail, deliver_mail, session_factory):

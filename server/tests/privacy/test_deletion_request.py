@@ -2,7 +2,7 @@ from sqlalchemy import select
 
 from promyk.accounts.models import Role
 from promyk.privacy.models import DeletionRequest
-from tests.accounts.helpers import build_headers, log_in, register
+from tests.accounts.helpers import build_headers, log_in, register_account
 from tests.helpers import count_rows, get_error
 from tests.rewards.helpers import get_stock
 
@@ -29,7 +29,7 @@ async def test_deleting_an_account_ends_its_other_sessions(
 
 
 async def test_a_deleted_account_cannot_sign_in(anonymous_client):
-    tokens = (await register(anonymous_client)).json()
+    tokens = (await register_account(anonymous_client)).json()
 
     await anonymous_client.delete("/me", headers=build_headers(tokens))
 

@@ -11,7 +11,7 @@ from promyk.privacy.models import DeletionRequest
 from promyk.privacy.purge import purge_account
 from promyk.privacy.tasks import purge_deleted_accounts
 from promyk.worker import TASK_INTERVALS
-from tests.accounts.helpers import register
+from tests.accounts.helpers import register_account
 from tests.installations.builders import create_document, create_installation
 from tests.leads.builders import create_lead, list_leads
 from tests.privacy.personal_data import EMAIL, PERSONAL_VALUES
@@ -29,11 +29,11 @@ from tests.tickets.builders import create_ticket
 
 @pytest.fixture
 def delete_and_purge(settings):
-    async def run(client):
+    async def _delete_and_purge(client):
         (await client.delete("/me")).raise_for_status()
         await purge_deleted_accounts(settings)
 
-    return run
+    return _delete_and_purge
 
 
 async def test_the_full_account_has_rows_in_every_table_that_refers_to_profiles(
@@ -177,7 +177,7 @@ async def test_the_address_can_register_again_after_the_purge(
 ):
     await delete_and_purge(customer_client)
 
-    assert (await register(anonymous_client, email=EMAIL)).status_code == 201
+    assert (await register_account(anonymous_client, email=EMAIL)).status_code == 201
 
 
 async def test_a_quote_for_a_purged_contact_request_is_saved_without_it(

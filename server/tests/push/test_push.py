@@ -14,12 +14,12 @@ CONTENT = PushContent("Title", "Message", {"event": "test"})
 
 @pytest.fixture
 def notify_customer(session_factory, customer):
-    async def notify(push_count=1):
+    async def _notify_customer(push_count=1):
         async with session_factory.begin() as session:
             for _ in range(push_count):
                 await queue_push(session, customer, CONTENT)
 
-    return notify
+    return _notify_customer
 
 
 @pytest.fixture

@@ -7,7 +7,7 @@ from promyk.errors import RateLimitedError
 from promyk.rate_limits.limiter import RateLimit, open_rate_limiter
 from promyk.rate_limits.models import RateLimitCounter
 from promyk.rate_limits.tasks import delete_expired_counters
-from tests.accounts.helpers import log_in, register, request_magic_link
+from tests.accounts.helpers import log_in, register_account, request_magic_link
 from tests.helpers import advance_clock, count_rows, get_error
 
 ONE_PER_HOUR = RateLimit("test", 1, timedelta(hours=1))
@@ -20,7 +20,7 @@ async def fail_logins(client, attempt_count):
 
 @pytest.fixture
 async def client(anonymous_client):
-    await register(anonymous_client)
+    await register_account(anonymous_client)
     return anonymous_client
 
 
@@ -64,9 +64,9 @@ async def test_the_sixth_magic_link_is_refused_for_any_address(client, email):
 
 
 async def test_the_21st_registration_from_one_ip_address_is_refused(client):
-    await asyncio.gather(*(register(client) for _ in range(19)))
+    await asyncio.gather(*(register_account(client) for _ in range(19)))
 
-    assert (await register(client, email="new@example.com")).status_code == 429
+    assert (await register_account(client, email="new@example.com")).status_code == 429
 
 
 async def test_subjects_are_counted_separately(limiter, session_factory):

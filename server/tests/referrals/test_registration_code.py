@@ -5,7 +5,7 @@ from tests.referrals.helpers import list_referrals
 
 @pytest.fixture
 def register_friend(anonymous_client, customer):
-    async def register(**overrides):
+    async def _register_friend(**overrides):
         body = {
             "email": "ewa.nowak@example.com",
             "password": "long-enough",
@@ -17,7 +17,7 @@ def register_friend(anonymous_client, customer):
         }
         return await anonymous_client.post("/auth/register", json=body | overrides)
 
-    return register
+    return _register_friend
 
 
 async def test_the_referrer_sees_the_name_but_not_the_phone(register_friend, customer_client):

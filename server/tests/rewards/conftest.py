@@ -7,20 +7,20 @@ from tests.rewards.helpers import build_reward, redeem_reward
 
 @pytest.fixture
 def create_reward(staff_client):
-    async def create(**overrides):
+    async def _create_reward(**overrides):
         return (await staff_client.post("/staff/rewards", json=build_reward(**overrides))).json()
 
-    return create
+    return _create_reward
 
 
 @pytest.fixture
 def credit_points(session_factory):
-    async def credit(profile, points):
+    async def _credit_points(profile, points):
         async with session_factory.begin() as session:
             entry = PointsEntryRow(kind=PointsEntryKind.REFERRAL, points=points)
             add_points_entry(session, await lock_points_balance(session, profile.id), entry)
 
-    return credit
+    return _credit_points
 
 
 @pytest.fixture

@@ -49,7 +49,7 @@ async def open_socket(live_url):
 
 
 @pytest.fixture
-def subscribe(open_socket):
+def subscribe_to_ticket(open_socket):
     async def subscribe_to_ticket(client, ticket):
         websocket = await open_socket(build_subscribe_frame(client, ticket["id"]))
         assert (await receive_frame(websocket))["event"] == "subscribed"
@@ -78,9 +78,9 @@ async def read_until_closed(websocket):
 
 
 async def test_a_status_change_reaches_another_process(
-    subscribe, customer_client, staff_client, ticket
+    subscribe_to_ticket, customer_client, staff_client, ticket
 ):
-    websocket = await subscribe(customer_client, ticket)
+    websocket = await subscribe_to_ticket(customer_client, ticket)
 
     await set_status(staff_client, ticket, "scheduled")
 
@@ -88,8 +88,10 @@ async def test_a_status_change_reaches_another_process(
     assert (frame["event"], frame["data"]["status"]) == ("status", "scheduled")
 
 
-async def test_the_longest_message_arrives_whole(subscribe, customer_client, staff_client, ticket):
-    websocket = await subscribe(staff_client, ticket)
+async def test_the_longest_message_arrives_whole(
+    subscribe_to_ticket, customer_client, staff_client, ticket
+):
+    websocket = await subscribe_to_ticket(staff_client, ticket)
 
     await post_message(customer_client, ticket, "🔥" * 2000)
 
@@ -97,16 +99,20 @@ async def test_the_longest_message_arrives_whole(subscribe, customer_client, sta
     assert (frame["event"], frame["data"]["body"]) == ("message", "🔥" * 2000)
 
 
-async def test_a_late_attachment_is_announced(subscribe, customer_client, staff_client, ticket):
-    websocket = await subscribe(staff_client, ticket)
+async def test_a_late_attachment_is_announced(
+    subscribe_to_ticket, customer_client, staff_client, ticket
+):
+    websocket = await subscribe_to_ticket(staff_client, ticket)
 
     await post_attachment(customer_client, ticket)
 
     assert (await receive_frame(websocket))["event"] == "attachment"
 
 
-async def test_a_socket_gets_only_its_own_ticket(subscribe, customer_client, installation, ticket):
-    websocket = await subscribe(customer_client, ticket)
+async def test_a_socket_gets_only_its_own_ticket(
+    subscribe_to_ticket, customer_client, installation, ticket
+):
+    websocket = await subscribe_to_ticket(customer_client, ticket)
 
     await post_message(customer_client, await create_ticket(customer_client, installation), "Other")
     await post_message(customer_client, ticket, "Own")
@@ -138,9 +144,9 @@ async def test_a_malformed_first_frame_is_refused(open_socket, frame):
 
 
 async def test_an_ended_session_is_closed_and_told_nothing_more(
-    subscribe, session_factory, customer, customer_client, staff_client, ticket
+    subscribe_to_ticket, session_factory, customer, customer_client, staff_client, ticket
 ):
-    websocket = await subscribe(customer_client, ticket)
+    websocket = await subscribe_to_ticket(customer_client, ticket)
     async with session_factory.begin() as session:
         await revoke_sessions(session, customer.id)
 
@@ -150,21 +156,21 @@ async def test_an_ended_session_is_closed_and_told_nothing_more(
 
 
 async def test_an_event_sent_while_disconnected_is_in_the_refetched_ticket(
-    subscribe, customer_client, staff_client, ticket
+    subscribe_to_ticket, customer_client, staff_client, ticket
 ):
-    await (await subscribe(customer_client, ticket)).close()
+    await (await subscribe_to_ticket(customer_client, ticket)).close()
     await post_message(staff_client, ticket, "Missed")
 
-    await subscribe(customer_client, ticket)
+    await subscribe_to_ticket(customer_client, ticket)
 
     refetched = (await customer_client.get(f"/tickets/{ticket['id']}")).json()
     assert refetched["events"][-1]["body"] == "Missed"
 
 
 async def test_the_channel_recovers_from_a_lost_database_connection(
-    subscribe, session_factory, customer_client, staff_client, ticket
+    subscribe_to_ticket, session_factory, customer_client, staff_client, ticket
 ):
-    interrupted_socket = await subscribe(customer_client, ticket)
+    interrupted_socket = await subscribe_to_ticket(customer_client, ticket)
     async with session_factory() as session:
         await session.execute(
             text(
@@ -175,7 +181,7 @@ async def test_the_channel_recovers_from_a_lost_database_connection(
         )
     assert await read_until_closed(interrupted_socket) == ([], 1013)
 
-    websocket = await subscribe(customer_client, ticket)
+    websocket = await subscribe_to_ticket(customer_client, ticket)
     await post_message(staff_client, ticket, "After the restart")
 
     assert (await receive_frame(websocket))["data"]["body"] == "After the restart"

@@ -126,7 +126,7 @@ async def test_each_count_respects_the_other_filter(staff_client, ticket):
 
 @pytest.mark.usefixtures("ticket", "other_ticket")
 async def test_counting_stops_at_the_limit(staff_client, monkeypatch):
-    monkeypatch.setattr(queue, "COUNT_LIMIT", 1)
+    monkeypatch.setattr(queue, "MAX_QUEUE_COUNT", 1)
     monkeypatch.setattr(queue, "select_counts", queue.select_counts.__wrapped__)
 
     assert (await get_counts(staff_client))["by_view"]["open"] == 1

@@ -14,13 +14,13 @@ async function startCache(store = createMemoryStore()) {
 
   await persister.start();
 
-  async function restart() {
+  async function restartPersister() {
     await persister.stop();
 
     return startCache(store);
   }
 
-  return { queryClient, persister, store, restart };
+  return { queryClient, persister, store, restart: restartPersister };
 }
 
 test('restores a persisted query with its age', async () => {

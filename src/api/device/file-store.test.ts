@@ -61,12 +61,12 @@ test('another account cannot open an imported file', async () => {
 
 test('removing a file keeps another one of the same name', async () => {
   const removed = await store.importFile(createPickedFile());
-  const kept = await store.importFile(createPickedFile());
+  const importedFile = await store.importFile(createPickedFile());
 
   await store.removeFile(removed);
 
   expect(await store.openFile(removed)).toBeNull();
-  expect(readText(await store.openFile(kept))).toBe('photo');
+  expect(readText(await store.openFile(importedFile))).toBe('photo');
 });
 
 test('a downloaded file opens again without the network', async () => {

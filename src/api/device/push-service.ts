@@ -40,7 +40,7 @@ function toPushNotification({ request }: Notifications.Notification): PushNotifi
   };
 }
 
-async function register(): Promise<string> {
+async function registerDevice(): Promise<string> {
   // Android 13 shows no permission prompt until a channel exists. iOS ignores the call.
   await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
     name: 'Promyk',
@@ -95,7 +95,7 @@ export function createExpoPushService(): PushService {
 
   return {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
-    register,
+    register: registerDevice,
     onNotification,
     onNotificationTap,
   };

@@ -74,12 +74,12 @@ export function useLeads(params: Partial<LeadListParams> = {}): PagedList<WithSy
     [list.items, entities, account.id, filter, search],
   );
 
-  function refresh(): void {
+  function refreshLeads(): void {
     account.outbox.sendNow();
     list.refresh();
   }
 
-  return { ...list, items, isLoading: searchList.isLoading, refresh };
+  return { ...list, items, isLoading: searchList.isLoading, refresh: refreshLeads };
 }
 
 /** Works offline for an unsent lead and for any lead in the stored list. */

@@ -36,7 +36,7 @@ export function useOutboxActions(): OutboxActions {
   const account = useAccount();
   const { outbox } = account;
 
-  async function discard(entityKey: string): Promise<void> {
+  async function discardEntity(entityKey: string): Promise<void> {
     for (const { resource, payload } of await outbox.discard(entityKey)) {
       if (payload !== null) {
         await getOutboxResource(resource).releasePayload?.(account, payload);
@@ -47,6 +47,6 @@ export function useOutboxActions(): OutboxActions {
   return {
     sendNow: () => outbox.sendNow(),
     retry: (entityKey) => outbox.retry(entityKey),
-    discard,
+    discard: discardEntity,
   };
 }

@@ -22,16 +22,16 @@ export function groupByEntity(items: readonly OutboxItem[]): PendingEntity[] {
 
   for (const item of items) {
     const key = getEntityKey(item);
-    const earlier = entities.get(key);
+    const previousEntity = entities.get(key);
 
     entities.set(key, {
       key,
       resource: item.resource,
       id: item.entityId,
-      action: earlier && item.action === 'update' ? earlier.action : item.action,
-      payload: earlier?.action === 'delete' ? null : item.payload,
-      enqueuedAt: earlier?.enqueuedAt ?? item.enqueuedAt,
-      sync: earlier?.sync.status === 'failed' ? earlier.sync : getSyncState([item]),
+      action: previousEntity && item.action === 'update' ? previousEntity.action : item.action,
+      payload: previousEntity?.action === 'delete' ? null : item.payload,
+      enqueuedAt: previousEntity?.enqueuedAt ?? item.enqueuedAt,
+      sync: previousEntity?.sync.status === 'failed' ? previousEntity.sync : getSyncState([item]),
     });
   }
 

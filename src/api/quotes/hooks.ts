@@ -69,12 +69,12 @@ export function useQuotes({ leadId }: { leadId?: string } = {}): PagedList<WithS
     [list.items, entities, account.id, leadId, applySalesChanges],
   );
 
-  function refresh(): void {
+  function refreshQuotes(): void {
     account.outbox.sendNow();
     list.refresh();
   }
 
-  return { ...list, items, refresh };
+  return { ...list, items, refresh: refreshQuotes };
 }
 
 /** Works offline for an unsent quote, the newest page, and any quote opened on this phone. */

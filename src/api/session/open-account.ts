@@ -87,16 +87,16 @@ export async function openAccount(
   prefetchOfflineData(account);
   outbox.start();
 
-  async function stop(): Promise<void> {
+  async function stopAccount(): Promise<void> {
     unsubscribeFromResume();
     await Promise.all([outbox.stop(), persister.stop()]);
     queryClient.clear();
   }
 
-  async function close(): Promise<void> {
-    await stop();
+  async function closeAccount(): Promise<void> {
+    await stopAccount();
     await Promise.all([cacheStore.clear(), fileStore.clearDownloads()]);
   }
 
-  return { account, stop, close };
+  return { account, stop: stopAccount, close: closeAccount };
 }

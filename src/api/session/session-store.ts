@@ -141,14 +141,14 @@ export class SessionStore {
   }
 
   private async closeSession(reason: SignOutReason | null): Promise<void> {
-    const closing = this.active;
+    const closingSession = this.active;
 
-    if (!closing) {
+    if (!closingSession) {
       return;
     }
 
     if (reason === null) {
-      await this.revoker.revoke(closing.tokens.getRefreshToken());
+      await this.revoker.revoke(closingSession.tokens.getRefreshToken());
     } else {
       await this.services.tokenStore.clear();
     }
@@ -156,7 +156,7 @@ export class SessionStore {
     this.active = null;
     this.session.set({ status: 'signed_out', reason });
 
-    await closing.close();
+    await closingSession.close();
   }
 
   private saveCredentials(accountId: string, tokens: TokenPair): Promise<void> {

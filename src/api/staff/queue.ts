@@ -55,10 +55,10 @@ export function useQueue(filter: QueueFilter, search: string, isVisible: boolean
     placeholderData: keepPreviousData,
   });
 
-  function refresh(): void {
+  function refreshQueue(): void {
     list.refresh();
     void counts.refetch();
   }
 
-  return { ...list, refresh, counts: counts.data };
+  return { ...list, refresh: refreshQueue, counts: counts.data };
 }

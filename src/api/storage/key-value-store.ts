@@ -34,17 +34,22 @@ export function createAccountStore(
   }
 
   // multiSet and multiRemove reject an empty list.
-  async function write(entries: StoreEntry[]): Promise<void> {
+  async function writeEntries(entries: StoreEntry[]): Promise<void> {
     if (entries.length > 0) {
       await AsyncStorage.multiSet(entries.map(([key, value]) => [prefix + key, value]));
     }
   }
 
-  async function remove(keys: string[]): Promise<void> {
+  async function removeEntries(keys: string[]): Promise<void> {
     if (keys.length > 0) {
       await AsyncStorage.multiRemove(keys.map((key) => prefix + key));
     }
   }
 
-  return { readAll, write, remove, clear: async () => remove(await getKeys()) };
+  return {
+    readAll,
+    write: writeEntries,
+    remove: removeEntries,
+    clear: async () => removeEntries(await getKeys()),
+  };
 }

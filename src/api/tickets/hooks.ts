@@ -43,12 +43,12 @@ export function useTickets(): PagedList<TicketListItem> {
   const entities = useAllPendingEntities();
   const items = useMemo(() => mergeTicketList(list.items, entities), [list.items, entities]);
 
-  function refresh(): void {
+  function refreshTickets(): void {
     outbox.sendNow();
     list.refresh();
   }
 
-  return { ...list, items, refresh };
+  return { ...list, items, refresh: refreshTickets };
 }
 
 /** Works offline for an unsent ticket and for any ticket that was opened on this phone. */
@@ -67,7 +67,7 @@ export function useTicket(id: string): TicketResult {
     [id, row, entities, initialProfile.role],
   );
 
-  async function refresh(): Promise<void> {
+  async function refreshTicket(): Promise<void> {
     outbox.sendNow();
 
     if (!isUnsent) {
@@ -75,7 +75,7 @@ export function useTicket(id: string): TicketResult {
     }
   }
 
-  return { ticket, isLoading: !ticket && isFetching, error, refresh };
+  return { ticket, isLoading: !ticket && isFetching, error, refresh: refreshTicket };
 }
 
 async function enqueueReport({ fileStore, outbox }: Account, input: ReportInput): Promise<string> {

@@ -4,14 +4,14 @@ import { FakeApi } from '@/api/testing/fake-api';
 import { type FakeWebSocket, installFakeWebSocket } from '@/api/testing/fake-web-socket';
 import { TestDevice } from '@/api/testing/test-device';
 
-import { followTicket } from './live-channel';
+import { subscribeToTicket } from './live-channel';
 
 const device = new TestDevice();
 
 let sockets: FakeWebSocket[];
 let onLiveChange: jest.Mock;
 let invalidateQueries: jest.SpyInstance;
-let stopFollowing: () => void;
+let unsubscribe: () => void;
 
 beforeEach(async () => {
   new FakeApi().isReachable = false;
@@ -24,12 +24,12 @@ beforeEach(async () => {
   sockets = installFakeWebSocket();
   onLiveChange = jest.fn();
   invalidateQueries = jest.spyOn(device.getAccount().queryClient, 'invalidateQueries');
-  stopFollowing = followTicket(device.getAccount(), 't1', onLiveChange);
+  unsubscribe = subscribeToTicket(device.getAccount(), 't1', onLiveChange);
   await jest.advanceTimersByTimeAsync(0);
 });
 
 afterEach(async () => {
-  stopFollowing();
+  unsubscribe();
   jest.useRealTimers();
   jest.restoreAllMocks();
   await device.reset();

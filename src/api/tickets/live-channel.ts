@@ -17,7 +17,7 @@ const FINAL_CLOSE_CODES = [4403, 4404];
  * Follows `ticket:{id}` until the returned function is called. Every frame triggers a refetch, the
  * first one for what was missed. So does every failure, which also renews an expired token.
  */
-export function followTicket(
+export function subscribeToTicket(
   { services, tokens, queryClient }: SenderContext,
   ticketId: string,
   onLiveChange: (isLive: boolean) => void,
@@ -49,20 +49,20 @@ export function followTicket(
     refetchTickets(false);
 
     if (FINAL_CLOSE_CODES.includes(code)) {
-      stopFollowing();
+      unsubscribe();
     }
   };
 
   // A socket can look open long after the phone has slept or changed networks.
   const unsubscribeFromResume = subscribeToResume(() => socket.reconnect());
 
-  function stopFollowing(): void {
+  function unsubscribe(): void {
     unsubscribeFromResume();
     socket.onclose = null;
     socket.close();
   }
 
-  return stopFollowing;
+  return unsubscribe;
 }
 
 /** Keeps the ticket current while it is on screen. Returns whether updates are arriving live. */
@@ -72,7 +72,7 @@ export function useLiveTicket(ticketId: string, isOnServer: boolean): boolean {
   const [isLive, setIsLive] = useState(false);
 
   useEffect(
-    () => (isOnServer ? followTicket(account, ticketId, setIsLive) : undefined),
+    () => (isOnServer ? subscribeToTicket(account, ticketId, setIsLive) : undefined),
     [account, ticketId, isOnServer],
   );
 

@@ -50,7 +50,7 @@ export function useFormSubmit<Values extends FieldValues, Output>(
     }
   }
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     if (isSubmittingRef.current) {
       return;
     }
@@ -67,7 +67,7 @@ export function useFormSubmit<Values extends FieldValues, Output>(
     setIsSubmitting(false);
   }
 
-  return { submit, isSubmitting, error };
+  return { submit: submitForm, isSubmitting, error };
 }
 
 type SubmitButtonProps = {

@@ -1,9 +1,9 @@
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { FakeApi } from '@/api/testing/fake-api';
 import { buildProfile, buildQuote } from '@/api/testing/records';
 import { renderApp } from '@/components/testing/render-app';
-import { STARTER_CATALOG } from '@/core/testing/catalog';
+import { STARTER_CATALOG, TODAY } from '@/core/testing/catalog';
 
 const profile = buildProfile();
 
@@ -23,6 +23,7 @@ async function answerHeatPumpSteps() {
 }
 
 beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(TODAY) });
   api = new FakeApi();
   api.setHandler('GET /me', () => profile);
   api.setHandler('GET /catalog', () => STARTER_CATALOG);
@@ -59,6 +60,36 @@ test('sends a saved result to the server', async () => {
       { body: { snapshot: { size_w: 11_500, subsidy_pln: 14_080 } } },
     ]),
   );
+});
+
+test('stays on a step whose answer is erased just before Next is pressed', async () => {
+  await renderApp({ profile, path: '/calculator/heat_pump' });
+  const areaField = await screen.findByLabelText('Heated area');
+  fireEvent.changeText(areaField, '150');
+  const nextButton = await screen.findByRole('button', { name: 'Next', disabled: false });
+
+  // One act scope delivers both events before the button renders as disabled.
+  await act(async () => {
+    fireEvent.changeText(areaField, '');
+    fireEvent.press(nextButton);
+  });
+
+  expect(screen.getByText('Heat pump · 1 of 4')).toBeOnTheScreen();
+});
+
+test('stays on the last step when its answer is erased just before finishing', async () => {
+  await renderApp({ profile, path: '/calculator/heating' });
+  await pressButton('Next');
+  const areaField = await screen.findByLabelText('Area');
+  fireEvent.changeText(areaField, '20');
+  const finishButton = await screen.findByRole('button', { name: 'See quote', disabled: false });
+
+  await act(async () => {
+    fireEvent.changeText(areaField, '');
+    fireEvent.press(finishButton);
+  });
+
+  expect(screen.getByText('Fill in this field.')).toBeOnTheScreen();
 });
 
 test('offers a retry when the catalog has never been downloaded', async () => {

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import type { QuoteContext, QuoteSnapshot } from '@/core/quotes/types';
@@ -11,6 +11,7 @@ type WizardFormOptions<Values extends FieldValues, Snapshot extends QuoteSnapsho
   definition: WizardDefinition<Values, Snapshot>;
   context: QuoteContext;
   initialValues: Values;
+  onChange: (values: Values) => void;
 };
 
 type WizardForm<Values extends FieldValues, Snapshot extends QuoteSnapshot> = {
@@ -19,11 +20,15 @@ type WizardForm<Values extends FieldValues, Snapshot extends QuoteSnapshot> = {
   invalidFields: PropertyKey[];
 };
 
-/** One form for all steps, validated and priced again after every change. */
+/**
+ * One form for all steps, validated and priced again after every change. `state` and `invalidFields`
+ * can lag a keystroke behind, so an event handler reads `form.getValues()` instead.
+ */
 export function useWizardForm<Values extends FieldValues, Snapshot extends QuoteSnapshot>({
   definition,
   context,
   initialValues,
+  onChange,
 }: WizardFormOptions<Values, Snapshot>): WizardForm<Values, Snapshot> {
   const [values, setValues] = useState(initialValues);
   const form = useForm<Values, unknown, Snapshot['inputs']>({
@@ -35,21 +40,24 @@ export function useWizardForm<Values extends FieldValues, Snapshot extends Quote
       ),
   });
 
+  const handleChange = useEffectEvent((changedValues: Values, isFromBoundField: boolean) => {
+    // react-hook-form mutates nested values in place, which would hide the change from React.
+    const copiedValues = structuredClone(changedValues);
+
+    if (isFromBoundField) {
+      // A bound field renders its own value, so pricing need not delay the keystroke.
+      startTransition(() => setValues(copiedValues));
+    } else {
+      setValues(copiedValues);
+    }
+    onChange(copiedValues);
+  });
+
   useEffect(
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: (event) => {
-          // react-hook-form mutates nested values in place, which would hide the change from React.
-          const copiedValues = structuredClone(event.values);
-
-          if (event.type === 'change') {
-            // A bound field renders its own value, so pricing need not delay the keystroke.
-            startTransition(() => setValues(copiedValues));
-          } else {
-            setValues(copiedValues);
-          }
-        },
+        callback: (event) => handleChange(event.values, event.type === 'change'),
       }),
     [form],
   );

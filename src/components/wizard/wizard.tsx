@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import type { QuoteContext, QuoteSnapshot } from '@/core/quotes/types';
+import { validateValues } from '@/core/wizard/quote-form';
 import { FormLeaveGuard } from '@/ui/forms/leave-guard';
 import { navigateBack } from '@/ui/layout/navigation-header';
 import { Screen } from '@/ui/layout/screen';
@@ -28,6 +29,10 @@ type WizardProps<Values extends FieldValues, Snapshot extends QuoteSnapshot> = {
   onFinish: (snapshot: Snapshot) => unknown;
 };
 
+function hasError(step: { fields: PropertyKey[] }, invalidFields: PropertyKey[]): boolean {
+  return step.fields.some((field) => invalidFields.includes(field));
+}
+
 export function Wizard<Values extends FieldValues, Snapshot extends QuoteSnapshot>({
   definition,
   context,
@@ -43,34 +48,34 @@ export function Wizard<Values extends FieldValues, Snapshot extends QuoteSnapsho
     definition,
     context,
     initialValues: initialProgress.values,
+    onChange: (values) => onProgress?.({ values, stepIndex }),
   });
-
-  const reportValues = useEffectEvent((values: Values) => {
-    if (values !== initialProgress.values) onProgress?.({ values, stepIndex });
-  });
-
-  useEffect(() => reportValues(state.values), [state.values]);
 
   const step = steps[stepIndex];
   if (!step) throw new RangeError(`stepIndex ${stepIndex} is outside the ${type} wizard`);
 
   const isFinal = stepIndex === steps.length - 1 || step.isFinal?.(state.values) === true;
-  const isStepValid = !step.fields.some((field) => invalidFields.includes(field));
 
   function showStep(index: number): void {
     Keyboard.dismiss();
     setStepIndex(index);
-    onProgress?.({ values: state.values, stepIndex: index });
+    onProgress?.({ values: structuredClone(form.getValues()), stepIndex: index });
   }
 
-  function showFirstInvalidStep(): void {
-    showStep(steps.findIndex(({ fields }) => fields.some((name) => invalidFields.includes(name))));
+  function showNextOrInvalidStep(): void {
+    const validation = validateValues(definition.form, form.getValues(), context.catalog);
+    const invalidIndex = steps.findIndex((candidate) =>
+      hasError(candidate, validation.invalidFields),
+    );
+    const nextIndex = Math.min(stepIndex + 1, steps.length - 1);
+
+    showStep(invalidIndex === -1 ? nextIndex : Math.min(invalidIndex, nextIndex));
   }
 
   // A catalog update can invalidate an earlier answer, such as a bill at the edge of its range.
   const finish = form.handleSubmit(
     (inputs) => onFinish(definition.calculate(inputs, context)),
-    showFirstInvalidStep,
+    showNextOrInvalidStep,
   );
   const showPrevious = stepIndex > 0 ? () => showStep(stepIndex - 1) : navigateBack;
 
@@ -93,8 +98,8 @@ export function Wizard<Values extends FieldValues, Snapshot extends QuoteSnapsho
           sizeW={definition.getSizeW(state)}
           snapshot={state.snapshot}
           finishLabel={isFinal ? finishLabel : undefined}
-          disabled={!isStepValid}
-          onPress={isFinal ? finish : () => showStep(stepIndex + 1)}
+          disabled={hasError(step, invalidFields)}
+          onPress={isFinal ? finish : showNextOrInvalidStep}
         />
       }
     >

@@ -12,13 +12,15 @@ function buildRooms(emitter: Emitter, ...areasM2: number[]) {
   return areasM2.map((areaM2) => ({ name: 'Room', area_m2: areaM2, emitter }));
 }
 
-function calculate(overrides: Partial<HeatingInputs> = {}, context = buildContext()) {
+function calculateTestQuote(overrides: Partial<HeatingInputs> = {}, context = buildContext()) {
   return calculateHeatingQuote(buildHeatingInputs(overrides), context);
 }
 
 describe('radiators', () => {
   test('a room needs its area times the heat factor', () => {
-    expect(calculate().details?.rooms).toMatchObject([{ load_w: 1400, pipe_length_m: null }]);
+    expect(calculateTestQuote().details?.rooms).toMatchObject([
+      { load_w: 1400, pipe_length_m: null },
+    ]);
   });
 
   test.each([
@@ -32,7 +34,7 @@ describe('radiators', () => {
         product.category === 'radiator' ? { ...product, power_kw: 2 } : product,
       );
 
-      const quote = calculate({ water_temperature_c: waterTemperatureC }, context);
+      const quote = calculateTestQuote({ water_temperature_c: waterTemperatureC }, context);
 
       expect(quote.details?.rooms).toMatchObject([
         { radiator_count: count, radiator_output_w: outputW },
@@ -41,7 +43,7 @@ describe('radiators', () => {
   );
 
   test('a radiator line names its room', () => {
-    expect(listItems(calculate(), 'radiator')).toMatchObject([
+    expect(listItems(calculateTestQuote(), 'radiator')).toMatchObject([
       { room_name: 'Living room', quantity: 1 },
     ]);
   });
@@ -49,7 +51,7 @@ describe('radiators', () => {
   test('always cover the load of their room', () => {
     fc.assert(
       fc.property(heatingInputsArbitrary, (inputs) => {
-        const coldRooms = (calculate(inputs).details?.rooms ?? []).filter(
+        const coldRooms = (calculateTestQuote(inputs).details?.rooms ?? []).filter(
           (room) => room.emitter === 'radiators' && (room.radiator_output_w ?? 0) < room.load_w,
         );
 
@@ -66,7 +68,7 @@ describe('underfloor heating', () => {
     [15.01, 101, 2],
     [21, 140, 2],
   ])('%d m² takes %d m of pipe in %d loops', (areaM2, pipeLengthM, loopCount) => {
-    const quote = calculate({ rooms: buildRooms('underfloor', areaM2) });
+    const quote = calculateTestQuote({ rooms: buildRooms('underfloor', areaM2) });
 
     expect(quote.details?.rooms).toMatchObject([
       { pipe_length_m: pipeLengthM, loop_count: loopCount },
@@ -74,7 +76,10 @@ describe('underfloor heating', () => {
   });
 
   test('13 loops are shared between two manifolds of 7', () => {
-    const items = listItems(calculate({ rooms: buildRooms('underfloor', 180, 15) }), 'ufh');
+    const items = listItems(
+      calculateTestQuote({ rooms: buildRooms('underfloor', 180, 15) }),
+      'ufh',
+    );
 
     expect(items).toMatchObject([
       { quantity: 1300, product: { specs: { component: 'pipe' } } },
@@ -87,7 +92,10 @@ describe('underfloor heating', () => {
     ['modernised', false],
     ['old', true],
   ] as const)('in a %s house exceeds 100 W/m²: %s', (standard, expected) => {
-    const quote = calculate({ building_standard: standard, rooms: buildRooms('underfloor', 20) });
+    const quote = calculateTestQuote({
+      building_standard: standard,
+      rooms: buildRooms('underfloor', 20),
+    });
 
     expect(quote.details?.rooms).toMatchObject([{ exceeds_underfloor_limit: expected }]);
   });
@@ -95,7 +103,7 @@ describe('underfloor heating', () => {
   test('the manifolds always have an outlet for every loop', () => {
     fc.assert(
       fc.property(heatingInputsArbitrary, (inputs) => {
-        const quote = calculate(inputs);
+        const quote = calculateTestQuote(inputs);
 
         const outletCount = sumBy(listItems(quote, 'ufh'), ({ product, quantity }) =>
           product.category === 'ufh' ? quantity * (product.specs.loop_count ?? 0) : 0,
@@ -115,17 +123,19 @@ test.each([
   [2, 150],
   [5, 250],
 ])('%d hot water users get a tank of %j litres', (userCount, expected) => {
-  expect(calculate({ hot_water_user_count: userCount }).details?.tank_volume_l).toBe(expected);
+  expect(calculateTestQuote({ hot_water_user_count: userCount }).details?.tank_volume_l).toBe(
+    expected,
+  );
 });
 
 test('has no savings and no payback', () => {
-  expect(calculate()).toMatchObject({ annual_savings_pln: 0, payback_years: null });
+  expect(calculateTestQuote()).toMatchObject({ annual_savings_pln: 0, payback_years: null });
 });
 
 test.each(['radiators', 'underfloor'] as const)(
   'a room of 2,000 m² with %s needs an individual design',
   (emitter) => {
-    expect(calculate({ rooms: buildRooms(emitter, 2000) })).toMatchObject({
+    expect(calculateTestQuote({ rooms: buildRooms(emitter, 2000) })).toMatchObject({
       individual_design_reason: 'room_exceeds_catalog',
       size_w: 140_000,
       items: [],
@@ -134,7 +144,7 @@ test.each(['radiators', 'underfloor'] as const)(
 );
 
 test('a room that would take more than 12 radiators needs an individual design', () => {
-  const quote = calculate({
+  const quote = calculateTestQuote({
     building_standard: 'old',
     water_temperature_c: 45,
     rooms: buildRooms('radiators', 300),

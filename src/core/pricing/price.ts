@@ -3,7 +3,7 @@ import { sumLinesGrosze, type PricedLine } from '@/core/pricing/lines';
 import type { QuoteItem } from '@/core/quotes/types';
 
 /** Catalog prices include the reduced rate, which covers a house up to this floor area. */
-export const REDUCED_VAT_MAX_AREA_M2 = 300;
+export const MAX_REDUCED_VAT_AREA_M2 = 300;
 const REDUCED_VAT_PERCENT = 8;
 const STANDARD_VAT_PERCENT = 23;
 
@@ -24,12 +24,12 @@ type PriceTerms = {
 /** Adds up `lines`, the standard VAT on the area above the limit, and a discount of at most both. */
 export function calculatePrice(
   lines: readonly PricedLine[],
-  { floorAreaM2 = REDUCED_VAT_MAX_AREA_M2, discountPln = 0 }: PriceTerms,
+  { floorAreaM2 = MAX_REDUCED_VAT_AREA_M2, discountPln = 0 }: PriceTerms,
 ): Price {
   const linesGrosze = sumLinesGrosze(lines);
   const linesExcludingVatGrosze = (linesGrosze * 100) / (100 + REDUCED_VAT_PERCENT);
 
-  const excessAreaShare = Math.max(1 - REDUCED_VAT_MAX_AREA_M2 / floorAreaM2, 0);
+  const excessAreaShare = Math.max(1 - MAX_REDUCED_VAT_AREA_M2 / floorAreaM2, 0);
   const surchargeRate = (STANDARD_VAT_PERCENT - REDUCED_VAT_PERCENT) / 100;
   const vatSurchargeGrosze = Math.round(linesExcludingVatGrosze * excessAreaShare * surchargeRate);
 

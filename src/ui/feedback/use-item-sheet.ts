@@ -13,10 +13,10 @@ export function useItemSheet<Item>(): ItemSheet<Item> {
   const [item, setItem] = useState<Item | null>(null);
   const [isOpen, setIsOpen] = useState(false);
 
-  function open(selectedItem: Item): void {
+  function openSheet(selectedItem: Item): void {
     setItem(selectedItem);
     setIsOpen(true);
   }
 
-  return { item, isOpen, open, close: () => setIsOpen(false) };
+  return { item, isOpen, open: openSheet, close: () => setIsOpen(false) };
 }

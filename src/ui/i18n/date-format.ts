@@ -29,7 +29,7 @@ export type DateFormatter = {
   formatElapsed: (value: DateValue, now?: Date) => string;
 };
 
-function capitalize(text: string): string {
+function capitalizeText(text: string): string {
   return text.replace(/^./, (char) => char.toUpperCase());
 }
 
@@ -75,7 +75,7 @@ export function createDateFormatter(language: Language): DateFormatter {
 
     if (daysAhead === 1) return t('common.tomorrow');
     return daysAhead > 1 && daysAhead < 7
-      ? capitalize(formatWeekdayName(value))
+      ? capitalizeText(formatWeekdayName(value))
       : formatDay(value, now);
   }
 
@@ -100,7 +100,7 @@ export function createDateFormatter(language: Language): DateFormatter {
 
   return {
     formatDate,
-    formatWeekdayDate: (value) => capitalize(formatWeekday(value)),
+    formatWeekdayDate: (value) => capitalizeText(formatWeekday(value)),
     formatTime,
     formatDay,
     formatDayTime: (value, now) => `${formatDay(value, now)}, ${formatTime(value)}`,

@@ -11,7 +11,7 @@ export function useSingleFlight(action: () => unknown): { isRunning: boolean; ru
     setIsRunning(value);
   }
 
-  function run(): void {
+  function runAction(): void {
     if (isRunningRef.current) return;
 
     const result = action();
@@ -21,5 +21,5 @@ export function useSingleFlight(action: () => unknown): { isRunning: boolean; ru
     }
   }
 
-  return { isRunning, run };
+  return { isRunning, run: runAction };
 }

@@ -64,7 +64,7 @@ async def wait_for_disconnect(websocket: WebSocket) -> None:
 
 
 @router.websocket("/live")
-async def follow_ticket(websocket: WebSocket, settings: AppSettings) -> None:
+async def stream_ticket_events(websocket: WebSocket, settings: AppSettings) -> None:
     hub: LiveHub = websocket.app.state.live_hub
     await websocket.accept()
     try:

@@ -17,14 +17,14 @@ export function useListFilters<Group>(): ListFilters<Group> {
   const { searchText, setSearchText, search } = useSearch();
   const [group, setGroup] = useState<Group>();
 
-  function clear(): void {
+  function clearFilters(): void {
     setSearchText('');
     setGroup(undefined);
   }
 
   const isActive = search !== '' || group !== undefined;
 
-  return { searchText, setSearchText, search, group, setGroup, isActive, clear };
+  return { searchText, setSearchText, search, group, setGroup, isActive, clear: clearFilters };
 }
 
 type FilterBarProps<Group> = {

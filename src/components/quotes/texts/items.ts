@@ -1,5 +1,5 @@
 import type { Product } from '@/core/catalog/types';
-import { REDUCED_VAT_MAX_AREA_M2 } from '@/core/pricing/price';
+import { MAX_REDUCED_VAT_AREA_M2 } from '@/core/pricing/price';
 import type { ProductItem, QuoteItem } from '@/core/quotes/types';
 import { toWatts } from '@/core/units';
 import type { Localizer } from '@/ui/i18n/localizer';
@@ -70,7 +70,7 @@ export function describeItem(item: QuoteItem, localizer: Localizer): ItemText {
       return {
         title: t('result.equipment.vatSurcharge'),
         caption: t('result.equipment.vatSurchargeReason', {
-          area: formatQuantity(REDUCED_VAT_MAX_AREA_M2, 'm²'),
+          area: formatQuantity(MAX_REDUCED_VAT_AREA_M2, 'm²'),
         }),
       };
     case 'product': {

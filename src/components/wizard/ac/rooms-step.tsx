@@ -11,13 +11,13 @@ import { FormSegments } from '@/ui/forms/form-fields';
 import { PageTitle } from '@/ui/layout/page-title';
 import { Column } from '@/ui/primitives/stack';
 
-export function AcRoomsStep({ form: { control }, values }: AcStepProps): ReactElement {
+export function AcRoomsStep({ form: { control, getValues } }: AcStepProps): ReactElement {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: 'rooms' });
 
   function addRoom(): void {
     append(
-      { name: suggestRoomName(values.rooms, t), area_m2: '', is_sunny: false },
+      { name: suggestRoomName(getValues('rooms'), t), area_m2: '', is_sunny: false },
       { focusName: `rooms.${fields.length}.area_m2` },
     );
   }

@@ -12,15 +12,16 @@ import { FormSegments } from '@/ui/forms/form-fields';
 import { PageTitle } from '@/ui/layout/page-title';
 import { Column } from '@/ui/primitives/stack';
 
-export function HeatingRoomsStep({ form, values, snapshot }: HeatingStepProps): ReactElement {
+export function HeatingRoomsStep({ form, snapshot }: HeatingStepProps): ReactElement {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'rooms' });
 
   function addRoom(): void {
-    const emitter = values.rooms.at(-1)?.emitter ?? 'underfloor';
+    const rooms = form.getValues('rooms');
+    const emitter = rooms.at(-1)?.emitter ?? 'underfloor';
 
     append(
-      { name: suggestRoomName(values.rooms, t), area_m2: '', emitter },
+      { name: suggestRoomName(rooms, t), area_m2: '', emitter },
       { focusName: `rooms.${fields.length}.area_m2` },
     );
   }
