@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/api/connectivity';
 import { useAllPendingEntities } from '@/api/outbox/hooks';
+import { useProfile } from '@/api/profile/hooks';
 import { Banner } from '@/ui/feedback/banner';
 
 /** Reports refused items and a lost connection, and renders nothing while all is well. */
 export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
+  const { role } = useProfile();
   const isOnline = useIsOnline();
   const entities = useAllPendingEntities();
   const failedCount = entities.filter((entity) => entity.sync.status === 'failed').length;
@@ -39,7 +41,7 @@ export function OfflineBanner(): ReactElement | null {
       message={
         hasPending
           ? t('outbox.pendingCount', { count: entities.length })
-          : t('outbox.offlineMessage')
+          : t(`outbox.offlineMessage.${role}`)
       }
       action={hasPending ? viewAction : undefined}
     />

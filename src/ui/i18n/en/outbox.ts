@@ -6,7 +6,11 @@ export const outbox = {
   itemCount_one: '{{count}} item',
   itemCount_other: '{{count}} items',
   offline: 'You are offline',
-  offlineMessage: 'Calculators and saved quotes still work.',
+  offlineMessage: {
+    customer: 'Calculators and problem reports still work.',
+    sales: 'Calculators, quotes and leads still work.',
+    staff: 'You see the last saved data. Changes need a connection.',
+  },
   pendingCount_one: '{{count}} item will be sent once you are back online.',
   pendingCount_other: '{{count}} items will be sent once you are back online.',
   failedCount_one: '{{count}} item could not be sent.',

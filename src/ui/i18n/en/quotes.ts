@@ -1,6 +1,6 @@
 export const quotes = {
   getQuote: 'Get a quote',
-  unpriced: 'Custom design',
+  unpriced: 'On request',
   list: {
     title: 'Quotes',
     recent: 'Recent quotes',

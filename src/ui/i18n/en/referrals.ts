@@ -28,7 +28,7 @@ export const referrals = {
     promise: 'for every friend who signs a contract with us',
     name: 'Friend’s name',
     phone: 'Friend’s phone',
-    consent: 'My friend has agreed that Promyk may have these details and call them. *',
+    consent: 'My friend has agreed that Promyk may have these details and call them.',
     send: 'Send referral',
     sent: 'Thank you! We will call your friend soon.',
   },
@@ -36,7 +36,7 @@ export const referrals = {
     code: 'Referral code',
     hint: 'Optional, if a friend recommended us.',
     consent:
-      'Promyk may call me about an offer, and the friend who referred me may see my name and whether I sign a contract. *',
+      'Promyk may call me about an offer, and the friend who referred me may see my name and whether I sign a contract.',
   },
   staff: {
     referredBy: 'Referred by {{name}}',

@@ -8,7 +8,11 @@ export const outbox = {
   itemCount_many: '{{count}} pozycji',
   itemCount_other: '{{count}} pozycji',
   offline: 'Brak internetu',
-  offlineMessage: 'Kalkulatory i zapisane wyceny nadal działają.',
+  offlineMessage: {
+    customer: 'Nadal policzysz wycenę i zgłosisz problem.',
+    sales: 'Kalkulatory, wyceny i kontakty nadal działają.',
+    staff: 'Widzisz ostatnio pobrane dane. Zmiany wymagają połączenia.',
+  },
   pendingCount_one: 'Wyślemy {{count}} pozycję, gdy wróci połączenie.',
   pendingCount_few: 'Wyślemy {{count}} pozycje, gdy wróci połączenie.',
   pendingCount_many: 'Wyślemy {{count}} pozycji, gdy wróci połączenie.',

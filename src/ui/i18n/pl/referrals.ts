@@ -28,7 +28,7 @@ export const referrals = {
     promise: 'za każdą poleconą osobę, która podpisze z nami umowę',
     name: 'Imię i nazwisko tej osoby',
     phone: 'Telefon tej osoby',
-    consent: 'Ta osoba zgodziła się na przekazanie danych firmie Promyk i na telefon od nas. *',
+    consent: 'Ta osoba zgodziła się na przekazanie danych firmie Promyk i na telefon od nas.',
     send: 'Wyślij polecenie',
     sent: 'Dziękujemy! Wkrótce zadzwonimy do tej osoby.',
   },
@@ -36,7 +36,7 @@ export const referrals = {
     code: 'Kod polecający',
     hint: 'Opcjonalnie, jeśli ktoś Ci nas polecił.',
     consent:
-      'Promyk może zadzwonić do mnie z ofertą, a osoba polecająca zobaczy moje imię i nazwisko oraz to, czy podpiszę umowę. *',
+      'Promyk może zadzwonić do mnie z ofertą, a osoba polecająca zobaczy moje imię i nazwisko oraz to, czy podpiszę umowę.',
   },
   staff: {
     referredBy: 'Z polecenia: {{name}}',
