@@ -49,7 +49,7 @@ class DemoFiles:
     settings: Settings
     staff: Profile
 
-    async def attach_document(
+    async def attach_demo_file(
         self, file_name: str, purpose: MediaPurpose, name: str, customer: Profile
     ) -> MediaFileRow:
         fields = UploadFields(purpose=purpose, name=name)
@@ -74,7 +74,8 @@ async def add_installation(
 
     documents = [
         DocumentRow(
-            title=title, file=await files.attach(file_name, MediaPurpose.DOCUMENT, title, customer)
+            title=title,
+            file=await files.attach_demo_file(file_name, MediaPurpose.DOCUMENT, title, customer),
         )
         for title, file_name in DOCUMENTS
     ]

@@ -70,7 +70,7 @@ def append_event(ticket: TicketRow, demo: DemoEvent, author: Profile) -> None:
 async def add_ticket(files: DemoFiles, demo: DemoTicket, installation: InstallationRow) -> None:
     customer = await files.session.get_one(Profile, installation.customer_id)
     photos = [
-        await files.attach(name, MediaPurpose.TICKET_ATTACHMENT, name, customer)
+        await files.attach_demo_file(name, MediaPurpose.TICKET_ATTACHMENT, name, customer)
         for name in demo.photos
     ]
     ticket = TicketRow(
