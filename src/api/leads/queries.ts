@@ -22,7 +22,7 @@ export const ALL_LEADS: LeadListParams = { filter: 'all', search: '' };
 const PAGE_SIZE = 100;
 const OFFLINE_PAGE_COUNT = 3;
 
-export const leadKeys = {
+const leadKeys = {
   lists: ['leads', 'list'],
   list: ({ filter, search }: LeadListParams) => ['leads', 'list', filter, search],
   detail: (id: string) => ['leads', 'detail', id],

@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteLead } from '@/api/leads/hooks';
-import { leadKeys } from '@/api/leads/queries';
-import { useRefetchOnFocus } from '@/components/shared/use-refetch-on-focus';
 import { useUndoableDelete } from '@/components/shared/use-undoable-delete';
 import { DeletableCard } from '@/ui/layout/deletable-card';
 import { PageTitle } from '@/ui/layout/page-title';
@@ -22,8 +20,6 @@ export function openNewLead(): void {
 export function LeadsScreen(): ReactElement {
   const { t } = useTranslation();
   const { hiddenIds, requestDelete } = useUndoableDelete(useDeleteLead(), t('leads.delete.done'));
-
-  useRefetchOnFocus(leadKeys.lists);
 
   return (
     <ScreenFrame>

@@ -38,11 +38,7 @@ export function OfflineBanner(): ReactElement | null {
       tone="warning"
       icon="cloud-off-outline"
       title={t('outbox.offline')}
-      message={
-        hasPending
-          ? t('outbox.pendingCount', { count: entities.length })
-          : t(`outbox.offlineMessage.${role}`)
-      }
+      message={hasPending ? t('outbox.offlineWithPending') : t(`outbox.offlineMessage.${role}`)}
       action={hasPending ? viewAction : undefined}
     />
   );

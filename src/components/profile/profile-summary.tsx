@@ -7,16 +7,18 @@ import { Icon, type IconName } from '@/ui/primitives/icon';
 import { Column, Row } from '@/ui/primitives/stack';
 import { Text } from '@/ui/primitives/text';
 import { Avatar } from '@/ui/primitives/tile';
+import { useIsNarrow } from '@/ui/theme/use-is-narrow';
 
 export function ProfileSummary({ profile }: { profile: Profile }): ReactElement {
   const { t, formatPhone } = useLocalizer();
+  const isNarrow = useIsNarrow();
 
   return (
     <Card size="hero" color="hero" gap={10}>
       <Row gap={12} style={{ paddingBottom: 6 }}>
         <Avatar name={profile.full_name} size={54} />
         <Column gap={0} fill>
-          <Text role="heading" variant="heading" color="onHero">
+          <Text role="heading" variant={isNarrow ? 'button' : 'heading'} color="onHero">
             {profile.full_name}
           </Text>
           <Text color="onHeroMuted">{t(`profile.roles.${profile.role}`)}</Text>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { WithSync } from '@/api/outbox/pending-entities';
 import { useProfile } from '@/api/profile/hooks';
@@ -11,12 +10,10 @@ import { Badge } from '@/ui/primitives/badge';
 import { Column, Row } from '@/ui/primitives/stack';
 import { Text } from '@/ui/primitives/text';
 import { Touchable } from '@/ui/primitives/touchable';
+import { useIsNarrow } from '@/ui/theme/use-is-narrow';
 
 import { QuoteTypePicture } from './quote-visuals';
 import { formatSize } from './texts/summary';
-
-// Below this window width, few names fit beside the price.
-const MIN_TWO_LINE_WIDTH = 360;
 
 type QuoteRowProps = { quote: WithSync<QuoteSummary>; onPress?: () => void };
 
@@ -25,7 +22,7 @@ export function QuoteRow({ quote, onPress }: QuoteRowProps): ReactElement {
   const localizer = useLocalizer();
   const { t, formatDay, formatRoundedMoney } = localizer;
   const isCustomer = useProfile().role === 'customer';
-  const isNarrow = useWindowDimensions().width < MIN_TWO_LINE_WIDTH;
+  const isNarrow = useIsNarrow();
 
   const typeName = t(`quotes.type.${quote.type}.name`);
   const size = quote.size_w > 0 && formatSize(quote.type, quote.size_w, localizer);

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { WithSync } from '@/api/outbox/pending-entities';
 import { useDeleteQuote, useQuotes } from '@/api/quotes/hooks';
-import { quoteKeys, type QuoteSummary } from '@/api/quotes/queries';
+import type { QuoteSummary } from '@/api/quotes/queries';
 import { useAccount } from '@/api/session/account';
 import { OfflineBanner } from '@/components/outbox/offline-banner';
-import { useRefetchOnFocus } from '@/components/shared/use-refetch-on-focus';
 import { useUndoableDelete } from '@/components/shared/use-undoable-delete';
 import { EmptyState } from '@/ui/feedback/empty-state';
 import { DeletableCard } from '@/ui/layout/deletable-card';
@@ -27,8 +26,6 @@ export function QuotesScreen(): ReactElement {
   const quotes = useQuotes();
   const { hiddenIds, requestDelete } = useUndoableDelete(useDeleteQuote(), t('quotes.delete.done'));
   const [isChoosingCalculator, setIsChoosingCalculator] = useState(false);
-
-  useRefetchOnFocus(quoteKeys.lists);
 
   function renderQuote(quote: WithSync<QuoteSummary>): ReactElement {
     return (

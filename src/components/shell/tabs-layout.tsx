@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProfile } from '@/api/profile/hooks';
+import { useRefetchStale } from '@/api/use-refetch-stale';
 import { TabBar } from '@/ui/layout/tab-bar';
 
 import { PRELOADED_ROUTE_NAMES, TAB_ROUTE_NAMES, TABS_BY_ROLE } from './tabs';
@@ -11,6 +12,7 @@ import { useShouldPreload } from './use-should-preload';
 export function TabsLayout(): ReactElement {
   const { t } = useTranslation();
   const tabs = TABS_BY_ROLE[useProfile().role];
+  const refetchStale = useRefetchStale();
   const preloadedNames = useShouldPreload() ? PRELOADED_ROUTE_NAMES : [];
 
   function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
@@ -24,7 +26,12 @@ export function TabsLayout(): ReactElement {
   }
 
   return (
-    <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tabs
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+      // A tab stays mounted while other people change its data.
+      screenListeners={{ focus: refetchStale }}
+    >
       {TAB_ROUTE_NAMES.map((name) => (
         <Tabs.Protected key={name} guard={tabs.some((tab) => tab.name === name)}>
           <Tabs.Screen name={name} options={{ lazy: !preloadedNames.includes(name) }} />

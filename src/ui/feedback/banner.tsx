@@ -7,6 +7,10 @@ import { Text } from '@/ui/primitives/text';
 import { Touchable } from '@/ui/primitives/touchable';
 import { useColors } from '@/ui/theme/theme';
 import { radii, sizes, toneColors, type Tone } from '@/ui/theme/tokens';
+import { useIsLargeText } from '@/ui/theme/use-is-large-text';
+import { useIsNarrow } from '@/ui/theme/use-is-narrow';
+
+const MAX_SHORT_ACTION_LENGTH = 8;
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -27,6 +31,9 @@ type BannerProps = {
 export function Banner({ message, title, tone = 'info', icon, action }: BannerProps): ReactElement {
   const colors = useColors();
   const { foreground, background } = toneColors[tone];
+  const isNarrow = useIsNarrow();
+  const hasLongAction = (action?.label.length ?? 0) > MAX_SHORT_ACTION_LENGTH;
+  const isActionBelow = useIsLargeText() || (isNarrow && hasLongAction);
 
   // iOS has no live regions.
   useEffect(() => {
@@ -35,33 +42,37 @@ export function Banner({ message, title, tone = 'info', icon, action }: BannerPr
     }
   }, [tone, message]);
 
+  const actionLink = action && (
+    <Touchable onPress={action.onPress} style={isActionBelow ? styles.actionBelow : styles.action}>
+      <Text variant="captionStrong" color={foreground} align="center" style={styles.link}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
+
   return (
     <Row style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={foreground} />
-      <Column
-        accessible
-        role={tone === 'danger' ? 'alert' : undefined}
-        aria-live="polite"
-        gap={0}
-        fill
-        style={styles.text}
-      >
-        {title ? (
-          <Text variant="captionStrong" color={foreground}>
-            {title}
+      <Column gap={0} fill>
+        <Column
+          accessible
+          role={tone === 'danger' ? 'alert' : undefined}
+          aria-live="polite"
+          gap={0}
+          style={styles.text}
+        >
+          {title ? (
+            <Text variant="captionStrong" color={foreground}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="caption" color={foreground}>
+            {message}
           </Text>
-        ) : null}
-        <Text variant="caption" color={foreground}>
-          {message}
-        </Text>
+        </Column>
+        {isActionBelow && actionLink}
       </Column>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="captionStrong" color={foreground} align="center" style={styles.link}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {!isActionBelow && actionLink}
     </Row>
   );
 }
@@ -73,6 +84,13 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     maxWidth: '35%',
+    justifyContent: 'center',
+  },
+  actionBelow: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    marginTop: -11,
+    alignSelf: 'flex-start',
     justifyContent: 'center',
   },
   link: { textDecorationLine: 'underline' },

@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/ui/primitives/button';
 import { Column } from '@/ui/primitives/stack';
 import { Text } from '@/ui/primitives/text';
+
+const MIN_REGULAR_HEIGHT = 640;
 
 type EmptyStateProps = {
   /** An `IllustrationTile`, or an `IconTile` where no illustration fits. */
@@ -21,13 +24,17 @@ export function EmptyState({
   action,
   isCompact = false,
 }: EmptyStateProps): ReactElement {
+  // On a short screen, the full layout pushes the button under the tab bar.
+  const isShort = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isDense = isCompact || isShort;
+
   return (
     <Column
       align="center"
-      gap={isCompact ? 12 : 20}
-      style={{ paddingTop: isCompact ? 8 : 32, paddingBottom: 16 }}
+      gap={isDense ? 12 : 20}
+      style={{ paddingTop: isDense ? 8 : 32, paddingBottom: 16 }}
     >
-      {picture}
+      {!(isCompact && isShort) && picture}
       <Column align="center" gap={4} style={{ maxWidth: 300 }}>
         <Text role="heading" variant="heading" align="center">
           {title}

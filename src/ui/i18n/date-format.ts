@@ -13,6 +13,8 @@ type DateValue = string | Date;
 export type DateFormatter = {
   /** 14 May 2025 */
   formatDate: (value: DateValue) => string;
+  /** 14 Sept 2025 */
+  formatShortDate: (value: DateValue) => string;
   /** Monday, 11 January */
   formatWeekdayDate: (value: DateValue) => string;
   /** 09:00 */
@@ -100,6 +102,7 @@ export function createDateFormatter(language: Language): DateFormatter {
 
   return {
     formatDate,
+    formatShortDate,
     formatWeekdayDate: (value) => capitalizeText(formatWeekday(value)),
     formatTime,
     formatDay,

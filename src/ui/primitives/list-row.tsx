@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { sizes, type ColorName } from '@/ui/theme/tokens';
 import { useIsLargeText } from '@/ui/theme/use-is-large-text';
+import { useIsNarrow } from '@/ui/theme/use-is-narrow';
 
 import { Icon } from './icon';
 import { Column, Row } from './stack';
@@ -13,7 +14,9 @@ type ListRowProps = {
   subtitle?: string;
   titleColor?: ColorName;
   leading?: ReactNode;
-  /** Static content only. A pressable row without it shows a chevron. */
+  /** A price or a badge. Where it would squeeze the title into a strip, it moves under it. */
+  value?: ReactNode;
+  /** An icon or a switch. A pressable row without it or a `value` shows a chevron. */
   trailing?: ReactNode;
   onPress?: () => void;
 };
@@ -23,16 +26,17 @@ export function ListRow({
   subtitle,
   titleColor,
   leading,
+  value,
   trailing,
   onPress,
 }: ListRowProps): ReactElement {
-  // A wide value or badge moves under the title, which it would otherwise squeeze into a strip.
   const isLargeText = useIsLargeText();
+  const isValueBelow = useIsNarrow() || isLargeText;
 
   const content = (
-    <Row wrap={isLargeText} style={{ minHeight: sizes.touchTarget }}>
+    <Row style={{ minHeight: sizes.touchTarget }}>
       {leading}
-      <Column gap={0} fill style={isLargeText && { minWidth: '50%' }}>
+      <Column gap={0} fill>
         <Text variant="bodyStrong" color={titleColor}>
           {title}
         </Text>
@@ -41,8 +45,10 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isValueBelow && value ? <Row style={{ paddingTop: 2 }}>{value}</Row> : null}
       </Column>
-      {trailing ?? (onPress && <Icon name="chevron-right" color="textMuted" />)}
+      {!isValueBelow && value}
+      {trailing ?? (onPress && !value && <Icon name="chevron-right" color="textMuted" />)}
     </Row>
   );
 

@@ -54,7 +54,7 @@ export function ChangeCard({ change }: { change: PriceListChange }): ReactElemen
       <ListRow
         title={`${change.brand} ${change.model}`}
         subtitle={`${rowLabel} · ${t(`quotes.category.${change.category}`)}`}
-        trailing={change.is_new && <Badge label={t('priceList.new')} tone="success" />}
+        value={change.is_new && <Badge label={t('priceList.new')} tone="success" />}
       />
       <Divider />
       {fields.map((field) => (

@@ -41,7 +41,7 @@ export function ProgramsScreen(): ReactElement {
 }
 
 function ProgramCard({ program }: { program: SubsidyProgram }): ReactElement {
-  const { t, formatDay, formatMoney, formatNumber } = useLocalizer();
+  const { t, formatShortDate, formatMoney, formatNumber } = useLocalizer();
   const { percent, cap_pln: capPln, income_tier: incomeTier } = program.rule;
   const status = getProgramStatus(program, getWarsawDate(new Date()));
   const [quoteType = 'heat_pump'] = program.applies_to;
@@ -49,7 +49,7 @@ function ProgramCard({ program }: { program: SubsidyProgram }): ReactElement {
     incomeTier && t(`quotes.incomeTier.${incomeTier}`),
     program.rule.building_standards?.map((name) => t(`quotes.standard.${name}.name`)).join(', '),
   ].filter(Boolean);
-  const period = `${formatDay(program.valid_from)} – ${formatDay(program.valid_to)}`;
+  const period = `${formatShortDate(program.valid_from)} – ${formatShortDate(program.valid_to)}`;
 
   return (
     <RecordCard

@@ -30,7 +30,7 @@ export function EquipmentSection({ snapshot }: { snapshot: QuoteSnapshot }): Rea
             leading={<QuoteTypePicture type={snapshot.type} />}
             title={mainLine.title}
             subtitle={mainLine.caption}
-            trailing={<Text variant="bodyStrong">{mainLine.total}</Text>}
+            value={<Text variant="bodyStrong">{mainLine.total}</Text>}
           />
         )}
         <Column gap={8}>

@@ -27,7 +27,7 @@ export function SubsidiesSection({ snapshot }: { snapshot: QuoteSnapshot }): Rea
               leading={<Icon name="check-circle" color="success" />}
               title={subsidy.name}
               subtitle={describeSubsidyTerms(subsidy, localizer)}
-              trailing={
+              value={
                 <Text variant="bodyStrong" color="success">
                   {formatMoney(-subsidy.amount_pln)}
                 </Text>

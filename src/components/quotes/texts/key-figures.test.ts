@@ -30,13 +30,19 @@ test.each([
 test('the likely range is rounded outwards', () => {
   const snapshot = buildSnapshot({ payback_min_years: 7.8, payback_max_years: 16.1 });
 
-  expect(describePayback(snapshot, en).caption).toBe('likely 7 to 17');
+  expect(describePayback(snapshot, en).caption).toBe('likely 7–17\u00A0years');
 });
 
 test('the likely range is open when the worse case saves nothing', () => {
   const snapshot = buildSnapshot({ payback_min_years: 7.8, payback_max_years: null });
 
-  expect(describePayback(snapshot, en).caption).toBe('likely 7 or longer');
+  expect(describePayback(snapshot, en).caption).toBe('likely 7\u00A0years or longer');
+});
+
+test('the likely range is open when the worse case outlasts the equipment', () => {
+  const snapshot = buildSnapshot({ payback_min_years: 9.2, payback_max_years: 291.4 });
+
+  expect(describePayback(snapshot, pl).caption).toBe('szacunkowo 9\u00A0lat lub dłużej');
 });
 
 test('negative savings are shown as an extra cost', () => {

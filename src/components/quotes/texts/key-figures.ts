@@ -8,6 +8,9 @@ export type KeyFigure = {
   color?: 'success' | 'danger';
 };
 
+// No equipment lasts longer, so a larger upper end would be false precision.
+const MAX_STATED_RANGE_YEARS = 30;
+
 export function formatPayback(years: number | null, { t, formatNumber }: Localizer): string {
   if (years === null) return t('result.payback.notApplicable');
 
@@ -21,10 +24,16 @@ function describePaybackRange(snapshot: QuoteSnapshot, { t, formatNumber }: Loca
   if (minYears === null) return t('result.payback.noSavings');
   if (snapshot.net_pln === 0) return t('result.payback.fullyFunded');
 
-  const min = formatNumber(Math.floor(minYears));
-  return maxYears === null
-    ? t('result.payback.openRange', { min })
-    : t('result.payback.range', { min, max: formatNumber(Math.ceil(maxYears)) });
+  const min = Math.floor(minYears);
+  const max = Math.ceil(maxYears ?? Infinity);
+
+  if (max > MAX_STATED_RANGE_YEARS) {
+    const years = t('result.payback.years', { count: min, years: formatNumber(min) });
+    return t('result.payback.openRange', { years });
+  }
+
+  const years = t('result.payback.years', { count: max, years: `${min}–${max}` });
+  return t('result.payback.range', { years });
 }
 
 export function describePayback(snapshot: QuoteSnapshot, localizer: Localizer): KeyFigure {

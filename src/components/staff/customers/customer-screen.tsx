@@ -43,7 +43,7 @@ function CustomerRecords({ customer }: { customer: Customer }): ReactElement {
         leading={<IconTile icon={icon} tone={isOpen(ticket.status) ? tone : 'neutral'} />}
         title={`${t(`tickets.categories.${ticket.category}`)} · ${ticket.number}`}
         subtitle={formatDay(ticket.created_at)}
-        trailing={<TicketStatusBadge status={ticket.status} />}
+        value={<TicketStatusBadge status={ticket.status} />}
         onPress={() => router.navigate(`/tickets/${ticket.id}`)}
       />
     );

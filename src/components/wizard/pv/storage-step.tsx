@@ -19,10 +19,17 @@ export function StorageStep({ form, values, snapshot, context }: PvStepProps): R
   const options =
     values.has_storage && snapshot?.details ? listBatteryOptions(snapshot.inputs, context) : [];
 
-  function listBadges({ isSuggested, subsidyPln }: BatteryOption): OptionBadge[] {
+  function listBadges({
+    isSuggested,
+    subsidyPln,
+    priceAfterSubsidyPln,
+  }: BatteryOption): OptionBadge[] {
     const badges: OptionBadge[] = [];
 
-    if (isSuggested) badges.push({ label: t('wizard.badge.best_match'), tone: 'success' });
+    if (isSuggested) badges.push({ label: t('wizard.badge.suggestedCapacity'), tone: 'success' });
+    if (options.every((option) => option.priceAfterSubsidyPln >= priceAfterSubsidyPln)) {
+      badges.push({ label: t('wizard.badge.lowest_price'), tone: 'warning' });
+    }
     if (subsidyPln > 0) {
       const amount = formatRoundedMoney(subsidyPln);
       badges.push({ label: t('wizard.badge.grant', { amount }), tone: 'warning' });

@@ -39,8 +39,8 @@ export const result = {
     fullyFunded: 'nothing to pay back',
     years_one: '{{years}}\u00A0year',
     years_other: '{{years}}\u00A0years',
-    range: 'likely {{min}} to {{max}}',
-    openRange: 'likely {{min}} or longer',
+    range: 'likely {{years}}',
+    openRange: 'likely {{years}} or longer',
   },
   advice: {
     title: 'What would improve the payback',
@@ -117,7 +117,8 @@ export const result = {
   },
   grantBattery: {
     title: 'The smallest battery with a grant',
-    terms: '{{program}} pays {{subsidy}} towards it, which leaves {{price}}, installed.',
+    terms:
+      '{{program}} pays {{subsidy}} towards it, so the battery itself costs {{price}}, installed.',
     choose: 'Choose this battery',
   },
   ac: {

@@ -23,6 +23,7 @@ export const wizard = {
     lowest_running_cost: 'Cheapest to run',
     quietest: 'Quietest',
     oversized: 'Oversized',
+    suggestedCapacity: 'Suggested size',
     grant: 'Grant {{amount}}',
   },
   heatPump: {

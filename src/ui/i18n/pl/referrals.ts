@@ -3,16 +3,16 @@ export const referrals = {
   usedCode: 'Z Twojego kodu',
   deletedAccount: 'Usunięte konto',
   status: {
-    submitted: 'Przyjęte',
+    submitted: 'Zgłoszone',
     contacted: 'W toku',
     contracted: 'Umowa',
-    rejected: 'Zamknięte',
+    rejected: 'Bez umowy',
   },
   progress: {
     submitted: 'Wkrótce zadzwonimy.',
     contacted: 'Punkty dostaniesz po podpisaniu umowy.',
     contracted: 'Masz za to {{points}}. Dziękujemy!',
-    rejected: 'Tym razem bez umowy.',
+    rejected: 'Tym razem się nie udało.',
   },
   code: {
     label: 'Twój kod',

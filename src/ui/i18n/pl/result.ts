@@ -9,7 +9,7 @@ export const result = {
     costAfterSubsidy: 'Twój koszt po dotacji',
     solarPart: 'Koszt samej fotowoltaiki',
     installed: 'z montażem',
-    gross: 'Brutto {{amount}}',
+    gross: 'Cena {{amount}}',
     subsidy: 'Dotacja {{amount}}',
   },
   individualDesign: {
@@ -41,8 +41,8 @@ export const result = {
     years_few: '{{years}}\u00A0lata',
     years_many: '{{years}}\u00A0lat',
     years_other: '{{years}}\u00A0roku',
-    range: 'szacunkowo {{min}}–{{max}}',
-    openRange: 'szacunkowo {{min}} lub więcej',
+    range: 'szacunkowo {{years}}',
+    openRange: 'szacunkowo {{years}} lub dłużej',
   },
   advice: {
     title: 'Co przyspieszy zwrot',
@@ -68,7 +68,7 @@ export const result = {
     incomeTier: 'Twój dochód nie mieści się w progach programu',
     buildingStandard: 'Tylko dla domu w standardzie: {{names}}',
     currentFuel: 'Tylko gdy wymieniasz: {{names}}',
-    noEligibleEquipment: 'Obejmuje tylko: {{names}}',
+    noEligibleEquipment: 'Dotacja tylko na: {{names}}',
     batteryTooSmall: 'Wymaga magazynu co najmniej {{minimums}}',
     conjunction: ' i ',
   },
@@ -108,7 +108,7 @@ export const result = {
     selfSufficiency: 'Samowystarczalność',
     selfSufficiencyHint: 'Taką część zużycia pokrywa własny prąd',
     selfConsumed: 'Oszczędność z autokonsumpcji',
-    depositUsed: 'Wykorzystany depozyt',
+    depositUsed: 'Rozliczenie nadwyżek',
     exported: '{{energy}} oddane do sieci',
     refund: 'Zwrot z depozytu',
     suggestedBattery: 'Sugerowany magazyn',
@@ -119,7 +119,8 @@ export const result = {
   },
   grantBattery: {
     title: 'Najmniejszy magazyn z dotacją',
-    terms: 'Program {{program}} dopłaci {{subsidy}}, więc z montażem zapłacisz {{price}}.',
+    terms:
+      'Program {{program}} dopłaci {{subsidy}}, więc sam magazyn z montażem kosztuje {{price}}.',
     choose: 'Wybierz ten magazyn',
   },
   ac: {
@@ -138,7 +139,7 @@ export const result = {
   assumptions: {
     title: 'Założenia',
     building: 'Budynek',
-    replacedHeating: 'Do porównania',
+    replacedHeating: 'Obecne ogrzewanie',
     annualHeat: 'Ciepło w ciągu roku',
     heatPumpElectricity: 'Prąd dla pompy',
     householdConsumption: 'Roczne zużycie domu',

@@ -76,7 +76,7 @@ export const rewards = {
       done: 'Zamówienie anulowane, punkty zwrócone',
     },
     ship: {
-      action: 'Oznacz wysyłkę',
+      action: 'Oznacz jako wysłane',
       title: 'Czy paczka została nadana?',
       message: 'Powiadomimy klienta. Zamówienia nie będzie już można anulować.',
       dismiss: 'Jeszcze nie',

@@ -23,6 +23,7 @@ export const wizard = {
     lowest_running_cost: 'Najniższe rachunki',
     quietest: 'Najcichsza',
     oversized: 'Za duża moc',
+    suggestedCapacity: 'Sugerowana pojemność',
     grant: 'Dotacja {{amount}}',
   },
   heatPump: {
@@ -101,7 +102,7 @@ export const wizard = {
     },
   },
   ac: {
-    roomsTitle: 'Które pokoje schłodzić?',
+    roomsTitle: 'Które pomieszczenia schłodzić?',
     roomsSubtitle: 'Każdy dostanie własną jednostkę wewnętrzną.',
     sunExposure: 'Nasłonecznienie',
     shaded: 'W cieniu',
