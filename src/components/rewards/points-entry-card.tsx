@@ -8,6 +8,7 @@ import { ListRow } from '@/ui/primitives/list-row';
 import { Column } from '@/ui/primitives/stack';
 import { Text } from '@/ui/primitives/text';
 import { IconTile } from '@/ui/primitives/tile';
+import { useShouldStack } from '@/ui/theme/use-should-stack';
 
 const ICONS: Record<PointsEntry['kind'], IconName> = {
   referral: 'account-heart-outline',
@@ -17,6 +18,7 @@ const ICONS: Record<PointsEntry['kind'], IconName> = {
 
 export function PointsEntryCard({ entry }: { entry: PointsEntry }): ReactElement {
   const { t, language, formatDay, formatNumber } = useLocalizer();
+  const shouldStack = useShouldStack();
   const isCredit = entry.points > 0;
 
   return (
@@ -25,8 +27,8 @@ export function PointsEntryCard({ entry }: { entry: PointsEntry }): ReactElement
         leading={<IconTile icon={ICONS[entry.kind]} tone={isCredit ? 'success' : 'neutral'} />}
         title={entry.reward_name?.[language] ?? entry.friend_name ?? t('referrals.deletedAccount')}
         subtitle={`${t(`rewards.history.kind.${entry.kind}`)} · ${formatDay(entry.created_at)}`}
-        trailing={
-          <Column gap={0} align="flex-end">
+        value={
+          <Column gap={0} align={shouldStack ? 'flex-start' : 'flex-end'}>
             <Text variant="bodyStrong" color={isCredit ? 'success' : 'text'} isTabular>
               {(isCredit ? '+' : '') + formatNumber(entry.points)}
             </Text>

@@ -49,7 +49,7 @@ export function WizardFooter({
         <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
           {label}
         </Text>
-        <Text variant="figure" isTabular>
+        <Text variant="figure" isTabular numberOfLines={1} adjustsFontSizeToFit>
           {value}
         </Text>
       </Column>

@@ -6,6 +6,7 @@ import { Column } from '@/ui/primitives/stack';
 import { Text } from '@/ui/primitives/text';
 
 const MIN_REGULAR_HEIGHT = 640;
+const MAX_TEXT_WIDTH = 300;
 
 type EmptyStateProps = {
   /** An `IllustrationTile`, or an `IconTile` where no illustration fits. */
@@ -24,8 +25,9 @@ export function EmptyState({
   action,
   isCompact = false,
 }: EmptyStateProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
   // On a short screen, the full layout pushes the button under the tab bar.
-  const isShort = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isShort = height < MIN_REGULAR_HEIGHT;
   const isDense = isCompact || isShort;
 
   return (
@@ -35,7 +37,7 @@ export function EmptyState({
       style={{ paddingTop: isDense ? 8 : 32, paddingBottom: 16 }}
     >
       {!(isCompact && isShort) && picture}
-      <Column align="center" gap={4} style={{ maxWidth: 300 }}>
+      <Column align="center" gap={4} style={{ maxWidth: MAX_TEXT_WIDTH * fontScale }}>
         <Text role="heading" variant="heading" align="center">
           {title}
         </Text>

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { sizes, type ColorName } from '@/ui/theme/tokens';
-import { useIsLargeText } from '@/ui/theme/use-is-large-text';
-import { useIsNarrow } from '@/ui/theme/use-is-narrow';
+import { useShouldStack } from '@/ui/theme/use-should-stack';
 
 import { Icon } from './icon';
 import { Column, Row } from './stack';
@@ -30,8 +29,7 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps): ReactElement {
-  const isLargeText = useIsLargeText();
-  const isValueBelow = useIsNarrow() || isLargeText;
+  const isValueBelow = useShouldStack();
 
   const content = (
     <Row style={{ minHeight: sizes.touchTarget }}>

@@ -21,6 +21,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   title: 1.4,
   figure: 1.5,
+  heading: 1.7,
   button: 1.5,
   badge: 1.5,
   tab: 1.2,
