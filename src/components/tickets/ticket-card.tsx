@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { TicketListItem } from '@/api/tickets/ticket-view';
 import { SyncBadge } from '@/components/outbox/sync-badge';
@@ -39,6 +40,7 @@ function describeTicket(
 
 export function TicketCard({ ticket }: { ticket: TicketListItem }): ReactElement {
   const localizer = useLocalizer();
+  const { fontScale } = useWindowDimensions();
   const { id, status, category, sync } = ticket;
   const visitTime = status === 'scheduled' ? ticket.scheduled_at : null;
   const { title, details } = describeTicket(ticket, visitTime, localizer);
@@ -54,7 +56,10 @@ export function TicketCard({ ticket }: { ticket: TicketListItem }): ReactElement
           <IconTile icon="calendar-clock" tone="info" />
         )}
         <Row gap={6} fill wrap>
-          <Column gap={0} style={{ flexGrow: 1, flexBasis: MIN_TEXT_WIDTH }}>
+          <Column
+            gap={0}
+            style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH * fontScale }}
+          >
             <Text variant="bodyStrong">{title}</Text>
             <Text variant="caption" color="textMuted">
               {details.filter(Boolean).join(' · ')}

@@ -13,6 +13,7 @@ import { Card } from '@/ui/primitives/card';
 import { IconButton } from '@/ui/primitives/icon-button';
 import { Column, Row } from '@/ui/primitives/stack';
 import { Text } from '@/ui/primitives/text';
+import { useIsLargeText } from '@/ui/theme/use-is-large-text';
 
 type DeviceCardProps = {
   control: Control<InstallationValues, unknown, InstallationFields>;
@@ -23,6 +24,8 @@ type DeviceCardProps = {
 
 export function DeviceCard({ control, index, category, onRemove }: DeviceCardProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const minWidth = isLargeText ? '100%' : 0;
   const number = index + 1;
 
   return (
@@ -46,8 +49,8 @@ export function DeviceCard({ control, index, category, onRemove }: DeviceCardPro
           autoCorrect={false}
           returnKeyType="done"
         />
-        <Row align="flex-start">
-          <Column style={{ flex: 5 }}>
+        <Row align="flex-start" wrap={isLargeText}>
+          <Column style={{ flex: 5, minWidth }}>
             <FormTextField
               {...inputPresets.code}
               control={control}
@@ -56,7 +59,7 @@ export function DeviceCard({ control, index, category, onRemove }: DeviceCardPro
               returnKeyType="done"
             />
           </Column>
-          <Column style={{ flex: 3 }}>
+          <Column style={{ flex: 3, minWidth }}>
             <FormTextField
               control={control}
               name={`equipment.${index}.quantity`}

@@ -14,7 +14,8 @@ import { fontFamilies, sizes } from '@/ui/theme/tokens';
 
 const MAX_INPUT_HEIGHT = 120;
 const LINE_HEIGHT = 22;
-const MAX_FONT_SCALE = 2;
+// At a larger scale the placeholder wraps inside the one-line field.
+const MAX_FONT_SCALE = 1.6;
 
 /** A screen's footer. The message goes through the outbox, so it can be written offline. */
 export function MessageComposer({ ticketId }: { ticketId: string }): ReactElement {
