@@ -51,7 +51,7 @@ const HEATING: QuoteRequest = {
   }),
 };
 
-// Newest first.
+// Newest first. The customer's own house already has a heat pump and PV.
 const DEMO_QUOTES: DemoQuote[] = [
   { request: buildHeatPump(), lead_name: 'Ewa Nowak', status: 'sent', discountPln: 1500 },
   {
@@ -60,8 +60,12 @@ const DEMO_QUOTES: DemoQuote[] = [
     status: 'accepted',
   },
   {
-    request: buildPv({ has_storage: true }),
-    contact_request: { city: 'Łódź', notes: 'Proszę o telefon po 17:00.', is_assigned: true },
+    request: buildHeatPump({ heated_area_m2: 130, current_fuel: 'heating_oil' }),
+    contact_request: {
+      city: 'Łódź',
+      notes: 'To dom moich rodziców. Proszę o telefon po 17:00.',
+      is_assigned: true,
+    },
   },
   {
     request: AC,
@@ -89,7 +93,6 @@ const DEMO_QUOTES: DemoQuote[] = [
     request: buildHeatPump({ heated_area_m2: 420, building_standard: 'old' }),
     lead_name: 'Stanisław Gajewski',
   },
-  { request: buildHeatPump({ heated_area_m2: 130 }) },
   { request: HEATING },
 ];
 

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from promyk.accounts.models import Profile
+from promyk.accounts.models import Profile, Role
 from promyk.clock import get_now
 from promyk.leads.models import LeadRow
 
@@ -23,10 +23,28 @@ LEADS = [
     ("Stanisław Gajewski", "Zduńska Wola", None, "Wymiana grzejników przed montażem pompy."),
     ("Katarzyna Michalak", "Łęczyca", "k.michalak@example.com", "Z polecenia. Decyzja wiosną."),
 ]
+SECOND_SALESPERSON_LEADS = [
+    ("Paweł Sobczak", "Radomsko", None, "Pompa ciepła do nowego domu."),
+    ("Monika Głowacka", "Wieluń", "m.glowacka@example.com", "Fotowoltaika na garażu."),
+]
 
 
-def load_leads(session: AsyncSession, salesperson: Profile) -> None:
-    for index, (name, city, email, notes) in enumerate(LEADS):
+async def load_leads(session: AsyncSession, test_salesperson: Profile) -> None:
+    """Also create a second salesperson, without a password, to whom staff can reassign a lead."""
+    second_salesperson = Profile(
+        role=Role.SALES,
+        full_name="Natalia Bąk",
+        phone="600100500",
+        email="natalia@example.com",
+        email_verified_at=get_now(),
+    )
+    session.add(second_salesperson)
+    await session.flush()
+
+    assignments = [(test_salesperson, lead) for lead in LEADS]
+    assignments += [(second_salesperson, lead) for lead in SECOND_SALESPERSON_LEADS]
+
+    for index, (salesperson, (name, city, email, notes)) in enumerate(assignments):
         session.add(
             LeadRow(
                 owner_id=salesperson.id,

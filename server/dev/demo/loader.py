@@ -22,7 +22,7 @@ async def load_demo_data_once(settings: Settings) -> None:
 
         profiles = await load_accounts(session)
         await load_catalog(session)
-        load_leads(session, profiles[Role.SALES])
+        await load_leads(session, profiles[Role.SALES])
         await load_quotes(session, profiles)
         await load_rewards(session, settings, profiles[Role.STAFF], profiles[Role.CUSTOMER])
         await load_content(session, settings, profiles[Role.STAFF])
