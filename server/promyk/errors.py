@@ -43,6 +43,8 @@ class ErrorCode(StrEnum):
 
     DUPLICATE_PRODUCT = auto()
 
+    QUOTE_LOCKED = auto()
+
     UNSUPPORTED_MEDIA_TYPE = auto()
     VIDEO_TOO_LONG = auto()
     UNKNOWN_FILE = auto()

@@ -2,7 +2,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, func, select, true
+from sqlalchemy import ColumnElement, Select, and_, bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
@@ -12,11 +12,18 @@ from promyk.leads.models import LeadRow
 from promyk.leads.schemas import Lead, LeadFilter, Salesperson
 from promyk.pagination import Page, PagedSelect, PageRequest, fetch_page
 from promyk.quotes.models import QuoteRow
+from promyk.quotes.schemas.quote import QuoteStatus
 from promyk.search import match_search
 from promyk.tombstones.service import raise_missing_row
 
 _QUOTE_COUNT = select(func.count()).where(QuoteRow.lead_id == LeadRow.id).scalar_subquery()
 _SALES_NAME = select(Profile.full_name).where(Profile.id == LeadRow.sales_id).scalar_subquery()
+
+# The count runs only for contact requests. PostgreSQL may plan NOT EXISTS as a scan of all quotes.
+IS_AWAITING_CONTACT = and_(
+    LeadRow.is_contact_request,
+    _QUOTE_COUNT.where(QuoteRow.status != QuoteStatus.DRAFT) == 0,
+).label("is_awaiting_contact")
 
 _SELECT_LEADS: Select[Any] = select(
     Bundle(
@@ -33,6 +40,7 @@ _SELECT_LEADS: Select[Any] = select(
         LeadRow.updated_at,
         _SALES_NAME.label("sales_name"),
         _QUOTE_COUNT.label("quote_count"),
+        IS_AWAITING_CONTACT,
     )
 )
 _SELECT_LEAD = _SELECT_LEADS.where(LeadRow.id == bindparam("lead_id"))

@@ -34,6 +34,9 @@ class Lead(Schema):
     sales_id: UUID | None = Field(description="Null for a contact request that is unassigned.")
     sales_name: str | None
     is_contact_request: bool
+    is_awaiting_contact: bool = Field(
+        description="True for a contact request until one of its quotes has left draft."
+    )
     name: str
     phone: str
     email: str | None

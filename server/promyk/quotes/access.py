@@ -3,8 +3,9 @@ from typing import Literal
 from sqlalchemy import ColumnElement, bindparam, true
 
 from promyk.accounts.models import Profile, Role
-from promyk.errors import ForbiddenError
+from promyk.errors import ConflictError, ErrorCode, ForbiddenError
 from promyk.quotes.models import QuoteRow
+from promyk.quotes.schemas.quote import QuoteStatus
 
 QuoteAction = Literal["read", "edit", "set_status"]
 
@@ -19,6 +20,15 @@ def check_quote_access(user: Profile, quote: QuoteRow, action: QuoteAction) -> N
     }
     if not is_allowed[action]:
         raise ForbiddenError(f"Action {action} on quote {quote.id} is not allowed for this user")
+
+
+def check_not_locked(user: Profile, quote: QuoteRow) -> None:
+    """A status refers to the price it was set on, so a customer changes only a draft."""
+    if user.role is Role.CUSTOMER and quote.status is not QuoteStatus.DRAFT:
+        raise ConflictError(
+            f"A customer cannot change quote {quote.id}, which has status {quote.status}",
+            code=ErrorCode.QUOTE_LOCKED,
+        )
 
 
 def match_readable_quotes(role: Role) -> ColumnElement[bool]:

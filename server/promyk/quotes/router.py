@@ -42,6 +42,7 @@ async def get_quote(quote_id: UUID, session: DatabaseSession, user: CurrentUser)
 async def update_quote(
     quote_id: UUID, body: QuoteUpdate, session: DatabaseSession, user: CurrentUser
 ) -> Quote:
+    """A customer's change to a quote that has left draft gives 409 quote_locked."""
     await service.update_quote(session, user, quote_id, body)
     return await queries.fetch_quote(session, user, quote_id)
 
@@ -56,6 +57,7 @@ async def set_quote_status(
 
 @router.delete("/quotes/{quote_id}", status_code=204)
 async def delete_quote(quote_id: UUID, session: DatabaseSession, user: CurrentUser) -> None:
+    """A customer's deletion of a quote that has left draft gives 409 quote_locked."""
     await service.delete_quote(session, user, quote_id)
 
 

@@ -8,10 +8,10 @@ from promyk.clock import get_now
 from promyk.errors import ForbiddenError, NotFoundError
 from promyk.leads.access import check_lead_access
 from promyk.leads.models import LeadRow
-from promyk.quotes.access import QuoteAction, check_quote_access
+from promyk.quotes.access import QuoteAction, check_not_locked, check_quote_access
 from promyk.quotes.models import QuoteRow, QuoteSubsidy
 from promyk.quotes.schemas.quote import QuoteCreate, QuoteStatus, QuoteUpdate
-from promyk.quotes.snapshots import build_snapshot_columns
+from promyk.quotes.snapshots import build_snapshot_columns, has_snapshot
 from promyk.tombstones.service import (
     add_tombstone,
     check_not_deleted,
@@ -41,6 +41,10 @@ async def update_quote(
     session: AsyncSession, user: Profile, quote_id: UUID, body: QuoteUpdate
 ) -> None:
     quote = await lock_quote(session, user, quote_id, "edit")
+    # The status may have changed between an applied update and its replay.
+    if not has_snapshot(quote, body.snapshot):
+        check_not_locked(user, quote)
+
     await session.execute(delete(QuoteSubsidy).where(QuoteSubsidy.quote_id == quote.id))
     await _write_quote(session, user, quote, body)
 
@@ -56,6 +60,7 @@ async def delete_quote(session: AsyncSession, user: Profile, quote_id: UUID) -> 
     """An unknown ID gets a tombstone too, because its POST may still be in flight."""
     if quote := await lock_row(session, QuoteRow, quote_id):
         check_quote_access(user, quote, "edit")
+        check_not_locked(user, quote)
         await session.delete(quote)
     await add_tombstone(session, QuoteRow, quote_id)
 

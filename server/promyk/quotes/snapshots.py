@@ -27,5 +27,11 @@ def build_snapshot_columns(snapshot: QuoteSnapshot) -> dict[str, Any]:
     }
 
 
+def has_snapshot(quote: QuoteRow, snapshot: QuoteSnapshot) -> bool:
+    return all(
+        getattr(quote, name) == value for name, value in build_snapshot_columns(snapshot).items()
+    )
+
+
 def read_snapshot_fields(quote: QuoteRow) -> dict[str, Any]:
     return quote.result | {name: getattr(quote, name) for name in _COLUMNS}

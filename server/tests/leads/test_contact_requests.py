@@ -6,7 +6,12 @@ from sqlalchemy import delete
 from promyk.accounts.models import Profile
 from tests.catalog.builders import build_company
 from tests.leads.builders import assign_lead, create_lead, list_leads
-from tests.quotes.builders import build_quote_update, create_quote, list_quote_ids
+from tests.quotes.builders import (
+    build_quote_update,
+    build_snapshot,
+    create_quote,
+    list_quote_ids,
+)
 
 
 async def request_contact(client, quote, **body):
@@ -16,6 +21,16 @@ async def request_contact(client, quote, **body):
 async def delete_profile(session_factory, profile):
     async with session_factory.begin() as session:
         await session.execute(delete(Profile).where(Profile.id == profile.id))
+
+
+async def set_status(client, quote, status):
+    response = await client.put(f"/quotes/{quote['id']}/status", json={"status": status})
+    response.raise_for_status()
+
+
+async def resize_quote(client, quote):
+    body = build_quote_update(snapshot=build_snapshot(size_w=9000))
+    return await client.put(f"/quotes/{quote['id']}", json=body)
 
 
 @pytest.fixture
@@ -120,6 +135,84 @@ async def test_the_customers_update_keeps_the_lead_and_the_status(
 
     assert updated_quote["lead_id"] == assigned_quote["lead_id"]
     assert updated_quote["status"] == "sent"
+
+
+@pytest.mark.parametrize("status", ["sent", "accepted", "lost"])
+async def test_the_customer_cannot_edit_a_quote_that_left_draft(
+    customer_client, salesperson_client, assigned_quote, status
+):
+    await set_status(salesperson_client, assigned_quote, status)
+
+    response = await resize_quote(customer_client, assigned_quote)
+
+    assert (response.status_code, response.json()["code"]) == (409, "quote_locked")
+
+
+async def test_the_customer_cannot_delete_a_quote_that_left_draft(
+    customer_client, salesperson_client, assigned_quote
+):
+    await set_status(salesperson_client, assigned_quote, "accepted")
+
+    response = await customer_client.delete(f"/quotes/{assigned_quote['id']}")
+
+    assert (response.status_code, response.json()["code"]) == (409, "quote_locked")
+
+
+async def test_a_replayed_edit_succeeds_after_the_quote_left_draft(
+    customer_client, salesperson_client, assigned_quote
+):
+    await resize_quote(customer_client, assigned_quote)
+    await set_status(salesperson_client, assigned_quote, "accepted")
+
+    response = await resize_quote(customer_client, assigned_quote)
+
+    assert (response.status_code, response.json()["status"]) == (200, "accepted")
+
+
+async def test_the_customer_edits_a_quote_that_returned_to_draft(
+    customer_client, salesperson_client, assigned_quote
+):
+    await set_status(salesperson_client, assigned_quote, "sent")
+    await set_status(salesperson_client, assigned_quote, "draft")
+
+    response = await resize_quote(customer_client, assigned_quote)
+
+    assert response.json()["snapshot"]["size_w"] == 9000
+
+
+async def test_deleting_a_customer_removes_their_accepted_quote(
+    session_factory, customer, salesperson_client, assigned_quote
+):
+    await set_status(salesperson_client, assigned_quote, "accepted")
+
+    await delete_profile(session_factory, customer)
+
+    assert await list_quote_ids(salesperson_client) == []
+
+
+@pytest.mark.parametrize(("status", "expected"), [("draft", True), ("sent", False)])
+async def test_a_request_awaits_contact_while_its_quote_is_a_draft(
+    salesperson_client, assigned_quote, status, expected
+):
+    await set_status(salesperson_client, assigned_quote, status)
+
+    [lead] = await list_leads(salesperson_client)
+
+    assert lead["is_awaiting_contact"] is expected
+
+
+async def test_the_assignees_own_sent_quote_handles_the_request(salesperson_client, assigned_quote):
+    await create_quote(salesperson_client, lead_id=assigned_quote["lead_id"], status="sent")
+
+    [lead] = await list_leads(salesperson_client)
+
+    assert lead["is_awaiting_contact"] is False
+
+
+async def test_a_lead_that_a_salesperson_entered_does_not_await_contact(salesperson_client):
+    lead = await create_lead(salesperson_client)
+
+    assert lead["is_awaiting_contact"] is False
 
 
 async def test_deleting_the_lead_ends_the_assignees_access(salesperson_client, assigned_quote):

@@ -42,6 +42,7 @@ function buildLocalLead(
     sales_id: salesId,
     sales_name: null,
     is_contact_request: false,
+    is_awaiting_contact: false,
     quote_count: 0,
     created_at: enqueuedAt,
     ...row,

@@ -29,6 +29,7 @@ export const LEAD: Schemas['Lead'] = {
   sales_id: null,
   sales_name: null,
   is_contact_request: true,
+  is_awaiting_contact: true,
   name: 'Ewa Nowak',
   phone: '600300400',
   email: null,

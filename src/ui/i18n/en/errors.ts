@@ -24,6 +24,7 @@ export const errors = {
     wrong_password: 'This is not your current password.',
     last_staff_account: 'This is the only active coordinator account, and the company needs one.',
     duplicate_product: 'This brand and model are already in this category.',
+    quote_locked: 'An adviser is handling this quote, so it cannot be changed or deleted.',
     unsupported_media_type: 'This file is damaged or of a type that we cannot accept here.',
     video_too_long: 'This video is longer than 60\u00A0seconds.',
     unknown_file: 'The file is no longer on the server. Send it again.',

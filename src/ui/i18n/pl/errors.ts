@@ -27,6 +27,7 @@ export const errors = {
     last_staff_account:
       'To jedyne aktywne konto koordynatora, a firma musi mieć co najmniej jedno.',
     duplicate_product: 'Ta marka i model są już w tej kategorii.',
+    quote_locked: 'Tą wyceną zajmuje się doradca, więc nie można jej zmienić ani usunąć.',
     unsupported_media_type: 'Ten plik jest uszkodzony albo ma format, którego tu nie przyjmujemy.',
     video_too_long: 'Ten film trwa dłużej niż 60\u00A0sekund.',
     unknown_file: 'Tego pliku nie ma już na serwerze. Wyślij go ponownie.',
