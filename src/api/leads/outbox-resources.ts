@@ -4,7 +4,7 @@ import { ignoreDeletedError, type OutboxResource } from '@/api/outbox/resource';
 import { cacheQuote, type Quote } from '@/api/quotes/queries';
 import type { components } from '@/api/schema';
 
-import { cacheLead, removeCachedLead } from './queries';
+import { cacheLead, cacheQuoteAndRefreshLeads, removeCachedLead } from './queries';
 
 export type LeadPayload = components['schemas']['LeadUpdate'];
 export type ContactRequest = Required<components['schemas']['ContactRequestCreate']>;
@@ -62,6 +62,6 @@ export const quoteStatusResource: OutboxResource<Pick<Quote, 'status'>> = {
       body,
     });
 
-    await cacheQuote(context, await readData(request));
+    await cacheQuoteAndRefreshLeads(context, await readData(request));
   },
 };

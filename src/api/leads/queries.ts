@@ -5,7 +5,7 @@ import { setCachedData } from '@/api/cache/set-cached-data';
 import { type ApiClient, readData } from '@/api/http/client';
 import type { SenderContext } from '@/api/outbox/resource';
 import { buildPagedQuery, type PagedQueryOptions, updateCachedLists } from '@/api/paged-list';
-import { quoteKeys } from '@/api/quotes/queries';
+import { cacheQuote, type Quote, quoteKeys } from '@/api/quotes/queries';
 import type { components } from '@/api/schema';
 import { matchesLeadSearch } from '@/core/leads/lead-search';
 
@@ -23,6 +23,7 @@ const PAGE_SIZE = 100;
 const OFFLINE_PAGE_COUNT = 3;
 
 export const leadKeys = {
+  all: ['leads'],
   lists: ['leads', 'list'],
   list: ({ filter, search }: LeadListParams) => ['leads', 'list', filter, search],
   detail: (id: string) => ['leads', 'detail', id],
@@ -76,6 +77,16 @@ export async function cacheLead({ client, queryClient }: SenderContext, lead: Le
 
   // Quotes carry their lead's name and city.
   void queryClient.invalidateQueries({ queryKey: quoteKeys.all });
+}
+
+/** Caches a written quote and refetches the leads, whose `is_awaiting_contact` depends on it. */
+export async function cacheQuoteAndRefreshLeads(
+  context: SenderContext,
+  quote: Quote,
+): Promise<void> {
+  await cacheQuote(context, quote);
+
+  if (quote.lead_id) void context.queryClient.invalidateQueries({ queryKey: leadKeys.all });
 }
 
 export async function removeCachedLead(queryClient: QueryClient, id: string): Promise<void> {

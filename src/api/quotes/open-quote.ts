@@ -5,6 +5,7 @@ import { useAccount } from '@/api/session/account';
 import { useQuote, useSaveQuote } from './hooks';
 import type { QuotePayload } from './outbox-resource';
 import type { Quote } from './queries';
+import { isQuoteLocked } from './quote-lock';
 import { useUnsavedQuotes, type UnsavedQuote } from './unsaved-quotes';
 import { useWizardDraft } from './wizard-draft';
 
@@ -14,6 +15,8 @@ export type OpenQuote = UnsavedQuote & {
   saved: WithSync<Quote> | null;
   /** False for a customer's quote that a salesperson or staff member is reading. */
   isOwn: boolean;
+  /** Whether the user can change or delete it. */
+  isEditable: boolean;
 };
 
 type OpenQuoteResult = RecordState & { quote: OpenQuote | null };
@@ -23,8 +26,16 @@ export function useOpenQuote(id: string): OpenQuoteResult {
   const unsaved = useUnsavedQuotes().unsavedQuotes.find((quote) => quote.id === id);
   const { quote: saved, ...state } = useQuote(id, { isOnServer: !unsaved });
 
-  if (saved) return { ...state, quote: { ...saved, saved, isOwn: saved.owner_id === account.id } };
-  return { ...state, quote: unsaved ? { ...unsaved, saved: null, isOwn: true } : null };
+  if (saved) {
+    const isOwn = saved.owner_id === account.id;
+    const isEditable = isOwn && !isQuoteLocked(saved, account.initialProfile.role);
+
+    return { ...state, quote: { ...saved, saved, isOwn, isEditable } };
+  }
+
+  const quote = unsaved ? { ...unsaved, saved: null, isOwn: true, isEditable: true } : null;
+
+  return { ...state, quote };
 }
 
 type QuoteEditor = {

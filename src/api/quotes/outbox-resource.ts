@@ -1,14 +1,27 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { hasErrorCode } from '@/api/http/api-error';
 import { readData } from '@/api/http/client';
+import { cacheQuoteAndRefreshLeads } from '@/api/leads/queries';
 import { getEntityKey } from '@/api/outbox/item';
 import { ignoreDeletedError, type OutboxResource } from '@/api/outbox/resource';
 
-import { cacheQuote, type Quote, removeCachedQuote } from './queries';
+import { type Quote, quoteKeys, removeCachedQuote } from './queries';
 
 /** The lead's name and city are not sent. They label the quote while it waits. */
 export type QuotePayload = Pick<
   Quote,
   'lead_id' | 'lead_name' | 'lead_city' | 'status' | 'snapshot'
 >;
+
+/** Rethrows `error`. A `quote_locked` refusal shows that the cached status is out of date. */
+function refreshLockedQuote(queryClient: QueryClient, error: unknown): never {
+  if (hasErrorCode(error, 'quote_locked')) {
+    void queryClient.invalidateQueries({ queryKey: quoteKeys.all });
+  }
+
+  throw error;
+}
 
 export const quoteResource: OutboxResource<QuotePayload> = {
   name: 'quote',
@@ -20,7 +33,7 @@ export const quoteResource: OutboxResource<QuotePayload> = {
     const body = { id, lead_id, status, snapshot };
 
     await readData(context.client.POST('/quotes', { body })).then(
-      (quote) => cacheQuote(context, quote),
+      (quote) => cacheQuoteAndRefreshLeads(context, quote),
       ignoreDeletedError,
     );
   },
@@ -31,11 +44,16 @@ export const quoteResource: OutboxResource<QuotePayload> = {
       body: { lead_id, status, snapshot },
     });
 
-    await cacheQuote(context, await readData(request));
+    await readData(request).then(
+      (quote) => cacheQuoteAndRefreshLeads(context, quote),
+      (error: unknown) => refreshLockedQuote(context.queryClient, error),
+    );
   },
 
   async sendDelete({ client, queryClient }, id) {
-    await client.DELETE('/quotes/{quote_id}', { params: { path: { quote_id: id } } });
+    await client
+      .DELETE('/quotes/{quote_id}', { params: { path: { quote_id: id } } })
+      .catch((error: unknown) => refreshLockedQuote(queryClient, error));
     await removeCachedQuote(queryClient, id);
   },
 };

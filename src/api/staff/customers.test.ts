@@ -24,7 +24,12 @@ test("a status that staff set on a quote shows in its customer's list", async ()
   await device.signIn(buildProfile({ id: 'marek', role: 'staff' }));
   const { result } = device.renderHook(() => ({
     quotes: useCustomerQuotes('anna').items,
-    setStatus: useSetQuoteStatus({ ...quote, saved: { ...quote, sync: SYNCED }, isOwn: false }),
+    setStatus: useSetQuoteStatus({
+      ...quote,
+      saved: { ...quote, sync: SYNCED },
+      isOwn: false,
+      isEditable: false,
+    }),
   }));
   await waitFor(() => expect(result.current.quotes).toHaveLength(1));
 

@@ -33,8 +33,8 @@ export function LeadOverview({ lead }: { lead: WithSync<Lead> }): ReactElement {
             {lead.name}
           </Text>
           {lead.city ? <Text color="onHero">{lead.city}</Text> : null}
-          <Text variant="caption" color={lead.is_contact_request ? 'accent' : 'onHeroMuted'}>
-            {lead.is_contact_request
+          <Text variant="caption" color={lead.is_awaiting_contact ? 'accent' : 'onHeroMuted'}>
+            {lead.is_awaiting_contact
               ? describeRequest(lead, localizer)
               : t('leads.addedOn', { date: formatDate(lead.created_at) })}
           </Text>

@@ -24,7 +24,7 @@ export function LeadRow({ lead, badge, trailing }: LeadRowProps): ReactElement {
       <Column gap={0} fill>
         <Text variant="bodyStrong">{lead.name}</Text>
         <Text variant="caption" color="textMuted">
-          {lead.is_contact_request ? describeRequest(lead, localizer) : details}
+          {lead.is_awaiting_contact ? describeRequest(lead, localizer) : details}
         </Text>
         {(badge || lead.sync.status !== 'synced') && (
           <Row gap={6} wrap style={{ paddingTop: 6 }}>

@@ -31,8 +31,8 @@ function useOffer({ snapshot, lead_name: leadName, lead_city: leadCity }: OpenQu
   };
 }
 
-/** Both ways of sharing work offline, and report a failure in a toast. */
-export function useShareOffer(quote: OpenQuote): OfferSharing {
+/** Both ways of sharing work offline. They call `onShared`, or report a failure in a toast. */
+export function useShareOffer(quote: OpenQuote, onShared?: () => void): OfferSharing {
   const localizer = useLocalizer();
   const { pdfExporter, shareSheet } = useServices();
   const { saveQuote } = useQuoteEditor(quote);
@@ -60,11 +60,13 @@ export function useShareOffer(quote: OpenQuote): OfferSharing {
     });
 
     await shareSheet.shareFile(file);
+    onShared?.();
   }
 
   async function shareSummary(): Promise<void> {
     await saveQuoteForLead();
     await shareSheet.shareText(buildOfferText(offer, localizer));
+    onShared?.();
   }
 
   return { sharePdf: () => runAction(sharePdf), shareSummary: () => runAction(shareSummary) };

@@ -5,9 +5,8 @@ import type { WithSync } from '@/api/outbox/pending-entities';
 import { useProfile } from '@/api/profile/hooks';
 import type { QuoteSummary } from '@/api/quotes/queries';
 import { SyncBadge } from '@/components/outbox/sync-badge';
-import { QuoteStatusBadge } from '@/components/sales/quote-status';
+import { QuoteStatusBadge, RequestProgressBadge } from '@/components/sales/quote-status';
 import { useLocalizer } from '@/ui/i18n/localizer';
-import { Badge } from '@/ui/primitives/badge';
 import { Column, Row } from '@/ui/primitives/stack';
 import { Text } from '@/ui/primitives/text';
 import { Touchable } from '@/ui/primitives/touchable';
@@ -52,9 +51,7 @@ export function QuoteRow({ quote, onPress }: QuoteRowProps): ReactElement {
   const badges = (
     <Row gap={4} wrap style={{ flexShrink: 1 }}>
       {!isCustomer && <QuoteStatusBadge status={quote.status} />}
-      {isCustomer && quote.contact_requested_at && (
-        <Badge tone="success" label={t('sales.request.sent')} />
-      )}
+      {isCustomer && quote.contact_requested_at && <RequestProgressBadge status={quote.status} />}
       <SyncBadge sync={quote.sync} />
     </Row>
   );

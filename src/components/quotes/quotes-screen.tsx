@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { WithSync } from '@/api/outbox/pending-entities';
 import { useDeleteQuote, useQuotes } from '@/api/quotes/hooks';
 import { quoteKeys, type QuoteSummary } from '@/api/quotes/queries';
+import { isQuoteLocked } from '@/api/quotes/quote-lock';
 import { useAccount } from '@/api/session/account';
 import { OfflineBanner } from '@/components/outbox/offline-banner';
 import { useRefetchOnFocus } from '@/components/shared/use-refetch-on-focus';
@@ -31,11 +32,14 @@ export function QuotesScreen(): ReactElement {
   useRefetchOnFocus(quoteKeys.lists);
 
   function renderQuote(quote: WithSync<QuoteSummary>): ReactElement {
+    const isDeletable =
+      quote.owner_id === account.id && !isQuoteLocked(quote, account.initialProfile.role);
+
     return (
       <DeletableCard
         key={quote.id}
         onPress={() => router.navigate(`/quotes/${quote.id}`)}
-        onDelete={quote.owner_id === account.id ? () => requestDelete(quote.id) : undefined}
+        onDelete={isDeletable ? () => requestDelete(quote.id) : undefined}
       >
         <QuoteRow quote={quote} />
       </DeletableCard>

@@ -23,6 +23,20 @@ const STATUS_TONES: Record<QuoteStatus, Tone> = {
   lost: 'danger',
 };
 
+/** A customer sees the status as the progress of their contact request. */
+export const REQUEST_TONES: Record<QuoteStatus, Tone> = {
+  draft: 'success',
+  sent: 'info',
+  accepted: 'success',
+  lost: 'neutral',
+};
+
+export function RequestProgressBadge({ status }: { status: QuoteStatus }): ReactElement {
+  const { t } = useTranslation();
+
+  return <Badge tone={REQUEST_TONES[status]} label={t(`sales.request.progress.${status}.badge`)} />;
+}
+
 export function QuoteStatusBadge({ status }: { status: QuoteStatus }): ReactElement {
   const { t } = useTranslation();
 

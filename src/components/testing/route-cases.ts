@@ -30,6 +30,7 @@ export const ROUTE_CASES: RouteCase[] = [
   ['customer', '/quotes/ac', 'Cost a season'],
   ['customer', '/quotes/heating', 'Room by room'],
   ['customer', '/quotes/heat-pump/add-solar', 'How much electricity do you use?'],
+  ['customer', '/quotes/heat-pump/copy', 'Heated area'],
   ['customer', '/quotes/heat-pump/edit', 'Heated area'],
   ['customer', '/quotes/heat-pump/energy-prices', 'Recalculate'],
   ['customer', '/quotes/heat-pump/request-contact', 'Send request'],

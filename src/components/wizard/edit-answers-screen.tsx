@@ -10,35 +10,29 @@ import type { QuoteContext, QuoteSnapshot } from '@/core/quotes/types';
 import { useLocalizer } from '@/ui/i18n/localizer';
 import { navigateBack } from '@/ui/layout/navigation-header';
 
-import { acWizard } from './ac/definition';
-import { heatPumpWizard } from './heat-pump/definition';
-import { heatingWizard } from './heating/definition';
-import { pvWizard } from './pv/definition';
+import { renderWizard } from './render-wizard';
 import { Wizard } from './wizard';
 import type { WizardDefinition } from './wizard-definition';
 
 export function EditAnswersScreen(): ReactElement {
   return (
     <QuoteGate>
-      {(quote) => <CatalogGate>{(context) => renderWizard(quote, context)}</CatalogGate>}
+      {(quote) => (
+        <CatalogGate>
+          {(context) =>
+            renderWizard(quote.snapshot, (definition, snapshot) => (
+              <EditWizard
+                quote={quote}
+                snapshot={snapshot}
+                definition={definition}
+                context={context}
+              />
+            ))
+          }
+        </CatalogGate>
+      )}
     </QuoteGate>
   );
-}
-
-function renderWizard(quote: OpenQuote, context: QuoteContext): ReactElement {
-  const { snapshot } = quote;
-  const props = { quote, context };
-
-  switch (snapshot.type) {
-    case 'heat_pump':
-      return <EditWizard {...props} definition={heatPumpWizard} snapshot={snapshot} />;
-    case 'pv':
-      return <EditWizard {...props} definition={pvWizard} snapshot={snapshot} />;
-    case 'ac':
-      return <EditWizard {...props} definition={acWizard} snapshot={snapshot} />;
-    case 'heating':
-      return <EditWizard {...props} definition={heatingWizard} snapshot={snapshot} />;
-  }
 }
 
 type EditWizardProps<Values extends FieldValues, Snapshot extends QuoteSnapshot> = {

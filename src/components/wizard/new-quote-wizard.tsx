@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
+import { useProfile } from '@/api/profile/hooks';
 import { useUnsavedQuotes, type UnsavedQuote } from '@/api/quotes/unsaved-quotes';
 import { useWizardDraft } from '@/api/quotes/wizard-draft';
 import type { QuoteContext, QuoteSnapshot } from '@/core/quotes/types';
@@ -14,14 +15,19 @@ import type { WizardDefinition } from './wizard-definition';
 
 export type QuoteLead = Pick<UnsavedQuote, 'lead_id' | 'lead_name' | 'lead_city'>;
 
+const NO_LEAD: QuoteLead = { lead_id: null, lead_name: null, lead_city: null };
+
 type WizardStart<Values> = WizardProgress<Values> & { isResumed: boolean };
 
 type NewQuoteWizardProps<Values extends FieldValues, Snapshot extends QuoteSnapshot> = {
   definition: WizardDefinition<Values, Snapshot>;
   context: QuoteContext;
+  /** Ignored unless the user is a salesperson: the server refuses anyone else's quote with a lead. */
   lead: QuoteLead;
   /** Answers that the caller supplies, which a resumed draft must not replace. */
   presetValues?: Partial<Values>;
+  /** Another quote's answers, to start from instead of the draft. */
+  copiedValues?: Values;
 };
 
 /** Resumes the calculator's draft, and ends on a result that is not saved yet. */
@@ -30,9 +36,11 @@ export function NewQuoteWizard<Values extends FieldValues, Snapshot extends Quot
   context,
   lead,
   presetValues,
+  copiedValues,
 }: NewQuoteWizardProps<Values, Snapshot>): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
+  const isSalesperson = useProfile().role === 'sales';
   const { draft, saveDraft, clearDraft } = useWizardDraft(definition.type);
   const { putUnsavedQuote } = useUnsavedQuotes();
 
@@ -41,14 +49,14 @@ export function NewQuoteWizard<Values extends FieldValues, Snapshot extends Quot
       isResumed: resumedDraft !== null,
       stepIndex: Math.min(resumedDraft?.stepIndex ?? 0, definition.steps.length - 1),
       values: {
-        ...definition.createInitialValues(localizer),
+        ...(copiedValues ?? definition.createInitialValues(localizer)),
         ...resumedDraft?.values,
         ...presetValues,
       },
     };
   }
 
-  const [start, setStart] = useState(() => buildStart(draft));
+  const [start, setStart] = useState(() => buildStart(copiedValues ? null : draft));
 
   function restartWizard(): void {
     clearDraft();
@@ -58,7 +66,7 @@ export function NewQuoteWizard<Values extends FieldValues, Snapshot extends Quot
   function openResult(snapshot: Snapshot): void {
     const id = randomUUID();
 
-    putUnsavedQuote({ id, ...lead, status: 'draft', snapshot });
+    putUnsavedQuote({ id, ...(isSalesperson ? lead : NO_LEAD), status: 'draft', snapshot });
     router.push(`/quotes/${id}`);
   }
 

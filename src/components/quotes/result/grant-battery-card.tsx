@@ -47,7 +47,7 @@ export function GrantBatteryCard({ quote, offer }: GrantBatteryCardProps): React
           price: formatRoundedMoney(offer.price_after_subsidy_pln),
         })}
       </Text>
-      {quote.isOwn && context && (
+      {quote.isEditable && context && (
         <Button
           label={t('result.grantBattery.choose')}
           variant="secondary"

@@ -37,7 +37,7 @@ export function PricesChangedBanner({ quote }: { quote: OpenQuote }): ReactEleme
       icon="update"
       title={t('result.pricesChanged.title')}
       message={current.individual_design_reason ? t('result.pricesChanged.unpriced') : costMessage}
-      action={quote.isOwn ? updateAction : undefined}
+      action={quote.isEditable ? updateAction : undefined}
     />
   );
 }

@@ -6,6 +6,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useContactRequestState } from '@/api/leads/quote-hooks';
 import { useProfile } from '@/api/profile/hooks';
 import { useQuoteEditor, type OpenQuote } from '@/api/quotes/open-quote';
+import { SendOfferButton } from '@/components/sales/send-offer-button';
 import { useRunAction } from '@/components/shared/use-run-action';
 import { Button } from '@/ui/primitives/button';
 import { Icon, type IconName } from '@/ui/primitives/icon';
@@ -16,10 +17,9 @@ import { useSingleFlight } from '@/ui/primitives/use-single-flight';
 import { useColors } from '@/ui/theme/theme';
 import { sizes } from '@/ui/theme/tokens';
 
-type MainActionProps = { quote: OpenQuote; onShare: () => void };
-type ResultFooterProps = MainActionProps & { onExportPdf: () => Promise<void> };
+type ResultFooterProps = { quote: OpenQuote; onExportPdf: () => Promise<void> };
 
-export function ResultFooter({ quote, onShare, onExportPdf }: ResultFooterProps): ReactElement {
+export function ResultFooter({ quote, onExportPdf }: ResultFooterProps): ReactElement {
   const { t } = useTranslation();
   const { saveQuote } = useQuoteEditor(quote);
   const runAction = useRunAction();
@@ -36,13 +36,13 @@ export function ResultFooter({ quote, onShare, onExportPdf }: ResultFooterProps)
       )}
       <FooterAction label={t('offer.pdf')} icon="file-document-outline" onPress={onExportPdf} />
       <Column fill style={styles.mainAction}>
-        <MainAction quote={quote} onShare={onShare} />
+        <MainAction quote={quote} />
       </Column>
     </Row>
   );
 }
 
-function MainAction({ quote, onShare }: MainActionProps): ReactElement {
+function MainAction({ quote }: { quote: OpenQuote }): ReactElement {
   const { t } = useTranslation();
   const { role } = useProfile();
   const requestState = useContactRequestState(quote);
@@ -50,7 +50,7 @@ function MainAction({ quote, onShare }: MainActionProps): ReactElement {
   if (role === 'customer') {
     const labels = {
       none: t('sales.request.action'),
-      synced: t('sales.request.sent'),
+      synced: t(`sales.request.progress.${quote.status}.badge`),
       pending: t('outbox.pending'),
       failed: t('outbox.failed'),
     };
@@ -73,7 +73,7 @@ function MainAction({ quote, onShare }: MainActionProps): ReactElement {
     );
   }
 
-  return <Button label={t('offer.send')} onPress={onShare} />;
+  return <SendOfferButton quote={quote} />;
 }
 
 type FooterActionProps = {

@@ -14,6 +14,7 @@ import { Screen } from '@/ui/layout/screen';
 import { IconButton } from '@/ui/primitives/icon-button';
 
 import { AssumptionsSection } from './assumptions-section';
+import { CopyQuoteCard } from './copy-quote-card';
 import { IndividualDesignHero } from './individual-design-hero';
 import { PricedSections } from './priced-sections';
 import { PricesChangedBanner } from './prices-changed-banner';
@@ -50,13 +51,7 @@ function Result({ quote }: { quote: OpenQuote }): ReactElement {
           }
         />
       }
-      footer={
-        <ResultFooter
-          quote={quote}
-          onExportPdf={sharing.sharePdf}
-          onShare={() => setIsSharing(true)}
-        />
-      }
+      footer={<ResultFooter quote={quote} onExportPdf={sharing.sharePdf} />}
     >
       <OfflineBanner />
       {isCustomer ? <ContactRequestBanner quote={quote} /> : <QuoteLeadBar quote={quote} />}
@@ -67,7 +62,7 @@ function Result({ quote }: { quote: OpenQuote }): ReactElement {
         <PricedSections quote={quote} />
       )}
       <AssumptionsSection snapshot={snapshot} />
-      {quote.isOwn && <QuoteActions quote={quote} />}
+      {quote.isEditable ? <QuoteActions quote={quote} /> : <CopyQuoteCard quoteId={quote.id} />}
       <ShareOfferSheet {...sharing} isOpen={isSharing} onClose={() => setIsSharing(false)} />
     </Screen>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { CommonActions } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 
-const WIZARD_ROUTE_NAMES = ['calculator/[type]', 'quotes/[id]/add-solar'];
+const WIZARD_ROUTE_NAMES = ['calculator/[type]', 'quotes/[id]/add-solar', 'quotes/[id]/copy'];
 
 /** Removes the wizard under a saved result, so that "Back" returns to where the user started. */
 export function useCloseFinishedWizard(isSaved: boolean): void {

@@ -3,6 +3,13 @@ export const result = {
   savedToast: 'Saved to your quotes',
   updated: 'Quote updated',
   editAnswers: 'Change the answers',
+  copy: {
+    action: 'Calculate as a new quote',
+    hint: {
+      customer: 'This one is with your adviser and stays as it is. Your answers are filled in.',
+      sales: 'Your own version for this lead, filled in from the customer’s quote.',
+    },
+  },
   co2Avoided: 'You avoid about {{mass}} of CO₂ a year.',
   hero: {
     cost: 'Your cost',

@@ -19,6 +19,12 @@ export const sales = {
     accepted: { name: 'Accepted', description: 'The customer is going ahead' },
     lost: { name: 'Lost', description: 'The customer has declined' },
   },
+  markAsSent: {
+    title: 'Mark the quote as sent?',
+    message: 'If it has gone to the customer, it will count among your sent offers.',
+    confirm: 'Mark as sent',
+    cancel: 'Keep as a draft',
+  },
   assign: {
     action: 'Assign to lead',
     change: 'Change the lead',
@@ -32,6 +38,9 @@ export const sales = {
     amount: 'Amount',
     percent: 'Percent',
     hint: 'It applies before subsidies. Leave it empty for no discount.',
+    percentHint:
+      'It is saved as an amount, so it does not follow the price. It applies before subsidies.',
+    aboveLimit: 'The discount cannot exceed {{limit}}.',
     subtotal: 'Before discount',
     apply: 'Apply',
   },
@@ -43,9 +52,29 @@ export const sales = {
     message: 'Message',
     messageHint: 'Optional. For example, when it suits you to talk.',
     send: 'Send request',
-    sent: 'Request sent',
-    received: 'We have your request',
-    receivedMessage: 'An adviser will call you on {{phone}}.',
+    progress: {
+      draft: {
+        badge: 'Request sent',
+        title: 'We have your request',
+        message: 'An adviser will call you on {{phone}}.',
+      },
+      sent: {
+        badge: 'Your decision',
+        title: 'This quote is waiting for your decision',
+        message: 'Let your adviser know whether you want to go ahead.',
+      },
+      accepted: {
+        badge: 'Accepted',
+        title: 'Quote accepted',
+        message: 'Thank you! You will agree the next steps with your adviser.',
+      },
+      lost: {
+        badge: 'Closed',
+        title: 'Quote closed',
+        message: 'If you change your mind, calculate it as a new quote and request contact.',
+      },
+    },
+    changeRefused: 'Your change was not accepted',
     pending: 'Your request is saved on this phone, and goes out as soon as there is a connection.',
     failed: 'Your request was not sent',
   },

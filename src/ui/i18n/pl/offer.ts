@@ -1,7 +1,7 @@
 export const offer = {
   title: 'Wycena',
   pdf: 'PDF',
-  send: 'Wyślij ofertę',
+  send: 'Wyślij wycenę',
   preparedFor: 'Przygotowana dla',
   salesperson: 'Twój doradca',
   company: 'Wykonawca',

@@ -3,6 +3,13 @@ export const result = {
   savedToast: 'Wycena zapisana',
   updated: 'Wycena zaktualizowana',
   editAnswers: 'Zmień odpowiedzi',
+  copy: {
+    action: 'Przelicz jako nową wycenę',
+    hint: {
+      customer: 'Ta jest u doradcy i zostaje bez zmian. Twoje odpowiedzi przeniesiemy.',
+      sales: 'Twoja wersja dla tego kontaktu, z odpowiedziami klienta.',
+    },
+  },
   co2Avoided: 'Emisja CO₂ spadnie o około {{mass}} rocznie.',
   hero: {
     cost: 'Twój koszt',

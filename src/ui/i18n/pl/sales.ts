@@ -2,7 +2,7 @@ export const sales = {
   noLead: 'Nieprzypisana',
   customersQuote: 'Własna wycena klienta',
   home: {
-    sentOffers: 'Wysłane oferty',
+    sentOffers: 'Wysłane wyceny',
     sent_one: 'wysłana',
     sent_few: 'wysłane',
     sent_many: 'wysłanych',
@@ -28,7 +28,13 @@ export const sales = {
     draft: { name: 'Szkic', description: 'Jeszcze w przygotowaniu' },
     sent: { name: 'Wysłana', description: 'Czeka na decyzję klienta' },
     accepted: { name: 'Przyjęta', description: 'Klient zamawia instalację' },
-    lost: { name: 'Utracona', description: 'Klient rezygnuje' },
+    lost: { name: 'Odrzucona', description: 'Klient rezygnuje' },
+  },
+  markAsSent: {
+    title: 'Oznaczyć jako wysłaną?',
+    message: 'Jeśli wycena trafiła do klienta, doliczymy ją do Twoich wysłanych wycen.',
+    confirm: 'Oznacz jako wysłaną',
+    cancel: 'Zostaw jako szkic',
   },
   assign: {
     action: 'Przypisz kontakt',
@@ -43,6 +49,9 @@ export const sales = {
     amount: 'Kwota',
     percent: 'Procent',
     hint: 'Odliczamy go przed dotacjami. Puste pole oznacza brak rabatu.',
+    percentHint:
+      'Zapiszemy go jako kwotę, więc nie zmieni się razem z ceną. Odliczamy go przed dotacjami.',
+    aboveLimit: 'Rabat nie może przekroczyć {{limit}}.',
     subtotal: 'Przed rabatem',
     apply: 'Zastosuj',
   },
@@ -54,9 +63,29 @@ export const sales = {
     message: 'Wiadomość',
     messageHint: 'Opcjonalnie. Napisz na przykład, kiedy najlepiej zadzwonić.',
     send: 'Wyślij prośbę',
-    sent: 'Prośba wysłana',
-    received: 'Mamy Twoją prośbę',
-    receivedMessage: 'Doradca zadzwoni pod numer {{phone}}.',
+    progress: {
+      draft: {
+        badge: 'Prośba wysłana',
+        title: 'Mamy Twoją prośbę',
+        message: 'Doradca zadzwoni pod numer {{phone}}.',
+      },
+      sent: {
+        badge: 'Do decyzji',
+        title: 'Wycena czeka na Twoją decyzję',
+        message: 'Daj znać doradcy, czy chcesz zamówić instalację.',
+      },
+      accepted: {
+        badge: 'Przyjęta',
+        title: 'Wycena przyjęta',
+        message: 'Dziękujemy! Kolejne kroki ustalisz z doradcą.',
+      },
+      lost: {
+        badge: 'Zamknięta',
+        title: 'Wycena zamknięta',
+        message: 'Jeśli zmienisz zdanie, przelicz ją jako nową i poproś o kontakt.',
+      },
+    },
+    changeRefused: 'Twoja zmiana nie została przyjęta',
     pending: 'Prośba jest zapisana w telefonie. Wyślemy ją, gdy tylko będzie połączenie.',
     failed: 'Nie udało się wysłać prośby',
   },

@@ -1,0 +1,1 @@
+export { CopyQuoteScreen as default } from '@/components/wizard/copy-quote-screen';
