@@ -12,8 +12,6 @@ import { getDiscountPln, recalculateQuote } from '@/core/quotes/calculate-quote'
 import { buildDiscountSchema, type DiscountFormValues } from '@/core/quotes/discount-form';
 import type { QuoteContext } from '@/core/quotes/types';
 import { useShowToast } from '@/ui/feedback/toast';
-import { FormTextField } from '@/ui/forms/form-fields';
-import { inputPresets } from '@/ui/forms/input-presets';
 import { FormLeaveGuard } from '@/ui/forms/leave-guard';
 import { SegmentedControl } from '@/ui/forms/segmented-control';
 import { useLocalizer } from '@/ui/i18n/localizer';
@@ -21,6 +19,8 @@ import { navigateBack, NavigationHeader } from '@/ui/layout/navigation-header';
 import { Screen } from '@/ui/layout/screen';
 import { Card, Divider } from '@/ui/primitives/card';
 import { ValueRow } from '@/ui/primitives/value-row';
+
+import { DiscountField } from './discount-field';
 
 export function DiscountScreen(): ReactElement {
   return (
@@ -81,15 +81,11 @@ function DiscountForm({ quote, context }: DiscountFormProps): ReactElement {
           { value: 'percent', label: t('sales.discount.percent') },
         ]}
       />
-      <FormTextField
+      <DiscountField
         control={form.control}
-        name="value"
-        label={t('result.equipment.discount')}
-        unit={values.unit === 'percent' ? '%' : 'zł'}
-        hint={t('sales.discount.hint')}
-        returnKeyType="done"
-        onSubmitEditing={formSubmit.submit}
-        {...inputPresets.decimal}
+        isPercent={values.unit === 'percent'}
+        subtotalPln={subtotalPln}
+        onSubmit={formSubmit.submit}
       />
       <Card gap={10}>
         <ValueRow label={t('sales.discount.subtotal')} value={formatMoney(subtotalPln)} />

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { createDecimalField, createNullableField } from '@/core/input/fields';
 import { calculatePercentGrosze, toGrosze, toPln } from '@/core/money';
 
+export const MAX_DISCOUNT_PERCENT = 100;
+
 export type DiscountFormValues = {
   unit: 'pln' | 'percent';
   value: string;
@@ -21,7 +23,7 @@ export function buildDiscountSchema(
   return z
     .discriminatedUnion('unit', [
       z.object({ unit: z.literal('pln'), value: createValueField(subtotalPln) }),
-      z.object({ unit: z.literal('percent'), value: createValueField(100) }),
+      z.object({ unit: z.literal('percent'), value: createValueField(MAX_DISCOUNT_PERCENT) }),
     ])
     .transform(({ unit, value }) => ({
       discountPln:
