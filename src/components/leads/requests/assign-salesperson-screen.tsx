@@ -32,7 +32,7 @@ function SalespersonList({ lead }: { lead: Lead }): ReactElement {
       <SelectableCard
         isSelected={isSelected}
         onPress={() =>
-          chooseAndLeave(() => assignLead(lead.id, id), t('sales.assign.done', { name }))
+          chooseAndLeave(() => assignLead(lead.id, id), t('leads.requests.assigned', { name }))
         }
       >
         <ListRow

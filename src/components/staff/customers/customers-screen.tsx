@@ -2,6 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLeads } from '@/api/leads/hooks';
+import { leadKeys } from '@/api/leads/queries';
+import { useRefetchOnFocus } from '@/components/shared/use-refetch-on-focus';
 import { PageTitle } from '@/ui/layout/page-title';
 import { ScreenFrame } from '@/ui/layout/screen';
 import { Card } from '@/ui/primitives/card';
@@ -49,6 +52,18 @@ export function CustomersScreen(): ReactElement {
 
 function RequestsCard(): ReactElement {
   const { t } = useTranslation();
+  const { items, hasNextPage, isLoading, error } = useLeads({ filter: 'unassigned' });
+
+  useRefetchOnFocus(leadKeys.lists);
+
+  function describeQueue(): string {
+    if (isLoading || error) return t('staff.customers.requestsHint');
+    if (items.length === 0) return t('leads.requests.emptyTitle.unassigned');
+
+    return t('leads.requests.unassignedCount', {
+      total: `${items.length}${hasNextPage ? '+' : ''}`,
+    });
+  }
 
   return (
     <Card color="hero" size="hero" onPress={() => router.navigate('/requests')}>
@@ -60,8 +75,8 @@ function RequestsCard(): ReactElement {
           <Text variant="button" color="onHero">
             {t('staff.customers.requests')}
           </Text>
-          <Text variant="caption" color="onHeroMuted">
-            {t('staff.customers.requestsHint')}
+          <Text variant="caption" color={items.length > 0 ? 'accent' : 'onHeroMuted'}>
+            {describeQueue()}
           </Text>
         </Column>
         <Icon name="chevron-right" color="onHeroMuted" />

@@ -7,6 +7,7 @@ export const leads = {
   call: 'Call',
   writeMail: 'Write an email',
   askedForContact: 'Asked for contact',
+  duplicatePhone: 'You already have a lead with this number: {{name}}.',
   addedOn: 'Added on {{date}}',
   noQuotes: 'No quotes for this lead yet.',
   olderQuotes: 'Show older quotes',
@@ -49,6 +50,8 @@ export const leads = {
     unassigned: 'Not assigned',
     salesperson: 'Salesperson',
     assign: 'Assign a salesperson',
+    assigned: 'Assigned to {{name}}',
+    unassignedCount: '{{total}} to assign',
     reassign: 'Change the salesperson',
     assignHint: 'The person you choose takes over {{name}}, with the quotes.',
     noSalespeople: {

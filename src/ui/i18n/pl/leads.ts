@@ -7,6 +7,7 @@ export const leads = {
   call: 'Zadzwoń',
   writeMail: 'Napisz e-mail',
   askedForContact: 'Prosi o kontakt',
+  duplicatePhone: 'Masz już kontakt z tym numerem: {{name}}.',
   addedOn: 'Dodano {{date}}',
   noQuotes: 'Ten kontakt nie ma jeszcze wycen.',
   olderQuotes: 'Pokaż starsze wyceny',
@@ -16,7 +17,7 @@ export const leads = {
     email: 'E-mail',
     city: 'Miejscowość',
     notes: 'Notatki',
-    notesHint: 'Nie trafiają do oferty.',
+    notesHint: 'Nie trafiają do wyceny.',
   },
   empty: {
     title: 'Nie masz jeszcze kontaktów',
@@ -49,6 +50,8 @@ export const leads = {
     unassigned: 'Bez przydziału',
     salesperson: 'Handlowiec',
     assign: 'Przydziel handlowca',
+    assigned: 'Przydzielono: {{name}}',
+    unassignedCount: 'Do przydzielenia: {{total}}',
     reassign: 'Zmień handlowca',
     assignHint: 'Wybrana osoba przejmie kontakt „{{name}}” razem z wycenami.',
     noSalespeople: {
