@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +12,7 @@ import { LeadGate } from './lead-gate';
 
 export function NewLeadScreen(): ReactElement {
   const { t } = useTranslation();
+  const { search } = useLocalSearchParams<{ search?: string }>();
   const saveLead = useSaveLead();
   const showToast = useShowToast();
 
@@ -20,7 +21,14 @@ export function NewLeadScreen(): ReactElement {
     showToast({ message: t('leads.saved') });
   }
 
-  return <LeadForm title={t('leads.new')} submitLabel={t('common.save')} onSubmit={createLead} />;
+  return (
+    <LeadForm
+      title={t('leads.new')}
+      submitLabel={t('common.save')}
+      search={search}
+      onSubmit={createLead}
+    />
+  );
 }
 
 export function EditLeadScreen(): ReactElement {

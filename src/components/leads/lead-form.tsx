@@ -1,10 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 
 import type { LeadPayload } from '@/api/leads/outbox-resources';
+import type { Lead } from '@/api/leads/queries';
 import { SubmitButton, useFormSubmit } from '@/components/shared/form-submit';
+import { normalizePhone } from '@/core/input/phone';
 import { leadFormSchema } from '@/core/leads/lead-form';
+import { parseLeadSearch } from '@/core/leads/lead-search';
 import { FormTextField } from '@/ui/forms/form-fields';
 import { inputPresets } from '@/ui/forms/input-presets';
 import { FormLeaveGuard } from '@/ui/forms/leave-guard';
@@ -13,12 +16,14 @@ import { useLocalizer } from '@/ui/i18n/localizer';
 import { NavigationHeader } from '@/ui/layout/navigation-header';
 import { Screen } from '@/ui/layout/screen';
 
-const BLANK_LEAD: LeadPayload = { name: '', phone: '', email: null, city: '', notes: '' };
+import { DuplicatePhoneBanner } from './duplicate-phone-banner';
 
 type LeadFormProps = {
   title: string;
   submitLabel: string;
-  lead?: LeadPayload;
+  lead?: Lead;
+  /** What the user searched for before adding a lead. It fills in the name or the phone. */
+  search?: string;
   onSubmit: (lead: LeadPayload) => Promise<void>;
 };
 
@@ -26,18 +31,32 @@ type LeadFormProps = {
 export function LeadForm({
   title,
   submitLabel,
-  lead = BLANK_LEAD,
+  lead,
+  search = '',
   onSubmit,
 }: LeadFormProps): ReactElement {
   const { t, formatPhone } = useLocalizer();
-  const { name, phone, email, city, notes } = lead;
+  const { name, phone } = lead
+    ? { ...lead, phone: formatPhone(lead.phone) }
+    : parseLeadSearch(search);
   const form = useForm({
     resolver: zodResolver(leadFormSchema),
-    defaultValues: { name, phone: formatPhone(phone), email: email ?? '', city, notes },
+    defaultValues: {
+      name,
+      phone,
+      email: lead?.email ?? '',
+      city: lead?.city ?? '',
+      notes: lead?.notes ?? '',
+    },
     mode: 'onTouched',
   });
   const formSubmit = useFormSubmit(form, onSubmit);
   const { control } = form;
+
+  const enteredPhone = normalizePhone(useWatch({ control, name: 'phone' }));
+  const { isSubmitting, isSubmitSuccessful } = useFormState({ control });
+  // A new lead is among the stored ones before this screen closes, and would match itself.
+  const isLeaving = isSubmitting || isSubmitSuccessful;
 
   return (
     <Screen
@@ -63,6 +82,9 @@ export function LeadForm({
         {...focusNextField(form, 'email')}
         autoComplete="off"
       />
+      {enteredPhone && !isLeaving && (
+        <DuplicatePhoneBanner phone={enteredPhone} editedLeadId={lead?.id} />
+      )}
       <FormTextField
         control={control}
         name="email"

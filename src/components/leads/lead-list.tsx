@@ -5,13 +5,14 @@ import { useLeads } from '@/api/leads/hooks';
 import type { Lead, LeadFilter } from '@/api/leads/queries';
 import type { WithSync } from '@/api/outbox/pending-entities';
 import { OfflineBanner } from '@/components/outbox/offline-banner';
-import { useSearch } from '@/components/shared/use-search';
+import type { SearchState } from '@/components/shared/use-search';
 import { EmptyState } from '@/ui/feedback/empty-state';
 import { SearchField } from '@/ui/forms/search-field';
 import { PagedList } from '@/ui/layout/paged-list';
 import { IconTile } from '@/ui/primitives/tile';
 
 type LeadListProps = {
+  searchState: SearchState;
   filter?: LeadFilter;
   hiddenIds?: string[];
   title?: ReactNode;
@@ -24,6 +25,7 @@ type LeadListProps = {
 
 /** A searchable list of leads. */
 export function LeadList({
+  searchState,
   filter = 'all',
   hiddenIds = [],
   title,
@@ -32,7 +34,7 @@ export function LeadList({
   emptyState,
 }: LeadListProps): ReactElement {
   const { t } = useTranslation();
-  const { searchText, setSearchText, search } = useSearch();
+  const { searchText, setSearchText, search } = searchState;
   const leads = useLeads({ filter, search });
 
   const noMatchState = (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteLead } from '@/api/leads/hooks';
 import { leadKeys } from '@/api/leads/queries';
 import { useRefetchOnFocus } from '@/components/shared/use-refetch-on-focus';
+import { useSearch } from '@/components/shared/use-search';
 import { useUndoableDelete } from '@/components/shared/use-undoable-delete';
 import { DeletableCard } from '@/ui/layout/deletable-card';
 import { PageTitle } from '@/ui/layout/page-title';
@@ -15,19 +16,21 @@ import { IconButton } from '@/ui/primitives/icon-button';
 import { LeadList, NoLeadsState } from './lead-list';
 import { LeadRow } from './lead-row';
 
-export function openNewLead(): void {
-  router.navigate('/leads/new');
-}
-
 export function LeadsScreen(): ReactElement {
   const { t } = useTranslation();
+  const searchState = useSearch();
   const { hiddenIds, requestDelete } = useUndoableDelete(useDeleteLead(), t('leads.delete.done'));
 
   useRefetchOnFocus(leadKeys.lists);
 
+  function openNewLead(): void {
+    router.navigate({ pathname: '/leads/new', params: { search: searchState.searchText } });
+  }
+
   return (
     <ScreenFrame>
       <LeadList
+        searchState={searchState}
         hiddenIds={hiddenIds}
         title={
           <PageTitle

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +11,7 @@ import { LeadList, NoLeadsState } from '@/components/leads/lead-list';
 import { LeadRow } from '@/components/leads/lead-row';
 import { QuoteGate } from '@/components/quotes/quote-gate';
 import { useChooseAndLeave } from '@/components/shared/use-choose-and-leave';
+import { useSearch } from '@/components/shared/use-search';
 import { useShowToast } from '@/ui/feedback/toast';
 import { SelectableCard } from '@/ui/forms/selectable-card';
 import { navigateBack, NavigationHeader } from '@/ui/layout/navigation-header';
@@ -30,15 +31,20 @@ function LeadPicker({ quote }: { quote: OpenQuote }): ReactElement {
   const { t } = useTranslation();
   const assignQuote = useAssignQuote(quote);
   const chooseAndLeave = useChooseAndLeave();
+  const searchState = useSearch();
 
   // The form replaces this list, so that saving it returns to the quote.
   function openNewLeadForm(): void {
-    router.replace(`/quotes/${quote.id}/new-lead`);
+    router.replace({
+      pathname: '/quotes/[id]/new-lead',
+      params: { id: quote.id, search: searchState.searchText },
+    });
   }
 
   return (
     <ScreenFrame header={<NavigationHeader title={t('sales.assign.action')} />}>
       <LeadList
+        searchState={searchState}
         controls={
           <Button
             label={t('leads.new')}
@@ -68,6 +74,7 @@ function LeadPicker({ quote }: { quote: OpenQuote }): ReactElement {
 
 function NewLeadForm({ quote }: { quote: OpenQuote }): ReactElement {
   const { t } = useTranslation();
+  const { search } = useLocalSearchParams<{ search?: string }>();
   const saveLead = useSaveLead();
   const assignQuote = useAssignQuote(quote);
   const showToast = useShowToast();
@@ -82,6 +89,7 @@ function NewLeadForm({ quote }: { quote: OpenQuote }): ReactElement {
     <LeadForm
       title={t('leads.new')}
       submitLabel={t('sales.assign.saveAndAssign')}
+      search={search}
       onSubmit={createAndAssign}
     />
   );

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useLeads } from '@/api/leads/hooks';
 import { LeadRow } from '@/components/leads/lead-row';
-import { openNewLead } from '@/components/leads/leads-screen';
 import { CallButton } from '@/components/shared/call-button';
 import { selectFeaturedLeads } from '@/core/leads/featured-leads';
 import { SkeletonList } from '@/ui/feedback/skeleton';
@@ -41,7 +40,7 @@ export function FeaturedLeadsSection(): ReactElement {
           <ListRow
             leading={<IconTile icon="plus" />}
             title={t('leads.new')}
-            onPress={openNewLead}
+            onPress={() => router.navigate('/leads/new')}
           />
         </ListCard>
       )}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { LeadFilter } from '@/api/leads/queries';
 import { LeadList } from '@/components/leads/lead-list';
 import { LeadRow } from '@/components/leads/lead-row';
+import { useSearch } from '@/components/shared/use-search';
 import { EmptyState } from '@/ui/feedback/empty-state';
 import { navigateBack, NavigationHeader } from '@/ui/layout/navigation-header';
 import { ScreenFrame } from '@/ui/layout/screen';
@@ -19,6 +20,7 @@ const FILTERS: LeadFilter[] = ['unassigned', 'contact_requests', 'all'];
 /** The staff's list of contact requests and leads. */
 export function RequestsScreen(): ReactElement {
   const { t } = useTranslation();
+  const searchState = useSearch();
   const [filter, setFilter] = useState<LeadFilter>('unassigned');
 
   const emptyAction =
@@ -29,6 +31,7 @@ export function RequestsScreen(): ReactElement {
   return (
     <ScreenFrame header={<NavigationHeader title={t('leads.requests.title')} />}>
       <LeadList
+        searchState={searchState}
         filter={filter}
         controls={
           <ChipGroup
