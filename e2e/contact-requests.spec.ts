@@ -1,10 +1,19 @@
+import type { Page } from '@playwright/test';
+
 import { goOffline, goOnline } from './support/device';
 import { getButton, getField, getVisibleText } from './support/locators';
 import { listQuotes } from './support/quotes';
-import { assignLead, createContactRequest, listLeads } from './support/sales';
+import { assignLead, createContactRequest, listLeads, setQuoteStatus } from './support/sales';
+import { takeSharedItem } from './support/stand-ins';
 import { waitForStoredCatalog } from './support/storage';
 import { expect, test } from './support/test';
-import { answerHeatPumpSteps, pressSeeQuote } from './support/wizard';
+import { answerHeatPumpSteps, pressNext, pressSeeQuote } from './support/wizard';
+
+async function skipToLastStep(page: Page) {
+  await pressNext(page);
+  await pressNext(page);
+  await pressNext(page);
+}
 
 test('a request for an individual design waits offline and is then shown as received', async ({
   createUser,
@@ -68,4 +77,59 @@ test("a salesperson can change only the status of a customer's quote", async ({
 
   await expect.poll(() => listQuotes(customer)).toMatchObject([{ status: 'accepted' }]);
   await expect(page.getByRole('button', { name: /discount|answers|Delete|Save/ })).toHaveCount(0);
+});
+
+test("sending the salesperson's own version of a quote handles the request", async ({
+  createUser,
+  openApp,
+}) => {
+  const [customer, user] = [await createUser(), await createUser({ role: 'sales' })];
+  const quote = await createContactRequest(customer);
+  await assignLead(await createUser({ role: 'staff' }), String(quote.lead_id), user);
+  const page = await openApp({ user });
+  await page.getByRole('button', { name: /Asked for contact/ }).click();
+  await page.getByRole('button', { name: /11\.5.kW/ }).click();
+  await page.getByRole('button', { name: 'Calculate as a new quote' }).click();
+  await skipToLastStep(page);
+  await pressSeeQuote(page);
+
+  await getButton(page, 'Send offer').click();
+  await getVisibleText(page, 'Short summary').click();
+  await takeSharedItem(page);
+  await getButton(page, 'Mark as sent').click();
+  await getButton(page, 'Quote status: Sent').waitFor();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Quote status: Draft').waitFor();
+  await getButton(page, 'Back').click();
+
+  await expect(getVisibleText(page, /^Added on/)).toBeVisible();
+});
+
+test('an offline edit of a quote accepted meanwhile is refused and saved as a copy', async ({
+  createUser,
+  openApp,
+}) => {
+  const user = await createUser();
+  const quote = await createContactRequest(user);
+  const page = await openApp({ user, path: `/quotes/${quote.id}` });
+  await page.getByRole('button', { name: 'Change the answers' }).click();
+  await getField(page, 'Heated area').fill('90');
+  await goOffline(page);
+  await skipToLastStep(page);
+  await getButton(page, 'Save').click();
+  await setQuoteStatus(await createUser({ role: 'staff' }), quote.id, 'accepted');
+  await goOnline(page);
+  await getVisibleText(page, 'Your change was not accepted').waitFor();
+
+  await page.getByRole('button', { name: 'Calculate as a new quote' }).click();
+  await skipToLastStep(page);
+  await pressSeeQuote(page);
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(() => listQuotes(user))
+    .toMatchObject([
+      { status: 'draft', size_w: 7300 },
+      { status: 'accepted', size_w: 11_500 },
+    ]);
 });

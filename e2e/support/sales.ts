@@ -54,6 +54,19 @@ export async function assignLead(
   );
 }
 
+export async function setQuoteStatus(
+  employee: TestUser,
+  quoteId: string,
+  status: Schemas['QuoteStatus'],
+): Promise<void> {
+  await expectData(
+    employee.api.PUT('/quotes/{quote_id}/status', {
+      params: { path: { quote_id: quoteId } },
+      body: { status },
+    }),
+  );
+}
+
 export async function listLeads(user: TestUser, search = ''): Promise<Schemas['Lead'][]> {
   return (await expectData(user.api.GET('/leads', { params: { query: { search } } }))).items;
 }
