@@ -31,6 +31,11 @@ def normalize_phone(phone: str) -> str:
     return match[1]
 
 
+def format_phone(phone: str) -> str:
+    """Group the 9 stored digits in threes, as the app shows them."""
+    return f"{phone[:3]} {phone[3:6]} {phone[6:]}"
+
+
 # Both text types reject NUL and lone surrogates, which PostgreSQL cannot store.
 # Give every use a length: Annotated[SingleLineText, Field(min_length=1, max_length=40)].
 SingleLineText = Annotated[

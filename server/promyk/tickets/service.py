@@ -1,5 +1,6 @@
 """Writes to tickets. Each locks the ticket, so its events have one order."""
 
+from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -62,6 +63,10 @@ def build_status_event(author: Profile, status: TicketStatus, note: str = "") ->
     )
 
 
+def is_visit_moved(previous_time: datetime | None, new_time: datetime | None) -> bool:
+    return previous_time is not None and new_time is not None and new_time != previous_time
+
+
 async def record_event(session: AsyncSession, ticket: TicketRow, event: TicketEventRow) -> None:
     ticket.events.append(event)
     ticket.updated_at = get_now()
@@ -102,6 +107,7 @@ async def change_status(
     ticket = await lock_ticket(session, user, ticket_id)
     check_transition(ticket, user.role, change.expected_status, change.status)
 
+    previous_visit_time = ticket.scheduled_at if ticket.status is TicketStatus.SCHEDULED else None
     visit = change.model_dump(include=VISIT_FIELDS, exclude_unset=True)
     if visit and user.role is not Role.STAFF:
         raise ForbiddenError("Only staff set technician_name and scheduled_at")
@@ -121,7 +127,12 @@ async def change_status(
     await record_event(session, ticket, event)
 
     if user.role is Role.STAFF:
-        await notifications.notify_of_status(session, ticket, note=event.body)
+        await notifications.notify_of_status(
+            session,
+            ticket,
+            note=event.body,
+            is_rescheduled=is_visit_moved(previous_visit_time, event.scheduled_at),
+        )
     return ticket
 
 

@@ -10,6 +10,8 @@ from promyk.tickets.models import TicketCategory, TicketStatus
 class TicketTexts:
     title: str
     statuses: dict[TicketStatus, str]
+    rescheduled: str
+    next_steps: dict[TicketStatus, str]
     visit: str
     technician: str
     note: str
@@ -28,6 +30,15 @@ TICKET_TEXTS = {
             TicketStatus.RESOLVED: "Problem został rozwiązany",
             TicketStatus.CLOSED: "Zgłoszenie zostało zamknięte",
         },
+        rescheduled="Zmieniliśmy termin wizyty",
+        next_steps={
+            TicketStatus.NEW: "Damy znać, kto się nim zajmie.",
+            TicketStatus.ASSIGNED: "Odezwiemy się w sprawie dalszych kroków.",
+            TicketStatus.SCHEDULED: "Jeśli termin Ci nie pasuje, napisz do nas w aplikacji.",
+            TicketStatus.IN_PROGRESS: "Damy znać, gdy skończymy.",
+            TicketStatus.RESOLVED: "Jeśli problem wróci, możesz wznowić zgłoszenie przez 14 dni.",
+            TicketStatus.CLOSED: "Jeśli problem wróci, zgłoś go ponownie.",
+        },
         visit="Termin: {time:%d.%m.%Y}, godz. {time:%H:%M}.",
         technician="Serwisant: {name}",
         note="Wiadomość od serwisu: {note}",
@@ -44,6 +55,15 @@ TICKET_TEXTS = {
             TicketStatus.IN_PROGRESS: "The repair is under way",
             TicketStatus.RESOLVED: "The problem has been resolved",
             TicketStatus.CLOSED: "The request has been closed",
+        },
+        rescheduled="We have rescheduled your visit",
+        next_steps={
+            TicketStatus.NEW: "We will let you know who is taking it on.",
+            TicketStatus.ASSIGNED: "We will be in touch about the next step.",
+            TicketStatus.SCHEDULED: "If the time does not suit you, write to us in the app.",
+            TicketStatus.IN_PROGRESS: "We will tell you when it is done.",
+            TicketStatus.RESOLVED: "If it returns, you can reopen the request within 14 days.",
+            TicketStatus.CLOSED: "If the problem returns, report it again.",
         },
         visit="Visit: {time.day} {time:%B %Y} at {time:%H:%M}.",
         technician="Technician: {name}",

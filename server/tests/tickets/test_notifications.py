@@ -11,6 +11,7 @@ from tests.push.gateway_stub import register_token
 from tests.tickets.builders import create_ticket, post_message, post_status, set_status
 
 VISIT_TIME = "2027-01-12T08:00:00Z"
+LATER_VISIT_TIME = "2027-01-13T13:30:00Z"
 
 
 @pytest.fixture(autouse=True)
@@ -35,6 +36,15 @@ async def staff_client_without_redis(settings, staff_client):
             ) as client,
         ):
             yield client
+
+
+@pytest.fixture
+async def scheduled_ticket(staff_client, ticket, push_gateway, deliver_mail):
+    """Its booking is delivered first, so that later notifications have a known order."""
+    scheduled = await set_status(staff_client, ticket, "scheduled", scheduled_at=VISIT_TIME)
+    await push_gateway.deliver_pushes()
+    await deliver_mail()
+    return scheduled
 
 
 async def test_a_status_change_is_pushed(staff_client, ticket, push_gateway):
@@ -65,6 +75,49 @@ async def test_a_push_gives_warsaw_time_in_the_customers_language(
     [push] = await push_gateway.deliver_pushes()
 
     assert push["message"] == expected
+
+
+@pytest.mark.parametrize(
+    ("language", "expected"),
+    [
+        ("pl", "Zmieniliśmy termin wizyty. Termin: 13.01.2027, godz. 14:30."),
+        ("en", "We have rescheduled your visit. Visit: 13 January 2027 at 14:30."),
+    ],
+)
+async def test_a_push_says_that_the_visit_was_rescheduled(
+    staff_client, customer_client, scheduled_ticket, push_gateway, language, expected
+):
+    await customer_client.patch("/me", json={"language": language})
+    await set_status(staff_client, scheduled_ticket, "scheduled", scheduled_at=LATER_VISIT_TIME)
+
+    pushes = await push_gateway.deliver_pushes()
+
+    assert pushes[-1]["message"] == expected
+
+
+@pytest.mark.parametrize(
+    ("scheduled_at", "expected"),
+    [
+        pytest.param(LATER_VISIT_TIME, "Zmieniliśmy termin wizyty", id="another time"),
+        pytest.param(VISIT_TIME, "Wizyta serwisanta jest zaplanowana", id="the same time"),
+    ],
+)
+async def test_only_a_changed_visit_time_is_mailed_as_rescheduled(
+    staff_client, scheduled_ticket, deliver_mail, scheduled_at, expected
+):
+    await set_status(staff_client, scheduled_ticket, "scheduled", scheduled_at=scheduled_at)
+
+    newest_mail, _ = await deliver_mail()
+
+    assert newest_mail.subject == f"Zgłoszenie {scheduled_ticket['number']}: {expected}"
+
+
+async def test_the_status_mail_names_the_status_once(staff_client, ticket, deliver_mail):
+    await set_status(staff_client, ticket, "in_progress")
+
+    [mail] = await deliver_mail()
+
+    assert mail.text.count("Naprawa jest w toku") == 1
 
 
 async def test_the_status_mail_quotes_the_note(staff_client, ticket, deliver_mail):
@@ -129,6 +182,19 @@ async def test_an_urgent_report_mails_the_service_address_once(
     await create_ticket(customer_client, installation, category=category, id=ticket["id"])
 
     assert [address for mail in await deliver_mail() for address in mail.to] == expected
+
+
+async def test_the_urgent_mail_groups_the_phone_digits(
+    session_factory, customer_client, installation, deliver_mail
+):
+    async with session_factory.begin() as session:
+        await save_company(session, COMPANY)
+    await customer_client.patch("/me", json={"phone": "600100200"})
+    await create_ticket(customer_client, installation, category="leak")
+
+    [mail] = await deliver_mail()
+
+    assert "Telefon: 600 100 200" in mail.text
 
 
 async def test_with_redis_down_the_change_succeeds_and_the_sweep_notifies(
