@@ -108,6 +108,27 @@ test('a message sent while disconnected appears after reconnecting', async ({ op
   await expect(page.getByText('Please leave the unit on.')).toBeVisible();
 });
 
+test('a cue leads to a message below the screen', async ({ openApp }) => {
+  const note = 'We tightened the fan cover.';
+  await changeStatus(staff, ticket.id, { expected_status: 'new', status: 'resolved', note });
+  const page = await openApp(getTicketOptions());
+
+  await getButton(page, 'Message from our team').click();
+
+  await expect(page.getByText(note)).toBeInViewport();
+});
+
+test('a message on the screen has no cue', async ({ openApp }) => {
+  const note = 'We will call you today.';
+  await changeStatus(staff, ticket.id, { expected_status: 'new', status: 'assigned', note });
+
+  const page = await openApp(getTicketOptions());
+
+  await waitUntilLive(page);
+  await expect(page.getByText(note)).toBeInViewport();
+  await expect(getButton(page, 'Message from our team')).toBeHidden();
+});
+
 test('a message written offline is sent once', async ({ openApp }) => {
   const page = await openApp(getTicketOptions());
   await waitUntilLive(page);

@@ -44,6 +44,8 @@ scene('tickets', async ({ openApp, capture, t }) => {
 
   await ticketCard.click();
   await page.getByText(t('tickets.live.live')).waitFor();
+  await getButton(page, t('tickets.thread.staffMessage')).waitFor();
+  await capture(page, 'service-ticket-message-cue');
   await capture(page, 'service-ticket-scheduled', { fullHeight: true });
 });
 

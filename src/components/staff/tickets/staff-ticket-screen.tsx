@@ -27,9 +27,8 @@ function StaffTicket({ ticket, isLive, refresh }: LiveTicket): ReactElement {
         ticket={ticket}
         refresh={refresh}
         headerAction={null}
-      >
-        <TicketHero ticket={ticket} isLive={isLive} />
-      </TicketLayout>
+        hero={<TicketHero ticket={ticket} isLive={isLive} />}
+      />
     );
   }
 
@@ -45,8 +44,8 @@ function StaffTicket({ ticket, isLive, refresh }: LiveTicket): ReactElement {
           onPress={() => setIsHistoryOpen(true)}
         />
       }
+      hero={<StaffTicketHero ticket={ticket} isLive={isLive} />}
     >
-      <StaffTicketHero ticket={ticket} isLive={isLive} />
       <TicketContactCard ticket={ticket} />
       <Sheet
         isOpen={isHistoryOpen}

@@ -28,8 +28,8 @@ function CustomerTicket({ ticket, isLive, refresh }: LiveTicket): ReactElement {
       ticket={ticket}
       refresh={refresh}
       headerAction={phone && <CallButton name={t('tickets.thread.staff')} phone={phone} />}
+      hero={<TicketHero ticket={ticket} isLive={isLive} />}
     >
-      <TicketHero ticket={ticket} isLive={isLive} />
       {isEmergency && status === 'new' && <EmergencyBanner />}
       {isOnServer && sync.status === 'pending' && waitingFileCount > 0 && (
         <Banner
@@ -40,7 +40,9 @@ function CustomerTicket({ ticket, isLive, refresh }: LiveTicket): ReactElement {
         />
       )}
       {status === 'resolved' && <ResolutionCard ticket={ticket} />}
-      {status === 'closed' && <ReportButton installationId={ticket.installation_id} />}
+      {status === 'closed' && (
+        <ReportButton installationId={ticket.installation_id} category={category} />
+      )}
       {isOnServer && <StatusTimeline ticket={ticket} />}
     </TicketLayout>
   );

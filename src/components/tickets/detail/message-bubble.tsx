@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { View } from 'react-native';
 
 import { Column } from '@/ui/primitives/stack';
 import { Text } from '@/ui/primitives/text';
@@ -13,6 +14,7 @@ type MessageBubbleProps = {
   caption: string;
   body: string;
   children?: ReactNode;
+  ref?: Ref<View>;
 };
 
 export function MessageBubble({
@@ -20,11 +22,12 @@ export function MessageBubble({
   caption,
   body,
   children,
+  ref,
 }: MessageBubbleProps): ReactElement {
   const styles = useStyles();
 
   return (
-    <Column gap={8} style={[styles.bubble, isOwn ? styles.own : styles.other]}>
+    <View ref={ref} style={[styles.bubble, isOwn ? styles.own : styles.other]}>
       <Column accessible gap={0}>
         <Text variant="caption" color="textMuted">
           {caption}
@@ -32,12 +35,18 @@ export function MessageBubble({
         <Text selectable>{body}</Text>
       </Column>
       {children}
-    </Column>
+    </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  bubble: { maxWidth: '85%', paddingHorizontal: 14, paddingVertical: 12, borderRadius: radii.card },
+  bubble: {
+    gap: 8,
+    maxWidth: '85%',
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+    borderRadius: radii.card,
+  },
   own: {
     alignSelf: 'flex-end',
     borderBottomRightRadius: TAIL_RADIUS,

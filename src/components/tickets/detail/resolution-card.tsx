@@ -29,6 +29,10 @@ export function ResolutionCard({ ticket }: { ticket: TicketView }): ReactElement
     );
   }
 
+  function reportAgain(): void {
+    openReportForm({ installationId: ticket.installation_id, category: ticket.category });
+  }
+
   function closeTicket(): Promise<void> {
     setIsConfirmingClose(false);
     return runAction(
@@ -60,7 +64,7 @@ export function ResolutionCard({ ticket }: { ticket: TicketView }): ReactElement
         )}
         size="small"
         variant="secondary"
-        onPress={reopenUntil === null ? () => openReportForm(ticket.installation_id) : reopenTicket}
+        onPress={reopenUntil === null ? reportAgain : reopenTicket}
       />
       <ConfirmSheet
         isOpen={isConfirmingClose}

@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement, type Ref } from 'react';
+import type { View } from 'react-native';
 
 import type { WithSync } from '@/api/outbox/pending-entities';
 import { useProfile } from '@/api/profile/hooks';
 import type { TicketView } from '@/api/tickets/ticket-view';
 import { Gallery } from '@/components/media/gallery';
 import { SyncBadge } from '@/components/outbox/sync-badge';
+import { getThreadNotice, type ThreadNotice } from '@/core/tickets/thread';
 import type { TicketEvent } from '@/core/tickets/types';
 import { useLocalizer } from '@/ui/i18n/localizer';
 import { Column, Row } from '@/ui/primitives/stack';
@@ -15,11 +17,14 @@ import { UploadOverlay } from './upload-overlay';
 
 type Role = TicketEvent['author_role'];
 
+type TicketThreadProps = { ticket: TicketView; lastMessageRef: Ref<View> };
+
 /** The report and the conversation, from the side of whichever role is reading. */
-export function TicketThread({ ticket }: { ticket: TicketView }): ReactElement {
-  const { t, formatDayTime } = useLocalizer();
+export function TicketThread({ ticket, lastMessageRef }: TicketThreadProps): ReactElement {
+  const { t, formatDate, formatDayTime, formatTime } = useLocalizer();
   const { role } = useProfile();
   const reporterRole = ticket.events[0]?.author_role ?? role;
+  const lastMessageId = ticket.events.findLast(({ body }) => body !== '')?.id;
 
   function describeAuthor(authorRole: Role, sentAt: string): { isOwn: boolean; caption: string } {
     const isOwn = authorRole === role;
@@ -30,30 +35,44 @@ export function TicketThread({ ticket }: { ticket: TicketView }): ReactElement {
     return { isOwn, caption: isOwn ? time : `${author} · ${time}` };
   }
 
-  function renderEvent(event: WithSync<TicketEvent>): ReactElement | null {
-    const isReopening = event.author_role === 'customer' && event.status === 'assigned';
-
-    if (event.body) {
-      return (
-        <MessageBubble
-          key={event.id}
-          {...describeAuthor(event.author_role, event.created_at)}
-          body={event.body}
-        >
-          {event.sync.status !== 'synced' && (
-            <Row justify="flex-end">
-              <SyncBadge sync={event.sync} />
-            </Row>
-          )}
-        </MessageBubble>
-      );
+  function describeNotice(notice: ThreadNotice, createdAt: string): string {
+    if (notice.kind === 'reopened') {
+      return `${t('tickets.thread.reopened')} · ${formatDayTime(createdAt)}`;
     }
 
-    return isReopening ? (
-      <Text key={event.id} variant="caption" color="textMuted" align="center">
-        {`${t('tickets.thread.reopened')} · ${formatDayTime(event.created_at)}`}
-      </Text>
-    ) : null;
+    const { kind, scheduledAt } = notice;
+
+    return t(`tickets.thread.${kind}`, {
+      date: formatDate(scheduledAt),
+      time: formatTime(scheduledAt),
+    });
+  }
+
+  function renderEvent(event: WithSync<TicketEvent>, index: number): ReactElement {
+    const notice = getThreadNotice(event, ticket.events.slice(0, index));
+
+    return (
+      <Fragment key={event.id}>
+        {notice && (
+          <Text variant="caption" color="textMuted" align="center">
+            {describeNotice(notice, event.created_at)}
+          </Text>
+        )}
+        {event.body !== '' && (
+          <MessageBubble
+            {...describeAuthor(event.author_role, event.created_at)}
+            ref={event.id === lastMessageId ? lastMessageRef : undefined}
+            body={event.body}
+          >
+            {event.sync.status !== 'synced' && (
+              <Row justify="flex-end">
+                <SyncBadge sync={event.sync} />
+              </Row>
+            )}
+          </MessageBubble>
+        )}
+      </Fragment>
+    );
   }
 
   return (

@@ -21,6 +21,7 @@ import {
   reportSchema,
   TICKET_CATEGORIES,
 } from '@/core/tickets/report';
+import type { TicketCategory } from '@/core/tickets/types';
 import { playSuccessHaptic } from '@/ui/feedback/haptics';
 import { FormChips, FormChoiceCards, FormTextField } from '@/ui/forms/form-fields';
 import { LeaveGuard } from '@/ui/forms/leave-guard';
@@ -35,12 +36,14 @@ type ReportFormProps = {
   header: ReactNode;
   installations: Installation[];
   initialInstallationId: string | undefined;
+  initialCategory?: TicketCategory;
 };
 
 export function ReportForm({
   header,
   installations,
   initialInstallationId,
+  initialCategory,
 }: ReportFormProps): ReactElement {
   const { t } = useTranslation();
   const isCustomer = useProfile().role === 'customer';
@@ -48,10 +51,14 @@ export function ReportForm({
   const [files, setFiles] = useState<PickedMedia[]>([]);
   const [isPicking, setIsPicking] = useState(false);
 
-  const form = useForm({
+  const form = useForm<Report, unknown, Report>({
     resolver: zodResolver(reportSchema),
     mode: 'onTouched',
-    defaultValues: { installation_id: initialInstallationId, description: '' },
+    defaultValues: {
+      installation_id: initialInstallationId,
+      category: initialCategory,
+      description: '',
+    },
   });
   const { control } = form;
   const { isDirty, isSubmitting } = useFormState({ control });

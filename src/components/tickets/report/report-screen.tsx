@@ -6,16 +6,16 @@ import { useCatalog } from '@/api/catalog';
 import { useInstallations } from '@/api/installations/hooks';
 import { InstallationsPlaceholder } from '@/components/service/installations-placeholder';
 import { CallButton } from '@/components/shared/call-button';
+import type { ReportParams } from '@/components/tickets/report-button';
+import { TICKET_CATEGORIES } from '@/core/tickets/report';
 import { NavigationHeader } from '@/ui/layout/navigation-header';
 import { Screen } from '@/ui/layout/screen';
 
 import { ReportForm } from './report-form';
 
-type ReportParams = { installationId?: string };
-
 export function ReportScreen(): ReactElement {
   const { t } = useTranslation();
-  const { installationId } = useLocalSearchParams<ReportParams>();
+  const { installationId, category } = useLocalSearchParams<ReportParams>();
   const installations = useInstallations();
   const company = useCatalog().data?.company;
   const { items } = installations;
@@ -40,6 +40,11 @@ export function ReportScreen(): ReactElement {
   const preselected = items.find(({ id }) => items.length === 1 || id === installationId);
 
   return (
-    <ReportForm header={header} installations={items} initialInstallationId={preselected?.id} />
+    <ReportForm
+      header={header}
+      installations={items}
+      initialInstallationId={preselected?.id}
+      initialCategory={TICKET_CATEGORIES.find((value) => value === category)}
+    />
   );
 }
