@@ -63,6 +63,16 @@ test('the customer screen has no accessibility violations', async ({ openApp }) 
   expect(await findAccessibilityViolations(page)).toEqual([]);
 });
 
+test('adding a customer whom the search did not find keeps the text', async ({ openApp }) => {
+  const email = generateEmail().replace('@', '+home@');
+  const page = await openApp({ user: staff, path: '/customers' });
+  await page.getByRole('searchbox').fill(email);
+
+  await getButton(page, 'Add customer').click();
+
+  await expect(getField(page, 'Email')).toHaveValue(email);
+});
+
 test('a customer added by email gets a sign-in link', async ({ openApp }) => {
   const email = generateEmail();
   const page = await openApp({ user: staff, path: '/customers' });

@@ -9,3 +9,15 @@ export const customerSchema = z.object({
   email: emailField,
   language: z.enum(['pl', 'en']),
 });
+
+const PHONE_CHARACTERS = /^[\d\s()+-]+$/;
+
+/** Puts the text that was searched for in the field that it belongs to. */
+export function buildCustomerValues(searchText: string): z.input<typeof customerSchema> {
+  const emptyValues = { full_name: '', phone: '', email: '', language: 'pl' as const };
+  const text = searchText.trim();
+
+  if (text.includes('@')) return { ...emptyValues, email: text };
+  if (PHONE_CHARACTERS.test(text)) return { ...emptyValues, phone: text };
+  return { ...emptyValues, full_name: text };
+}

@@ -14,13 +14,13 @@ import { Avatar, IconTile } from '@/ui/primitives/tile';
 
 type CustomerListProps = {
   /** Scrolls with the list, above the search field. */
-  header: ReactNode;
+  renderHeader: (searchText: string) => ReactNode;
   onSelect: (customer: Customer) => void;
-  onAdd: () => void;
+  onAdd: (searchText: string) => void;
 };
 
 /** Every customer, newest first, with a search field. */
-export function CustomerList({ header, onSelect, onAdd }: CustomerListProps): ReactElement {
+export function CustomerList({ renderHeader, onSelect, onAdd }: CustomerListProps): ReactElement {
   const { t, formatPhone } = useLocalizer();
   const { searchText, setSearchText, search } = useSearch();
   const customers = useCustomers(search);
@@ -46,7 +46,7 @@ export function CustomerList({ header, onSelect, onAdd }: CustomerListProps): Re
       renderItem={renderCustomer}
       header={
         <>
-          {header}
+          {renderHeader(searchText)}
           <OfflineBanner />
           <SearchField
             placeholder={t('staff.customers.search')}
@@ -65,7 +65,7 @@ export function CustomerList({ header, onSelect, onAdd }: CustomerListProps): Re
           }
           title={t(search ? 'staff.noMatchTitle' : 'staff.customers.emptyTitle')}
           message={t(search ? 'staff.customers.noMatchMessage' : 'staff.customers.emptyMessage')}
-          action={{ label: t('staff.customers.add'), onPress: onAdd }}
+          action={{ label: t('staff.customers.add'), onPress: () => onAdd(searchText) }}
         />
       }
     />

@@ -14,8 +14,8 @@ import { sizes } from '@/ui/theme/tokens';
 
 import { CustomerList } from './customer-list';
 
-function openNewCustomer(): void {
-  router.navigate('/staff/customers/new');
+function openNewCustomer(search: string): void {
+  router.navigate({ pathname: '/staff/customers/new', params: { search } });
 }
 
 export function CustomersScreen(): ReactElement {
@@ -26,7 +26,7 @@ export function CustomersScreen(): ReactElement {
       <CustomerList
         onSelect={({ id }) => router.navigate(`/staff/customers/${id}`)}
         onAdd={openNewCustomer}
-        header={
+        renderHeader={(searchText) => (
           <>
             <PageTitle
               title={t('shell.tabs.customers')}
@@ -35,13 +35,13 @@ export function CustomersScreen(): ReactElement {
                   icon="plus"
                   variant="primary"
                   accessibilityLabel={t('staff.newCustomer.title')}
-                  onPress={openNewCustomer}
+                  onPress={() => openNewCustomer(searchText)}
                 />
               }
             />
             <RequestsCard />
           </>
-        }
+        )}
       />
     </ScreenFrame>
   );

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/api/http/api-error';
 import { type CustomerDetails, useCreateCustomer } from '@/api/staff/customers';
 import { SubmitButton, useFormSubmit } from '@/components/shared/form-submit';
-import { customerSchema } from '@/core/staff/customer-form';
+import { buildCustomerValues, customerSchema } from '@/core/staff/customer-form';
 import { useShowToast } from '@/ui/feedback/toast';
 import { FormChips, FormTextField } from '@/ui/forms/form-fields';
 import { inputPresets } from '@/ui/forms/input-presets';
@@ -20,13 +20,13 @@ import { Text } from '@/ui/primitives/text';
 
 export function NewCustomerScreen(): ReactElement {
   const { t } = useTranslation();
-  const { next } = useLocalSearchParams<{ next?: 'ticket' }>();
+  const { next, search = '' } = useLocalSearchParams<{ next?: 'ticket'; search?: string }>();
   const createCustomer = useCreateCustomer();
   const showToast = useShowToast();
   const form = useForm({
     resolver: zodResolver(customerSchema),
     mode: 'onTouched',
-    defaultValues: { full_name: '', phone: '', email: '', language: 'pl' as const },
+    defaultValues: buildCustomerValues(search),
   });
   const formSubmit = useFormSubmit(form, saveCustomer);
 

@@ -14,9 +14,11 @@ export function CallerScreen(): ReactElement {
   return (
     <ScreenFrame header={<NavigationHeader title={t('staff.newTicket.title')} />}>
       <CustomerList
-        header={<PageTitle title={t('staff.newTicket.chooseCaller')} />}
+        renderHeader={() => <PageTitle title={t('staff.newTicket.chooseCaller')} />}
         onSelect={({ id }) => router.replace(`/tickets/new?customerId=${id}`)}
-        onAdd={() => router.replace('/staff/customers/new?next=ticket')}
+        onAdd={(search) =>
+          router.replace({ pathname: '/staff/customers/new', params: { next: 'ticket', search } })
+        }
       />
     </ScreenFrame>
   );
