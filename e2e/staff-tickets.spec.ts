@@ -2,6 +2,7 @@ import { findAccessibilityViolations } from './support/accessibility';
 import { getButton, getField } from './support/locators';
 import { blockApi } from './support/network';
 import { generateName, pickDateTime } from './support/staff';
+import { waitForStoredText } from './support/storage';
 import { expect, test } from './support/test';
 import { changeStatus, createInstallation, createTicket, fetchTicket } from './support/tickets';
 import { expectData, type TestUser } from './support/users';
@@ -71,6 +72,34 @@ test('rescheduling moves the visit and keeps the technician', async ({ openApp }
     technician_name: 'Piotr Lis',
     scheduled_at: '2060-01-15T08:00:00Z',
   });
+});
+
+test('rescheduling asks for no status until a colleague moves the ticket on', async ({
+  openApp,
+}) => {
+  await changeStatus(staff, ticketId, { expected_status: 'new', status: 'scheduled' });
+  const path = `/staff/tickets/${ticketId}/status?intent=reschedule`;
+  const page = await openApp({ user: staff, path });
+  await page.getByRole('heading', { name: 'Reschedule' }).waitFor();
+  await expect(page.getByRole('radio')).toHaveCount(0);
+
+  await changeStatus(staff, ticketId, { expected_status: 'scheduled', status: 'in_progress' });
+
+  await expect(page.getByRole('heading', { name: 'Change status' })).toBeVisible();
+  await expect(page.getByRole('radio')).toHaveText(['Resolved', 'Closed']);
+});
+
+test("a saved technician is offered on the coordinator's next ticket", async ({ openApp }) => {
+  const nextTicket = await createTicket(customer, (await createInstallation(staff, customer)).id);
+  const page = await openApp({ user: staff, path: `/staff/tickets/${ticketId}/status` });
+  await getField(page, 'Technician').fill('Piotr Lis');
+  await getButton(page, SAVE_LABEL).click();
+  await waitForStoredText(page, '["Piotr Lis"]');
+  await page.goto(`/staff/tickets/${nextTicket.id}/status`);
+
+  await page.getByRole('radio', { name: 'Piotr Lis' }).click();
+
+  await expect(getField(page, 'Technician')).toHaveValue('Piotr Lis');
 });
 
 test('a status that a colleague has just changed is reported, and the note is kept', async ({

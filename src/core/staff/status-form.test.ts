@@ -1,4 +1,9 @@
-import { buildStatusSchema, buildStatusValues, listTargetStatuses } from './status-form';
+import {
+  addRecentTechnician,
+  buildStatusSchema,
+  buildStatusValues,
+  listTargetStatuses,
+} from './status-form';
 
 const VALUES = {
   status: 'scheduled',
@@ -82,4 +87,15 @@ test('refuses a status that the ticket has already passed', () => {
   const { error } = buildStatusSchema('resolved', '').safeParse(VALUES);
 
   expect(error?.issues).toMatchObject([{ path: ['status'], message: 'required' }]);
+});
+
+test('a reused technician moves to the front of the recent names', () => {
+  expect(addRecentTechnician(['Paweł Gil', 'tomasz bąk'], 'Tomasz Bąk')).toEqual([
+    'Tomasz Bąk',
+    'Paweł Gil',
+  ]);
+});
+
+test('a sixth technician replaces the least recent one', () => {
+  expect(addRecentTechnician(['E', 'D', 'C', 'B', 'A'], 'F')).toEqual(['F', 'E', 'D', 'C', 'B']);
 });

@@ -22,6 +22,7 @@ export type StatusValues = {
 };
 
 const DEFAULT_VISIT_TIME = '09:00';
+const MAX_RECENT_TECHNICIAN_COUNT = 5;
 
 /** Staff move a ticket forward by any number of steps. Repeating `scheduled` reschedules it. */
 export function listTargetStatuses(status: TicketStatus): TicketStatus[] {
@@ -30,6 +31,13 @@ export function listTargetStatuses(status: TicketStatus): TicketStatus[] {
 
 export function needsTechnician(status: TicketStatus): boolean {
   return status === 'assigned' || status === 'scheduled' || status === 'in_progress';
+}
+
+/** Puts `name` first, in place of an entry that differs from it only in case. */
+export function addRecentTechnician(recentNames: readonly string[], name: string): string[] {
+  const otherNames = recentNames.filter((other) => other.toLowerCase() !== name.toLowerCase());
+
+  return [name, ...otherNames].slice(0, MAX_RECENT_TECHNICIAN_COUNT);
 }
 
 /** Proposes the next status, and the booked visit or else one on the morning after `now`. */

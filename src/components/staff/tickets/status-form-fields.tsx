@@ -13,14 +13,21 @@ import {
 import type { TicketStatus } from '@/core/tickets/types';
 import { Banner } from '@/ui/feedback/banner';
 import { FormChips, FormTextField } from '@/ui/forms/form-fields';
-import { inputPresets } from '@/ui/forms/input-presets';
+
+import { TechnicianField } from './technician-field';
 
 type StatusFormFieldsProps = {
   control: Control<StatusValues, unknown, StatusFields>;
   currentStatus: TicketStatus;
+  /** The status stays `scheduled`, so the form does not ask for one. */
+  isRescheduling: boolean;
 };
 
-export function StatusFormFields({ control, currentStatus }: StatusFormFieldsProps): ReactElement {
+export function StatusFormFields({
+  control,
+  currentStatus,
+  isRescheduling,
+}: StatusFormFieldsProps): ReactElement {
   const { t } = useTranslation();
   const selectedStatus = useWatch({ control, name: 'status' });
   const options = listTargetStatuses(currentStatus).map((value) => ({
@@ -33,7 +40,7 @@ export function StatusFormFields({ control, currentStatus }: StatusFormFieldsPro
 
   return (
     <>
-      {options.length > 0 && (
+      {!isRescheduling && options.length > 0 && (
         <FormChips
           control={control}
           name="status"
@@ -63,16 +70,7 @@ export function StatusFormFields({ control, currentStatus }: StatusFormFieldsPro
           />
         </>
       )}
-      {status && needsTechnician(status) && (
-        <FormTextField
-          {...inputPresets.name}
-          autoComplete="off"
-          control={control}
-          name="technician_name"
-          label={t('staff.status.technician')}
-          returnKeyType="done"
-        />
-      )}
+      {status && needsTechnician(status) && <TechnicianField control={control} />}
       <FormTextField
         control={control}
         name="note"

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/http/api-error';
+import { useRecentTechnicians } from '@/api/staff/recent-technicians';
 import { useChangeStatus } from '@/api/tickets/hooks';
 import type { TicketView } from '@/api/tickets/ticket-view';
 import { SubmitButton, useFormSubmit } from '@/components/shared/form-submit';
@@ -27,11 +28,13 @@ function StatusForm({ ticket }: { ticket: TicketView }): ReactElement {
   const { t } = useTranslation();
   const { intent } = useLocalSearchParams<{ intent?: 'reschedule' }>();
   const changeStatus = useChangeStatus(ticket.id);
+  const { rememberTechnician } = useRecentTechnicians();
   const showToast = useShowToast();
+  const isRescheduling = intent === 'reschedule' && ticket.status === 'scheduled';
   const [initialStatus] = useState(ticket.status);
   const [defaultValues] = useState(() => ({
     ...buildStatusValues(ticket, new Date()),
-    ...(intent === 'reschedule' && { status: ticket.status }),
+    ...(isRescheduling && { status: ticket.status }),
   }));
   const form = useForm({
     resolver: zodResolver(buildStatusSchema(ticket.status, defaultValues.technician_name)),
@@ -46,6 +49,8 @@ function StatusForm({ ticket }: { ticket: TicketView }): ReactElement {
 
   async function saveStatus(fields: StatusFields): Promise<void> {
     await changeStatus({ ...fields, expected_status: ticket.status });
+    if (fields.technician_name) rememberTechnician(fields.technician_name);
+
     showToast({
       message: t(
         fields.status === ticket.status ? 'staff.status.rescheduled' : 'staff.status.saved',
@@ -77,10 +82,14 @@ function StatusForm({ ticket }: { ticket: TicketView }): ReactElement {
       }
     >
       <PageTitle
-        title={t(intent ? 'staff.ticket.reschedule' : 'staff.status.change')}
+        title={t(isRescheduling ? 'staff.ticket.reschedule' : 'staff.status.change')}
         subtitle={t('staff.status.current', { status: statusName })}
       />
-      <StatusFormFields control={form.control} currentStatus={ticket.status} />
+      <StatusFormFields
+        control={form.control}
+        currentStatus={ticket.status}
+        isRescheduling={isRescheduling}
+      />
       <FormLeaveGuard control={form.control} />
     </Screen>
   );

@@ -17,7 +17,7 @@ export const staff = {
     views: {
       open: 'Otwarte',
       new: 'Nowe',
-      customer_replied: 'Z odpowiedzią',
+      customer_replied: 'Klient czeka',
       assigned: 'Przydzielone',
       scheduled: 'Umówione',
       in_progress: 'W toku',
@@ -27,7 +27,7 @@ export const staff = {
     },
     customerReplied: 'Klient pisze:',
     staffReplied: 'Serwis:',
-    reopened: 'Wznowione po:',
+    reopened: 'Klient wznowił zgłoszenie',
     emptyTitle: 'Brak otwartych zgłoszeń',
     emptyMessage:
       'Nowe zgłoszenia pojawią się tu automatycznie. Możesz też przyjąć zgłoszenie przez telefon.',
@@ -51,6 +51,7 @@ export const staff = {
     label: 'Nowy status',
     newVisitTime: 'Nowy termin',
     technician: 'Serwisant',
+    recentTechnicians: 'Ostatnio wybierani',
     visitDate: 'Dzień wizyty',
     visitTime: 'Godzina wizyty',
     note: 'Notatka dla klienta',
