@@ -24,8 +24,11 @@ async def load_demo_data_once(settings: Settings) -> None:
         await load_catalog(session)
         load_leads(session, profiles[Role.SALES])
         await load_quotes(session, profiles)
-        await load_rewards(session, settings, profiles[Role.STAFF], profiles[Role.CUSTOMER])
         await load_content(session, settings, profiles[Role.STAFF])
 
         files = DemoFiles(session, settings, profiles[Role.STAFF])
-        await load_tickets(files, await load_installations(files, profiles[Role.CUSTOMER]))
+        installations = await load_installations(files, profiles[Role.CUSTOMER])
+        await load_tickets(files, installations)
+
+        customer_ids = [row.customer_id for row in installations if row.customer_id]
+        await load_rewards(session, settings, profiles[Role.STAFF], customer_ids)

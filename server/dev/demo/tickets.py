@@ -1,15 +1,16 @@
 """Backdated tickets with their threads. Rows are inserted directly, so nobody is notified."""
 
 import tomllib
-from datetime import datetime, time, timedelta
+from datetime import datetime, timedelta
 from pathlib import Path
 from uuid import uuid4
 
 from pydantic import BaseModel
 
 from dev.demo.installations import DemoFiles
+from dev.demo.working_hours import get_working_time
 from promyk.accounts.models import Profile
-from promyk.clock import BUSINESS_TIME_ZONE, get_business_date, get_now
+from promyk.clock import get_now
 from promyk.installations.models import InstallationRow
 from promyk.media.models import MediaPurpose
 from promyk.tickets.models import (
@@ -22,7 +23,6 @@ from promyk.tickets.models import (
 )
 
 TICKETS_PATH = Path(__file__).parent / "tickets.toml"
-VISIT_TIME = time(9, 0, tzinfo=BUSINESS_TIME_ZONE)
 
 
 class DemoEvent(BaseModel):
@@ -39,11 +39,19 @@ class DemoTicket(BaseModel):
     hours_ago: float
     photos: list[str] = []
     technician_name: str | None = None
-    visit_in_days: int | None = None
+    visit_in_hours: int | None = None
     events: list[DemoEvent] = []
 
+    def get_event_time(self, hours_ago: float) -> datetime:
+        """A report that staff have not handled yet can arrive outside working hours."""
+        age = timedelta(hours=hours_ago)
+        return get_working_time(-age) if self.events else get_now() - age
 
-def append_event(ticket: TicketRow, demo: DemoEvent, author: Profile) -> None:
+    def get_report_time(self) -> datetime:
+        return self.get_event_time(self.hours_ago)
+
+
+def append_event(ticket: TicketRow, demo: DemoEvent, author: Profile, created_at: datetime) -> None:
     event = TicketEventRow(
         id=uuid4(),
         author_id=author.id,
@@ -52,7 +60,7 @@ def append_event(ticket: TicketRow, demo: DemoEvent, author: Profile) -> None:
         status=demo.status,
         body=demo.body,
         scheduled_at=ticket.scheduled_at if demo.status is TicketStatus.SCHEDULED else None,
-        created_at=get_now() - timedelta(hours=demo.hours_ago),
+        created_at=created_at,
     )
     ticket.events.append(event)
 
@@ -79,16 +87,17 @@ async def add_ticket(files: DemoFiles, demo: DemoTicket, installation: Installat
         category=demo.category,
         description=demo.description,
         technician_name=demo.technician_name,
-        created_at=get_now() - timedelta(hours=demo.hours_ago),
+        created_at=demo.get_report_time(),
         attachments=[TicketAttachmentRow(file=photo) for photo in photos],
     )
-    if demo.visit_in_days is not None:
-        visit_date = get_business_date() + timedelta(days=demo.visit_in_days)
-        ticket.scheduled_at = datetime.combine(visit_date, VISIT_TIME)
+    if demo.visit_in_hours is not None:
+        visit_time = get_working_time(timedelta(hours=demo.visit_in_hours))
+        ticket.scheduled_at = visit_time.replace(minute=0, second=0, microsecond=0)
 
     report = DemoEvent(hours_ago=demo.hours_ago, status=TicketStatus.NEW, is_from_customer=True)
     for event in [report, *demo.events]:
-        append_event(ticket, event, customer if event.is_from_customer else files.staff)
+        author = customer if event.is_from_customer else files.staff
+        append_event(ticket, event, author, demo.get_event_time(event.hours_ago))
 
     files.session.add(ticket)
     await files.session.flush()
@@ -96,5 +105,5 @@ async def add_ticket(files: DemoFiles, demo: DemoTicket, installation: Installat
 
 async def load_tickets(files: DemoFiles, installations: list[InstallationRow]) -> None:
     entries = tomllib.loads(TICKETS_PATH.read_text(encoding="utf-8"))["tickets"]
-    for demo in sorted(map(DemoTicket.model_validate, entries), key=lambda demo: -demo.hours_ago):
+    for demo in sorted(map(DemoTicket.model_validate, entries), key=DemoTicket.get_report_time):
         await add_ticket(files, demo, installations[demo.customer])
