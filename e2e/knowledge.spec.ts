@@ -55,7 +55,7 @@ test('search finds inflected Polish words typed without diacritics', async ({
 
   await expect(page.getByText('Jak działa pompa ciepła')).toBeVisible();
   await expect(page.getByText('Czy grzejniki wystarczą do pompy ciepła')).toBeVisible();
-  await expect(page.getByText('Klimatyzacja: split czy multi-split')).toBeHidden();
+  await expect(page.getByText('Klimatyzacja: split czy multisplit')).toBeHidden();
 });
 
 test('a video plays in the app', async ({ createUser, openApp }) => {

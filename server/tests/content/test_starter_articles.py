@@ -29,3 +29,20 @@ async def test_seeding_does_not_restore_a_deleted_article(run_seed, staff_client
     await staff_client.delete(f"/staff/content/{article['id']}")
 
     assert await run_seed() == 0
+
+
+@pytest.mark.parametrize(
+    ("language", "search", "expected"),
+    [
+        ("pl", "kod błędu", "Co sprawdzić, zanim zgłosisz usterkę"),
+        ("pl", "CH14", "Co sprawdzić, zanim zgłosisz usterkę"),
+        ("en", "error code", "What to check before reporting a fault"),
+        ("en", "ch14", "What to check before reporting a fault"),
+    ],
+)
+async def test_a_search_for_an_error_code_finds_the_fault_checklist(
+    run_seed, list_titles, language, search, expected
+):
+    await run_seed()
+
+    assert await list_titles(language=language, search=search) == [expected]
