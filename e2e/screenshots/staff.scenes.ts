@@ -2,7 +2,7 @@ import { getButton, getField } from '../support/locators';
 import { blockApi } from '../support/network';
 import { createPvQuote } from '../support/quotes';
 import { scene } from '../support/scene';
-import { getQueueCards } from '../support/staff';
+import { getQueueCards, pickDateTime } from '../support/staff';
 import { pickFiles } from '../support/stand-ins';
 import { changeStatus, createInstallation, createTicket } from '../support/tickets';
 import { getDemoUser } from '../support/users';
@@ -46,6 +46,21 @@ scene('staff ticket with a reply', async ({ openApp, capture, t }) => {
   await capture(page, 'staff-ticket-history');
 });
 
+scene('staff queue with a reopened ticket', async ({ createUser, openApp, capture, t }) => {
+  const staff = await createUser({ role: 'staff' });
+  const customer = await createUser({ full_name: LONG_NAME });
+  const installation = await createInstallation(staff, customer);
+  const { id, number } = await createTicket(customer, installation.id);
+  await changeStatus(staff, id, { expected_status: 'new', status: 'resolved' });
+  await changeStatus(customer, id, { expected_status: 'resolved', status: 'assigned' });
+  const page = await openApp({ user: staff });
+  await page.getByRole('searchbox').fill(String(number));
+  await page.getByText(t('staff.queue.searchScope')).waitFor();
+  await capture(page, 'staff-queue-reopened');
+
+  await changeStatus(staff, id, { expected_status: 'assigned', status: 'closed' });
+});
+
 scene('staff status change', async ({ createUser, openApp, capture, t }) => {
   const staff = await createUser({ role: 'staff' });
   const customer = await createUser({ full_name: LONG_NAME });
@@ -61,6 +76,15 @@ scene('staff status change', async ({ createUser, openApp, capture, t }) => {
   await capture(page, 'staff-ticket-scheduled');
 
   await page.getByText(t('staff.status.saved')).waitFor({ state: 'hidden' });
+  await getButton(page, t('staff.ticket.reschedule')).click();
+  await pickDateTime(page, t('staff.status.visitTime'), '14:30');
+  await capture(page, 'staff-reschedule', { fullHeight: true });
+
+  await getButton(page, t('staff.status.save')).click();
+  await page.getByText(t('staff.status.rescheduled')).waitFor();
+  await page.getByText(t('staff.status.rescheduled')).waitFor({ state: 'hidden' });
+  await capture(page, 'staff-ticket-rescheduled', { fullHeight: true });
+
   await getButton(page, t('staff.ticket.reschedule')).click();
   await getField(page, t('staff.status.note')).waitFor();
   await changeStatus(staff, id, { expected_status: 'scheduled', status: 'in_progress' });

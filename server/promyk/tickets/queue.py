@@ -23,7 +23,13 @@ from promyk.accounts.models import Profile, Role
 from promyk.installations.models import InstallationRow
 from promyk.pagination import Page, PageRequest, fetch_page
 from promyk.search import match_search
-from promyk.tickets.models import TicketCategory, TicketEventRow, TicketRow, TicketStatus
+from promyk.tickets.models import (
+    TicketCategory,
+    TicketEventKind,
+    TicketEventRow,
+    TicketRow,
+    TicketStatus,
+)
 from promyk.tickets.schemas import QueueCounts, QueueTicket, QueueView
 
 PREVIEW_LENGTH = 140
@@ -46,6 +52,17 @@ _CITY = select(InstallationRow.city).where(InstallationRow.id == TicketRow.insta
 _IS_LAST_MESSAGE = TicketEventRow.id == TicketRow.last_message_id
 _LAST_MESSAGE = select(TicketEventRow.body).where(_IS_LAST_MESSAGE).scalar_subquery()
 _IS_FROM_STAFF = select(TicketEventRow.author_role == Role.STAFF).where(_IS_LAST_MESSAGE)
+_LAST_EVENT_KIND = (
+    select(TicketEventRow.kind)
+    .where(TicketEventRow.ticket_id == TicketRow.id)
+    .order_by(TicketEventRow.created_at.desc())
+    .limit(1)
+    .scalar_subquery()
+)
+# The only status change that counts as a customer's reply is a reopening.
+_IS_REOPENED = TicketRow.has_customer_reply & _LAST_EVENT_KIND.is_not_distinct_from(
+    TicketEventKind.STATUS
+)
 
 _SELECT_QUEUE: Select[Any] = select(
     Bundle(
@@ -56,6 +73,7 @@ _SELECT_QUEUE: Select[Any] = select(
         TicketRow.status,
         TicketRow.scheduled_at,
         TicketRow.has_customer_reply,
+        _IS_REOPENED.label("is_reopened"),
         _CUSTOMER_NAME.label("customer_name"),
         _CITY.label("city"),
         func.left(func.coalesce(_LAST_MESSAGE, TicketRow.description), PREVIEW_LENGTH).label(

@@ -111,6 +111,7 @@ class QueueTicket(Schema):
     scheduled_at: datetime | None
     is_urgent: bool
     has_customer_reply: bool
+    is_reopened: bool = Field(description="The customer's reopening is the latest event.")
     customer_activity_at: datetime = Field(description="The report, or the customer's last reply.")
     customer_name: str | None
     city: str

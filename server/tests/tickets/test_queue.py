@@ -101,6 +101,34 @@ async def test_an_answer_clears_the_flag(staff_client, customer_client, ticket):
     assert (item["has_customer_reply"], item["is_preview_from_staff"]) == (False, True)
 
 
+@pytest.fixture
+async def reopened_ticket(staff_client, customer_client, ticket):
+    resolved = await set_status(staff_client, ticket, "resolved")
+    return await set_status(customer_client, resolved, "assigned")
+
+
+@pytest.mark.usefixtures("reopened_ticket")
+async def test_a_reopening_is_flagged(staff_client):
+    [item] = await list_queue(staff_client)
+
+    assert item["is_reopened"] is True
+
+
+@pytest.mark.usefixtures("ticket")
+async def test_a_new_ticket_is_not_flagged_as_reopened(staff_client):
+    [item] = await list_queue(staff_client)
+
+    assert item["is_reopened"] is False
+
+
+async def test_a_message_clears_the_reopened_flag(staff_client, customer_client, reopened_ticket):
+    await post_message(customer_client, reopened_ticket)
+
+    [item] = await list_queue(staff_client)
+
+    assert item["is_reopened"] is False
+
+
 async def test_a_reply_moves_a_ticket_up(staff_client, customer_client, installation, ticket):
     newer_ticket = await create_ticket(customer_client, installation)
 

@@ -78,6 +78,7 @@ export const QUEUE_TICKET: Schemas['QueueTicket'] = {
   customer_name: CUSTOMER.full_name,
   city: 'Łódź',
   preview: SCHEDULED_TICKET.description,
+  is_reopened: false,
   is_preview_from_staff: false,
 };
 

@@ -36,9 +36,8 @@ export function QueueCard({ ticket }: { ticket: QueueTicket }): ReactElement {
         </Column>
       </Row>
       <Row gap={10}>
-        <Text variant="caption" numberOfLines={1} fill>
-          <PreviewAuthor ticket={ticket} />
-          {ticket.preview}
+        <Text variant="caption" numberOfLines={ticket.is_reopened ? 2 : 1} fill>
+          <Preview ticket={ticket} />
         </Text>
         <Text variant="caption" color="textMuted">
           {formatAge(ticket.customer_activity_at)}
@@ -56,18 +55,23 @@ export function QueueCard({ ticket }: { ticket: QueueTicket }): ReactElement {
   );
 }
 
-function PreviewAuthor({ ticket }: { ticket: QueueTicket }): ReactElement | null {
+function Preview({ ticket }: { ticket: QueueTicket }): ReactElement {
   const { t } = useTranslation();
+  const { has_customer_reply, is_reopened, is_preview_from_staff, preview } = ticket;
 
-  // A customer who reopens a ticket without a message leaves the staff's note as its preview.
-  if (ticket.has_customer_reply) {
-    const label = t(
-      ticket.is_preview_from_staff ? 'staff.queue.reopened' : 'staff.queue.customerReplied',
-    );
-
-    return <Text variant="captionStrong">{`${label} `}</Text>;
+  if (is_reopened) {
+    return <Text variant="captionStrong">{t('staff.queue.reopened')}</Text>;
   }
 
-  if (!ticket.is_preview_from_staff) return null;
-  return <Text variant="caption" color="textMuted">{`${t('staff.queue.staffReplied')} `}</Text>;
+  return (
+    <>
+      {has_customer_reply && (
+        <Text variant="captionStrong">{`${t('staff.queue.customerReplied')} `}</Text>
+      )}
+      {is_preview_from_staff && (
+        <Text variant="caption" color="textMuted">{`${t('staff.queue.staffReplied')} `}</Text>
+      )}
+      {preview}
+    </>
+  );
 }
