@@ -12,6 +12,7 @@ from promyk.notifications.mail import MailContent, queue_mail
 from promyk.quotes.models import QuoteRow
 from promyk.quotes.service import lock_quote
 from promyk.rate_limits.limiter import RateLimit, RateLimiter
+from promyk.schemas import format_phone
 
 CONTACT_REQUESTS_PER_USER = RateLimit("contact_request_per_user", 10, timedelta(hours=1))
 
@@ -69,7 +70,7 @@ async def add_contact_request(
 def build_mail_content(lead: LeadRow, quote_type: QuoteType) -> MailContent:
     details = {
         "Wycena": QUOTE_TYPE_NAMES[quote_type],
-        "Telefon": lead.phone,
+        "Telefon": format_phone(lead.phone),
         "E-mail": lead.email,
         "Miejscowość": lead.city,
         "Wiadomość": lead.notes,
