@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { setStarterCatalogDate } from './support/clock';
 import { fillField, getButton, getVisibleText } from './support/locators';
 import { waitForStoredText } from './support/storage';
-import { setStarterCatalogDate } from './support/clock';
 import { expect, test } from './support/test';
 import { expectData } from './support/users';
 import { answerHeatPumpSteps, chooseOption, pressNext, pressSeeQuote } from './support/wizard';

@@ -1,8 +1,8 @@
 import { saveSubsidyProgram, saveHeatPump } from './support/catalog';
+import { setStarterCatalogDate } from './support/clock';
 import { fillField, getVisibleText } from './support/locators';
 import { blockApi } from './support/network';
 import { waitForStoredCatalog } from './support/storage';
-import { setStarterCatalogDate } from './support/clock';
 import { expect, test } from './support/test';
 import {
   answerHeatPumpSteps,

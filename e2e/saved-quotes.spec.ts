@@ -2,9 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { STARTER_CATALOG } from '@/core/testing/catalog';
 
+import { setStarterCatalogDate } from './support/clock';
 import { fillField, getButton, getVisibleText } from './support/locators';
 import { createHeatPumpQuote, listQuotes } from './support/quotes';
-import { setStarterCatalogDate } from './support/clock';
 import { waitForStoredCatalog } from './support/storage';
 import { expect, test } from './support/test';
 import type { TestUser } from './support/users';

@@ -1,7 +1,7 @@
-import { fillField } from '../support/locators';
 import { overrideCatalog } from '../support/catalog';
-import { buildCsvFile } from '../support/price-list';
+import { fillField } from '../support/locators';
 import { blockApi } from '../support/network';
+import { buildCsvFile } from '../support/price-list';
 import { scene } from '../support/scene';
 import { denyMediaAccess, pickFiles } from '../support/stand-ins';
 import { waitForStoredCatalog } from '../support/storage';
