@@ -4,7 +4,12 @@ import { PERSISTED, PINNED } from '@/api/cache/persistence';
 import { setCachedData } from '@/api/cache/set-cached-data';
 import { type ApiClient, readData } from '@/api/http/client';
 import type { SenderContext } from '@/api/outbox/resource';
-import { buildPagedQuery, type Page, type PagedQueryOptions, updateCachedLists } from '@/api/paged-list';
+import {
+  buildPagedQuery,
+  type Page,
+  type PagedQueryOptions,
+  updateCachedLists,
+} from '@/api/paged-list';
 import type { components } from '@/api/schema';
 
 export type Quote = components['schemas']['Quote'];
