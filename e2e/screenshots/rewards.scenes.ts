@@ -82,7 +82,9 @@ scene('reward out of reach', async ({ createUser, openApp, capture, t }) => {
 
 scene('staff rewards tab', async ({ openApp, capture, t }) => {
   const page = await openApp({ user: await getDemoUser('staff'), path: '/rewards' });
-  const signedButton = page.getByText(t('referrals.staff.action.contracted'), { exact: true });
+  const signedButton = page.getByRole('button', {
+    name: `${t('referrals.staff.action.contracted')}:`,
+  });
 
   await signedButton.first().waitFor();
   await capture(page, 'staff-referrals');

@@ -56,6 +56,8 @@ export function Button({
   const { background, foreground }: ButtonColors = disabled
     ? DISABLED_COLORS
     : VARIANT_COLORS[variant];
+  // A spinner beside the label would widen a small button and rewrap its row.
+  const isLabelCovered = isBusy && size !== 'large' && !icon && !trailingIcon;
 
   return (
     <Touchable
@@ -65,9 +67,20 @@ export function Button({
       onPress={run}
       style={[styles.button, styles[size], background && { backgroundColor: colors[background] }]}
     >
-      {isBusy && <ActivityIndicator color={colors[foreground]} aria-hidden />}
+      {isBusy && (
+        <ActivityIndicator
+          color={colors[foreground]}
+          aria-hidden
+          style={isLabelCovered && StyleSheet.absoluteFill}
+        />
+      )}
       {!isBusy && icon && <Icon name={icon} size={20} color={foreground} />}
-      <Text variant={LABEL_VARIANTS[size]} color={foreground} align="center">
+      <Text
+        variant={LABEL_VARIANTS[size]}
+        color={foreground}
+        align="center"
+        style={isLabelCovered && styles.coveredLabel}
+      >
         {label}
       </Text>
       {!isBusy && trailingIcon && <Icon name={trailingIcon} size={20} color={foreground} />}
@@ -84,6 +97,7 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: radii.round,
   },
+  coveredLabel: { opacity: 0 },
   large: { minHeight: sizes.control, paddingHorizontal: 16 },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: 16 },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: 8 },
