@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { useStoredDraft } from '@/api/drafts';
+import { type DraftStore, useDraftStore } from '@/api/drafts';
 import type { QuoteType } from '@/core/quotes/types';
 
 // The wizard's own schema validates the values, which are unfinished by nature.
@@ -9,9 +9,9 @@ const wizardDraftSchema = z.object({
   values: z.record(z.string(), z.unknown()),
 });
 
-type WizardDraft = z.infer<typeof wizardDraftSchema>;
+export type WizardDraft = z.infer<typeof wizardDraftSchema>;
 
 /** The unfinished answers of one calculator. */
-export function useWizardDraft(type: QuoteType): ReturnType<typeof useStoredDraft<WizardDraft>> {
-  return useStoredDraft(`wizard/${type}`, wizardDraftSchema);
+export function useWizardDraft(type: QuoteType): DraftStore<WizardDraft> {
+  return useDraftStore(`wizard/${type}`, wizardDraftSchema);
 }

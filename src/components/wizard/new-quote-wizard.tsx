@@ -5,7 +5,7 @@ import type { FieldValues } from 'react-hook-form';
 
 import { useProfile } from '@/api/profile/hooks';
 import { useUnsavedQuotes, type UnsavedQuote } from '@/api/quotes/unsaved-quotes';
-import { useWizardDraft } from '@/api/quotes/wizard-draft';
+import { useWizardDraft, type WizardDraft } from '@/api/quotes/wizard-draft';
 import type { QuoteContext, QuoteSnapshot } from '@/core/quotes/types';
 import { Banner } from '@/ui/feedback/banner';
 import { useLocalizer } from '@/ui/i18n/localizer';
@@ -41,10 +41,10 @@ export function NewQuoteWizard<Values extends FieldValues, Snapshot extends Quot
   const localizer = useLocalizer();
   const { t } = localizer;
   const isSalesperson = useProfile().role === 'sales';
-  const { draft, saveDraft, clearDraft } = useWizardDraft(definition.type);
+  const { readDraft, saveDraft, clearDraft } = useWizardDraft(definition.type);
   const { putUnsavedQuote } = useUnsavedQuotes();
 
-  function buildStart(resumedDraft: typeof draft): WizardStart<Values> {
+  function buildStart(resumedDraft: WizardDraft | null): WizardStart<Values> {
     return {
       isResumed: resumedDraft !== null,
       stepIndex: Math.min(resumedDraft?.stepIndex ?? 0, definition.steps.length - 1),
@@ -56,7 +56,7 @@ export function NewQuoteWizard<Values extends FieldValues, Snapshot extends Quot
     };
   }
 
-  const [start, setStart] = useState(() => buildStart(copiedValues ? null : draft));
+  const [start, setStart] = useState(() => buildStart(copiedValues ? null : readDraft()));
 
   function restartWizard(): void {
     clearDraft();

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useStoredDraft } from '@/api/drafts';
+import { useDraftStore } from '@/api/drafts';
 import type { Installation } from '@/api/installations/queries';
 import { type Report, reportSchema } from '@/core/tickets/report';
 
@@ -16,9 +16,11 @@ export function useReportDraft(
   form: UseFormReturn<Report, unknown, Report>,
   installations: Installation[],
 ): void {
-  const { draft, saveDraft, clearDraft } = useStoredDraft('report', draftSchema);
+  const { readDraft, saveDraft, clearDraft } = useDraftStore('report', draftSchema);
 
   const restoreDraft = useEffectEvent(() => {
+    const draft = readDraft();
+
     // A coordinator's draft may be about another caller.
     if (draft && installations.some(({ id }) => id === draft.installation_id)) {
       form.reset(draft, { keepDefaultValues: true });
