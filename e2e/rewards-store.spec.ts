@@ -28,7 +28,7 @@ async function fillOrderForm(page: Page) {
   await getButton(page, 'Redeem: Smart plug').click();
   await getField(page, 'Street and number').fill('Polna 3');
   await getField(page, 'Postcode').fill('90001');
-  await getField(page, 'Town').fill('Łódź');
+  await getField(page, 'City').fill('Łódź');
 }
 
 test('a reward that costs more than the balance is disabled and shows the points missing', async ({

@@ -27,7 +27,7 @@ export const ROUTE_CASES: RouteCase[] = [
   ['customer', '/calculator/heating', 'Radiator water temperature'],
   ['customer', '/quotes/heat-pump', 'Heating cost a year'],
   ['customer', '/quotes/pv', 'Self-sufficiency'],
-  ['customer', '/quotes/ac', 'Cost a season'],
+  ['customer', '/quotes/ac', 'Cost per season'],
   ['customer', '/quotes/heating', 'Room by room'],
   ['customer', '/quotes/heat-pump/add-solar', 'How much electricity do you use?'],
   ['customer', '/quotes/heat-pump/copy', 'Heated area'],

@@ -37,8 +37,8 @@ export function PricedSections({ quote }: { quote: OpenQuote }): ReactElement {
       {advice && (
         <Banner icon="lightbulb-outline" title={t('result.advice.title')} message={advice} />
       )}
-      {pvDetails?.combined && <CombinedCard pv={snapshot} combined={pvDetails.combined} />}
       <BalanceCard snapshot={snapshot} />
+      {pvDetails?.combined && <CombinedCard pv={snapshot} combined={pvDetails.combined} />}
 
       {pvDetails && <PvEnergySection details={pvDetails} />}
       {snapshot.type === 'ac' && snapshot.details && (

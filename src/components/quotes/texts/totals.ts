@@ -79,12 +79,12 @@ export function describeCombinedInvestment(
         isTotal: true,
       },
       {
-        label: t('result.savings.label'),
+        label: t('result.combined.savings'),
         value: formatRoundedMoney(combined.annual_savings_pln),
         valueColor: combined.annual_savings_pln > 0 ? 'success' : 'danger',
       },
       {
-        label: t('result.payback.label'),
+        label: t('result.combined.payback'),
         value: formatPayback(combined.payback_years, localizer),
       },
     ],

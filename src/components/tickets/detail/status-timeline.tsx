@@ -14,8 +14,12 @@ import type { ColorName } from '@/ui/theme/tokens';
 
 const STEP_GAP = 12;
 
-const STEP_MARKERS: Record<TimelineStep['state'], { name: IconName; color: ColorName }> = {
+const STEP_MARKERS: Record<
+  TimelineStep['state'] | 'skipped',
+  { name: IconName; color: ColorName }
+> = {
   done: { name: 'check-circle', color: 'success' },
+  skipped: { name: 'minus-circle-outline', color: 'inputBorder' },
   current: { name: 'record-circle', color: 'info' },
   upcoming: { name: 'circle-outline', color: 'inputBorder' },
 };
@@ -23,10 +27,12 @@ const STEP_MARKERS: Record<TimelineStep['state'], { name: IconName; color: Color
 function StepRow({ step, isLast }: { step: TimelineStep; isLast: boolean }): ReactElement {
   const { t, formatDayTime } = useLocalizer();
   const colors = useColors();
-  const { status, state, reachedAt } = step;
+  const { status, reachedAt } = step;
+  const state = step.state === 'done' && reachedAt === null ? 'skipped' : step.state;
+  const isReached = state === 'done' || state === 'current';
   const label = t(`tickets.statuses.${status}`);
   const time = reachedAt === null ? '' : formatDayTime(reachedAt);
-  const lineColor = state === 'done' ? colors.success : colors.border;
+  const lineColor = step.state === 'done' ? colors.success : colors.border;
 
   return (
     <Row
@@ -40,10 +46,7 @@ function StepRow({ step, isLast }: { step: TimelineStep; isLast: boolean }): Rea
         {!isLast && <View style={{ flex: 1, width: 2, backgroundColor: lineColor }} />}
       </Column>
       <Row gap={4} justify="space-between" fill wrap style={!isLast && { paddingBottom: STEP_GAP }}>
-        <Text
-          variant={state === 'upcoming' ? 'body' : 'label'}
-          color={state === 'upcoming' ? 'textMuted' : 'text'}
-        >
+        <Text variant={isReached ? 'label' : 'body'} color={isReached ? 'text' : 'textMuted'}>
           {label}
         </Text>
         <Text variant="caption" color="textMuted" isTabular>

@@ -51,6 +51,8 @@ export function UploadOverlay({ attachment, label }: UploadOverlayProps): ReactE
 const styles = StyleSheet.create({
   overlay: {
     ...StyleSheet.absoluteFill,
+    // Keeps the indicator above a video's duration.
+    paddingBottom: 20,
     borderRadius: radii.input,
     backgroundColor: 'rgba(11, 22, 19, 0.3)',
     pointerEvents: 'none',

@@ -53,7 +53,7 @@ export const leads = {
     assigned: 'Assigned to {{name}}',
     unassignedCount: '{{total}} to assign',
     reassign: 'Change the salesperson',
-    assignHint: 'The person you choose takes over {{name}}, with the quotes.',
+    assignHint: 'The person you choose takes over the lead “{{name}}” and its quotes.',
     noSalespeople: {
       title: 'No salespeople yet',
       message: 'They appear here once they register with an invite code.',

@@ -9,7 +9,7 @@ export const outbox = {
   offlineMessage: {
     customer: 'Calculators and problem reports still work.',
     sales: 'Calculators, quotes and leads still work.',
-    staff: 'You see the last saved data. Changes need a connection.',
+    staff: 'Changes need a connection.',
   },
   offlineWithPending: 'We will send everything once you are back online.',
   failedCount_one: '{{count}} item could not be sent.',

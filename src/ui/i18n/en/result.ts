@@ -47,7 +47,7 @@ export const result = {
     years_one: '{{years}}\u00A0year',
     years_other: '{{years}}\u00A0years',
     range: 'likely {{years}}',
-    openRange: 'likely {{years}} or longer',
+    openRange: '{{years}} at best',
   },
   advice: {
     title: 'What would improve the payback',
@@ -121,15 +121,17 @@ export const result = {
   combined: {
     title: 'Heat pump and solar together',
     cost: 'Both, after subsidies',
+    savings: 'Both save a year',
+    payback: 'Payback of both',
   },
   grantBattery: {
-    title: 'The smallest battery with a grant',
+    title: 'The smallest battery with a subsidy',
     terms:
       '{{program}} pays {{subsidy}} towards it, so the battery itself costs {{price}}, installed.',
     choose: 'Choose this battery',
   },
   ac: {
-    seasonCost: 'Cost a season',
+    seasonCost: 'Cost per season',
   },
   heating: {
     underfloorLimit:
@@ -145,11 +147,11 @@ export const result = {
     title: 'Assumptions',
     building: 'Building',
     replacedHeating: 'Compared with',
-    annualHeat: 'Heat a year',
+    annualHeat: 'Annual heat demand',
     heatPumpElectricity: 'Heat pump electricity',
     householdConsumption: 'Household use a year',
     fromBill: 'From a bill of {{bill}} a month',
-    coolingSeason: 'Cooling a season',
+    coolingSeason: 'Cooling per season',
     ownPrice: 'Your own price',
     disclaimer:
       'An estimate at our prices of {{date}}, not a binding offer. We confirm the equipment and price after a visit.',

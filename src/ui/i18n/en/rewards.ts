@@ -47,7 +47,7 @@ export const rewards = {
     address: 'Delivery address',
     street: 'Street and number',
     postalCode: 'Postcode',
-    city: 'Town',
+    city: 'City',
     confirm: 'Redeem for {{cost}}',
     done: 'Reward ordered',
   },

@@ -148,7 +148,7 @@ export const staff = {
     uploading: 'Sending: {{percent}}%',
     saved: 'Document added',
     remove: 'Remove {{title}}',
-    removeTitle: 'Remove this document?',
+    removeTitle: 'Delete this document?',
     removeMessage: '“{{title}}” will be deleted for good, for the customer too.',
     removed: 'Document removed',
   },

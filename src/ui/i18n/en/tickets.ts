@@ -39,7 +39,13 @@ export const tickets = {
     resolved: { title: 'Problem resolved', message: 'We have finished the work.' },
     closed: { title: 'Request closed', message: 'If the problem returns, report it again.' },
   },
-  timeline: { title: 'Progress', done: 'done', current: 'current step', upcoming: 'to come' },
+  timeline: {
+    title: 'Progress',
+    done: 'done',
+    skipped: 'skipped',
+    current: 'current step',
+    upcoming: 'to come',
+  },
   thread: {
     staff: 'Service team',
     customer: 'Customer',

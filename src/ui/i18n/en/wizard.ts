@@ -61,7 +61,7 @@ export const wizard = {
     sourceKwh: 'Usage in kWh',
     sourceBill: 'My bill',
     annualConsumption: 'Annual consumption',
-    annualConsumptionHint: 'You will find it on your yearly settlement.',
+    annualConsumptionHint: 'You will find it on your annual electricity bill.',
     monthlyBill: 'Monthly bill',
     monthlyBillHint: 'That is about {{energy}} a year.',
     existingHouse: 'The house is already built',

@@ -11,7 +11,7 @@ export const outbox = {
   offlineMessage: {
     customer: 'Nadal policzysz wycenę i zgłosisz problem.',
     sales: 'Kalkulatory, wyceny i kontakty nadal działają.',
-    staff: 'Widzisz ostatnio pobrane dane. Zmiany wymagają połączenia.',
+    staff: 'Zmiany wymagają połączenia.',
   },
   offlineWithPending: 'Wyślemy wszystko, gdy wróci połączenie.',
   failedCount_one: 'Nie udało się wysłać {{count}} pozycji.',

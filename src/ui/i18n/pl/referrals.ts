@@ -28,7 +28,7 @@ export const referrals = {
     promise: 'za każdą poleconą osobę, która podpisze z nami umowę',
     name: 'Imię i nazwisko tej osoby',
     phone: 'Telefon tej osoby',
-    consent: 'Ta osoba zgodziła się na przekazanie danych firmie Promyk i na telefon od nas.',
+    consent: 'Ta osoba zgodziła się na przekazanie danych firmie Promyk i na kontakt telefoniczny.',
     send: 'Wyślij polecenie',
     sent: 'Dziękujemy! Wkrótce zadzwonimy do tej osoby.',
   },

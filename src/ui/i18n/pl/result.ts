@@ -48,8 +48,8 @@ export const result = {
     years_few: '{{years}}\u00A0lata',
     years_many: '{{years}}\u00A0lat',
     years_other: '{{years}}\u00A0roku',
-    range: 'szacunkowo {{years}}',
-    openRange: 'szacunkowo {{years}} lub dłużej',
+    range: 'zwykle {{years}}',
+    openRange: 'w najlepszym razie {{years}}',
   },
   advice: {
     title: 'Co przyspieszy zwrot',
@@ -123,6 +123,8 @@ export const result = {
   combined: {
     title: 'Pompa i fotowoltaika razem',
     cost: 'Razem po dotacjach',
+    savings: 'Łączna oszczędność roczna',
+    payback: 'Zwrot całości',
   },
   grantBattery: {
     title: 'Najmniejszy magazyn z dotacją',

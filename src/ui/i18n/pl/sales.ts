@@ -17,7 +17,7 @@ export const sales = {
     accepted_other: 'przyjętej w tym miesiącu',
     calculator: {
       heat_pump: 'Pompa',
-      pv: 'Fotowoltaika',
+      pv: 'Panele PV',
       ac: 'Klimatyzacja',
       heating: 'Ogrzewanie',
     },

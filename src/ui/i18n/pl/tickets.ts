@@ -41,9 +41,15 @@ export const tickets = {
     scheduled: { title: 'Wizyta zaplanowana', message: 'Serwisant jest umówiony.' },
     in_progress: { title: 'Naprawa w toku', message: 'Damy znać, gdy skończymy.' },
     resolved: { title: 'Problem rozwiązany', message: 'Zakończyliśmy prace.' },
-    closed: { title: 'Sprawa zamknięta', message: 'Jeśli problem wróci, zgłoś go ponownie.' },
+    closed: { title: 'Zgłoszenie zamknięte', message: 'Jeśli problem wróci, zgłoś go ponownie.' },
   },
-  timeline: { title: 'Postęp', done: 'gotowe', current: 'obecny etap', upcoming: 'przed nami' },
+  timeline: {
+    title: 'Postęp',
+    done: 'gotowe',
+    skipped: 'pominięte',
+    current: 'obecny etap',
+    upcoming: 'przed nami',
+  },
   thread: {
     staff: 'Serwis',
     customer: 'Klient',
