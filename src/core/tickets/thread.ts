@@ -18,12 +18,19 @@ export function getThreadNotice(
   return { kind: previousTime ? 'rescheduled' : 'booked', scheduledAt: event.scheduled_at };
 }
 
+/** Returns the newest event with text: a message, or the note of a status change. */
+export function findLastMessage<Event extends Pick<TicketEvent, 'body'>>(
+  events: readonly Event[],
+): Event | undefined {
+  return events.findLast(({ body }) => body !== '');
+}
+
 /** Returns the thread's last message or note, unless `readerRole` wrote it. */
 export function findUnansweredMessage<Event extends Pick<TicketEvent, 'author_role' | 'body'>>(
   events: readonly Event[],
   readerRole: TicketEvent['author_role'],
 ): Event | null {
-  const message = events.findLast(({ body }) => body !== '');
+  const message = findLastMessage(events);
 
   return message && message.author_role !== readerRole ? message : null;
 }

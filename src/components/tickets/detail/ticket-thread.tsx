@@ -6,7 +6,7 @@ import { useProfile } from '@/api/profile/hooks';
 import type { TicketView } from '@/api/tickets/ticket-view';
 import { Gallery } from '@/components/media/gallery';
 import { SyncBadge } from '@/components/outbox/sync-badge';
-import { getThreadNotice, type ThreadNotice } from '@/core/tickets/thread';
+import { findLastMessage, getThreadNotice, type ThreadNotice } from '@/core/tickets/thread';
 import type { TicketEvent } from '@/core/tickets/types';
 import { useLocalizer } from '@/ui/i18n/localizer';
 import { Column, Row } from '@/ui/primitives/stack';
@@ -24,7 +24,7 @@ export function TicketThread({ ticket, lastMessageRef }: TicketThreadProps): Rea
   const { t, formatDate, formatDayTime, formatTime } = useLocalizer();
   const { role } = useProfile();
   const reporterRole = ticket.events[0]?.author_role ?? role;
-  const lastMessageId = ticket.events.findLast(({ body }) => body !== '')?.id;
+  const lastMessageId = findLastMessage(ticket.events)?.id;
 
   function describeAuthor(authorRole: Role, sentAt: string): { isOwn: boolean; caption: string } {
     const isOwn = authorRole === role;

@@ -2,6 +2,7 @@ import { type RefObject, useRef, useState } from 'react';
 import { useWindowDimensions, type View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { findLastMessage } from '@/core/tickets/thread';
 import type { TicketEvent } from '@/core/tickets/types';
 import { spacing } from '@/ui/theme/tokens';
 
@@ -27,7 +28,7 @@ export function useThreadScroll(events: readonly TicketEvent[]): ThreadScroll {
   const composerRef = useRef<View>(null);
   const [isLastMessageOffScreen, setIsLastMessageOffScreen] = useState(false);
 
-  const lastMessage = events.findLast(({ body }) => body !== '');
+  const lastMessage = findLastMessage(events);
   const initialMessageIdRef = useRef(lastMessage?.id);
   const handledMessageIdRef = useRef<string>(undefined);
 
